@@ -1,0 +1,44 @@
+import { MAX_VELOCITY_MS, MIN_VELOCITY_MS } from '../constants/limits';
+import type { PipeSize, PipeStatus } from '../types/pipe';
+import { computePipeHydraulics, type PipeDuty, type PipeHydraulics } from './hydraulics';
+import { listPipeSeries, type PipeSelection } from './pipeCatalog';
+
+const MAX_LOSS_FRACTION = 0.1;
+const ALWAYS_ACCEPTABLE_LOSS_M = 1;
+const SURGE_FACTOR = 1.2;
+
+export type PipeAssessment = { velocityMs: number; pipeStatus: PipeStatus };
+
+export function exceedsRating(pressureBar: number, ratingBar: number | null): boolean {
+  return ratingBar !== null && pressureBar > ratingBar;
+}
+
+function selectPipeStatus(hydraulics: PipeHydraulics, ratingBar: number | null): PipeStatus {
+  const { velocityMs, pressureBar, frictionM, minorLossM, nonFrictionHeadM } = hydraulics;
+  const maxLossM = Math.max(MAX_LOSS_FRACTION * nonFrictionHeadM, ALWAYS_ACCEPTABLE_LOSS_M);
+
+  if (exceedsRating(pressureBar, ratingBar)) return 'overpressure';
+  if (velocityMs > MAX_VELOCITY_MS) return 'highVelocity';
+  if (frictionM + minorLossM > maxLossM) return 'highFriction';
+  if (exceedsRating(pressureBar * SURGE_FACTOR, ratingBar)) return 'lowSurgeMargin';
+  if (velocityMs < MIN_VELOCITY_MS) return 'lowVelocity';
+  return 'suitable';
+}
+
+export function assessPipe(
+  duty: PipeDuty,
+  pipe: Pick<PipeSize, 'innerDiameterMm' | 'ratingBar'>,
+): PipeAssessment {
+  const hydraulics = computePipeHydraulics(duty, pipe.innerDiameterMm);
+  return { velocityMs: hydraulics.velocityMs, pipeStatus: selectPipeStatus(hydraulics, pipe.ratingBar) };
+}
+
+/** The smallest size that passes the velocity, loss and surge limits, in the first series that has one. */
+export function recommendPipeSize(duty: PipeDuty & PipeSelection): PipeSize | null {
+  const sizes = listPipeSeries(duty).flatMap((series) => series.sizes);
+  const recommendedSize = sizes.find((size) => {
+    const { pipeStatus } = assessPipe(duty, size);
+    return pipeStatus === 'suitable' || pipeStatus === 'lowVelocity';
+  });
+  return recommendedSize ?? null;
+}

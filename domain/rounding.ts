@@ -1,0 +1,8 @@
+/** Drops the error that binary arithmetic leaves in the last digits: 3 × 3.2 becomes 9.6, not 9.600000000000001. */
+export function removeFloatingPointError(value: number): number {
+  return Number(value.toPrecision(12));
+}
+
+export function roundUpToMultiple(value: number, multiple: number): number {
+  return Math.ceil(removeFloatingPointError(value / multiple)) * multiple;
+}
