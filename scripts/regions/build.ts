@@ -1,0 +1,11 @@
+import path from 'node:path';
+
+import { buildRegionAsset } from './buildRegionAsset';
+import { runCommand } from './runCommand';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/regions');
+
+void runCommand('regions:build', (inputDirectory) => {
+  const summary = buildRegionAsset({ inputDirectory, outputDirectory: OUTPUT_DIRECTORY });
+  console.log(`Wrote ${summary.regionCount} regions in ${summary.divisionCount} divisions.`);
+});
