@@ -6,3 +6,10 @@ export function removeFloatingPointError(value: number): number {
 export function roundUpToMultiple(value: number, multiple: number): number {
   return Math.ceil(removeFloatingPointError(value / multiple)) * multiple;
 }
+
+/** Works on the decimal exponent as text, because a power of ten underflows for a denormal `value`. */
+export function roundUpToTwoSignificantDigits(value: number): number {
+  const [mantissa, exponent] = value.toExponential().split('e').map(Number);
+  const leadingDigits = roundUpToMultiple(mantissa * 10, 1);
+  return Number(`${leadingDigits}e${exponent - 1}`);
+}

@@ -2,6 +2,8 @@ const DAYS_PER_YEAR = 365;
 const HOURS_PER_DAY = 24;
 /** 0.0820 MJ/m²/min in FAO-56. */
 export const SOLAR_CONSTANT_KW_M2 = 1.367;
+/** The day of the year whose extraterrestrial irradiation is closest to its month's mean (Klein 1977). */
+const MEAN_DAYS_OF_YEAR = [17, 47, 75, 105, 135, 162, 198, 228, 258, 288, 318, 344];
 
 export type SolarDay = {
   latitudeRad: number;
@@ -13,8 +15,15 @@ export type SolarDay = {
   extraterrestrialKwhM2: number;
 };
 
+export type SunAngles = { latitudeRad: number; declinationRad: number; hourAngleRad: number };
+
 export function convertToRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
+}
+
+/** The time in which the hour angle advances by `hourAngleRad`. */
+export function convertToHours(hourAngleRad: number): number {
+  return (hourAngleRad * HOURS_PER_DAY) / (2 * Math.PI);
 }
 
 /** FAO-56 equations 21 and 23 to 25. Valid between the polar circles, where the sun rises and sets every day. */
@@ -36,4 +45,39 @@ export function computeSolarDay({
   const extraterrestrialKwhM2 =
     (HOURS_PER_DAY / Math.PI) * SOLAR_CONSTANT_KW_M2 * eccentricityFactor * cosZenithIntegral;
   return { latitudeRad, declinationRad, eccentricityFactor, sunsetHourAngleRad, extraterrestrialKwhM2 };
+}
+
+export function computeMeanSolarDay({
+  latitudeDeg,
+  month,
+}: {
+  latitudeDeg: number;
+  month: number;
+}): SolarDay {
+  return computeSolarDay({ latitudeDeg, dayOfYear: MEAN_DAYS_OF_YEAR[month - 1] });
+}
+
+/** Negative while the sun is below the horizon. */
+export function computeCosZenith({ latitudeRad, declinationRad, hourAngleRad }: SunAngles): number {
+  return (
+    Math.sin(latitudeRad) * Math.sin(declinationRad) +
+    Math.cos(latitudeRad) * Math.cos(declinationRad) * Math.cos(hourAngleRad)
+  );
+}
+
+/** The azimuth that faces the equator: 0 is north, and 180, also used at latitude 0, is south. */
+export function selectAzimuthDeg(latitudeDeg: number): 0 | 180 {
+  return latitudeDeg < 0 ? 0 : 180;
+}
+
+/**
+ * For a plane that faces the equator, which is parallel to the level surface `tiltRad` nearer to the equator.
+ * Negative while the sun is behind the plane.
+ */
+export function computeCosIncidence(
+  { latitudeRad, declinationRad, hourAngleRad }: SunAngles,
+  tiltRad: number,
+): number {
+  const parallelLatitudeRad = latitudeRad < 0 ? latitudeRad + tiltRad : latitudeRad - tiltRad;
+  return computeCosZenith({ latitudeRad: parallelLatitudeRad, declinationRad, hourAngleRad });
 }

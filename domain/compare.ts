@@ -1,0 +1,32 @@
+import { INPUT_RANGES } from '../constants/limits';
+import { MONTHS } from '../constants/months';
+import { IRRIGATION_METHODS, type ProjectInput } from '../types/project';
+import type { Region } from '../types/region';
+import type { SizingResult } from '../types/sizingResult';
+import { isWithinRange } from './ranges';
+import { sizeSystem } from './sizeSystem';
+
+/** The project with one choice changed. */
+export type Alternative = {
+  input: ProjectInput;
+  result: SizingResult;
+  /** False when the daily volume is outside its range, so that the form would reject `input`. */
+  isValid: boolean;
+};
+
+function sizeAlternative(input: ProjectInput, region: Region): Alternative {
+  const result = sizeSystem(input, region);
+  return { input, result, isValid: isWithinRange(result.dailyVolumeM3, INPUT_RANGES.dailyVolumeM3) };
+}
+
+export function compareDesignMonths(input: ProjectInput, region: Region): Alternative[] {
+  return MONTHS.map((designMonth) =>
+    sizeAlternative({ ...input, designMonthMode: 'fixed', designMonth }, region),
+  );
+}
+
+export function compareIrrigationMethods(input: ProjectInput, region: Region): Alternative[] {
+  return IRRIGATION_METHODS.map((irrigationMethod) =>
+    sizeAlternative({ ...input, irrigationMethod }, region),
+  );
+}
