@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+import { LANGUAGES, UNIT_SYSTEMS, type AppSettings } from '@/types/settings';
+
+export const settingsSchema: z.ZodType<AppSettings> = z.object({
+  language: z.enum(LANGUAGES),
+  unitSystem: z.enum(UNIT_SYSTEMS),
+  reportAuthor: z.object({ businessName: z.string(), phone: z.string() }),
+});
