@@ -10,6 +10,7 @@ import {
   SOLAR_LAYOUT,
   type PowerTable,
 } from './powerTables';
+import { roundToTwoDecimals } from './rounding';
 import { selectTowns } from './selectTowns';
 import { readTowns, type Town } from './towns';
 
@@ -18,10 +19,6 @@ type SourceTables = {
   meteorology: PowerTable;
   nameOverrides: Map<number, LocalizedName>;
 };
-
-function roundToTwoDecimals(value: number): number {
-  return Number(value.toFixed(2));
-}
 
 function getTownClimate(town: Town, tables: SourceTables): TownClimate {
   const solarRow = getPowerRow(tables.solar, town);

@@ -1,0 +1,3 @@
+export function roundToTwoDecimals(value: number): number {
+  return Number(value.toFixed(2));
+}
