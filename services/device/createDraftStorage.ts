@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 
 import type { DraftStorage } from '@/services/DraftStorage';
 
-import { draftSchema } from './schemas/draft';
+import { storedDraftSchema } from './schemas/draft';
 
 const STORAGE_KEY = 'draft';
 
@@ -14,7 +14,7 @@ export function createDraftStorage(): DraftStorage {
   return {
     async loadDraft() {
       const text = await mutex.runExclusive(() => AsyncStorage.getItem(STORAGE_KEY));
-      return text === null ? null : draftSchema.parse(JSON.parse(text));
+      return text === null ? null : storedDraftSchema.parse(JSON.parse(text));
     },
     saveDraft: (draft) => mutex.runExclusive(() => AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(draft))),
     deleteDraft: () => mutex.runExclusive(() => AsyncStorage.removeItem(STORAGE_KEY)),

@@ -65,7 +65,7 @@ const hydraulicsValuesSchema: z.ZodType<HydraulicsValues> = z.object({
 });
 
 /** Checks the structure only: a draft may hold text that the form rejects. */
-export const draftSchema: z.ZodType<Draft> = z.object({
+export const storedDraftSchema: z.ZodType<Draft> = z.object({
   projectId: z.string(),
   createdAt: z.iso.datetime().nullable(),
   inputFormat: z.object({ unitSystem: z.enum(UNIT_SYSTEMS), decimalSeparator: z.enum(DECIMAL_SEPARATORS) }),

@@ -1,0 +1,115 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { createProjectStore } from '@/services/device/createProjectStore';
+import { MIGRATIONS } from '@/services/device/sqlite/migrations';
+import { NewerSchemaError, type ProjectStore } from '@/services/ProjectStore';
+import { createSqlJsDatabase, type SqlJsDatabase } from '@/test/fakes/createSqlJsDatabase';
+import {
+  buildCropInput,
+  buildLivestockInput,
+  buildProjectInput,
+  buildRegion,
+} from '@/test/fixtures/builders';
+
+const SCHEMA_V1_DUMP = readFileSync(path.join(__dirname, '../fixtures/schemaV1.sql'), 'utf8');
+
+let database: SqlJsDatabase;
+let openDatabase: jest.Mock;
+let store: ProjectStore;
+
+beforeEach(async () => {
+  database = await createSqlJsDatabase();
+  openDatabase = jest.fn().mockResolvedValue(database);
+  store = createProjectStore(openDatabase);
+});
+
+describe('a new database', () => {
+  it('is migrated to the latest user_version', async () => {
+    await store.open();
+
+    expect(await database.getAllAsync('PRAGMA user_version', [])).toEqual([
+      { user_version: MIGRATIONS.length },
+    ]);
+  });
+
+  it('uses write-ahead logging', async () => {
+    await store.open();
+
+    expect(await database.getAllAsync('PRAGMA journal_mode', [])).toEqual([{ journal_mode: 'wal' }]);
+  });
+
+  it('gets one connection from overlapping open calls', async () => {
+    await Promise.all([store.open(), store.open()]);
+
+    expect(openDatabase).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens on a retry after the connection failed', async () => {
+    openDatabase.mockRejectedValueOnce(new Error('connection failed'));
+    await expect(store.open()).rejects.toThrow('connection failed');
+
+    await store.open();
+
+    expect(await store.listProjects()).toMatchObject({ summaries: [] });
+  });
+});
+
+describe('a migration that fails on its last statement', () => {
+  beforeEach(() => database.execAsync('CREATE TABLE results (id TEXT)'));
+
+  it('is rolled back', async () => {
+    await expect(store.open()).rejects.toThrow('table results already exists');
+
+    expect(await database.getAllAsync('SELECT name FROM sqlite_schema', [])).toEqual([{ name: 'results' }]);
+  });
+
+  it('is applied on a retry', async () => {
+    await expect(store.open()).rejects.toThrow('table results already exists');
+    await database.execAsync('DROP TABLE results');
+
+    await store.open();
+
+    expect(await store.listProjects()).toMatchObject({ summaries: [] });
+  });
+});
+
+describe('a database with a newer user_version', () => {
+  beforeEach(() => database.execAsync(`${SCHEMA_V1_DUMP} PRAGMA user_version = ${MIGRATIONS.length + 1};`));
+
+  it('is rejected with every byte unchanged', async () => {
+    const expectedBytes = database.exportBytes();
+
+    await expect(store.open()).rejects.toThrow(NewerSchemaError);
+
+    expect(database.exportBytes()).toEqual(expectedBytes);
+  });
+
+  it('accepts no write after the rejected open', async () => {
+    await expect(store.open()).rejects.toThrow(NewerSchemaError);
+
+    await expect(store.deleteProject('direct')).rejects.toThrow('ProjectStore.open has not resolved');
+  });
+});
+
+describe('the dump of schema version 1', () => {
+  beforeEach(async () => {
+    await database.execAsync(SCHEMA_V1_DUMP);
+    await store.open();
+  });
+
+  it('lists every project', async () => {
+    expect(await store.listProjects()).toMatchObject({
+      summaries: [{ id: 'crop' }, { id: 'livestock' }, { id: 'direct' }],
+      unreadableCount: 0,
+    });
+  });
+
+  it.each([
+    { id: 'direct', input: buildProjectInput(), arrayWp: 580 },
+    { id: 'livestock', input: buildLivestockInput(), arrayWp: 380 },
+    { id: 'crop', input: buildCropInput(), arrayWp: 3580 },
+  ])('returns the $id project whole', async ({ id, input, arrayWp }) => {
+    expect(await store.getProject(id)).toMatchObject({ input, region: buildRegion(), result: { arrayWp } });
+  });
+});
