@@ -85,6 +85,15 @@ describe('a database with a newer user_version', () => {
     expect(database.exportBytes()).toEqual(expectedBytes);
   });
 
+  // The bytes that sql.js exports do not reflect journal_mode, although a real file's header does.
+  it('keeps its journal_mode', async () => {
+    const expectedRows = await database.getAllAsync('PRAGMA journal_mode', []);
+
+    await expect(store.open()).rejects.toThrow(NewerSchemaError);
+
+    expect(await database.getAllAsync('PRAGMA journal_mode', [])).toEqual(expectedRows);
+  });
+
   it('accepts no write after the rejected open', async () => {
     await expect(store.open()).rejects.toThrow(NewerSchemaError);
 
