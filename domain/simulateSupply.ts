@@ -1,11 +1,11 @@
 import { W_PER_KW } from '../constants/conversions';
 import { MONTHS } from '../constants/months';
 import { listDailyIrradiationsKwhM2 } from './clearness';
-import { computeDailyProfile, type SkyState } from './dailyProfile';
+import { computeDailyProfile, computeDaySteps, type SkyState } from './dailyProfile';
 import { computePumpFlowM3h, type PumpRating } from './pumpCurve';
-import { computeMeanSolarDay, convertToRadians } from './solarGeometry';
+import { computeMeanSolarDay } from './solarGeometry';
 import { computeSum } from './statistics';
-import { computePlaneIrradianceKwM2 } from './transposition';
+import { buildPlane, computePlaneIrradianceKwM2 } from './transposition';
 
 type SolarResource = { latitudeDeg: number; monthlyPsh: number[] };
 
@@ -21,21 +21,24 @@ export type PlaneSamples = { irradiancesKwM2: number[]; sampleDurationH: number 
 export function sampleMonthlySky({ latitudeDeg, monthlyPsh }: SolarResource): SkySamples[] {
   return MONTHS.map((month) => {
     const solarDay = computeMeanSolarDay({ latitudeDeg, month });
-    const profiles = listDailyIrradiationsKwhM2({
+    const steps = computeDaySteps(solarDay);
+    const irradiationsKwhM2 = listDailyIrradiationsKwhM2({
       psh: monthlyPsh[month - 1],
       extraterrestrialKwhM2: solarDay.extraterrestrialKwhM2,
-    }).map((irradiationKwhM2) => computeDailyProfile(solarDay, irradiationKwhM2));
+    });
     return {
-      skyStates: profiles.flatMap((profile) => profile.steps),
-      sampleDurationH: profiles[0].stepDurationH / profiles.length,
+      skyStates: irradiationsKwhM2.flatMap((irradiationKwhM2) =>
+        computeDailyProfile(steps, irradiationKwhM2),
+      ),
+      sampleDurationH: steps.stepDurationH / irradiationsKwhM2.length,
     };
   });
 }
 
 export function transposeSamples({ skyStates, sampleDurationH }: SkySamples, tiltDeg: number): PlaneSamples {
-  const tiltRad = convertToRadians(tiltDeg);
+  const plane = buildPlane(tiltDeg);
   return {
-    irradiancesKwM2: skyStates.map((sky) => computePlaneIrradianceKwM2(sky, tiltRad)),
+    irradiancesKwM2: skyStates.map((sky) => computePlaneIrradianceKwM2(sky, plane)),
     sampleDurationH,
   };
 }

@@ -15,7 +15,8 @@ export type SolarDay = {
   extraterrestrialKwhM2: number;
 };
 
-export type SunAngles = { latitudeRad: number; declinationRad: number; hourAngleRad: number };
+/** Two components of the unit vector toward the sun. The third, east-west, is parallel to the array. */
+export type SunDirection = { cosZenith: number; equatorwardComponent: number };
 
 export function convertToRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
@@ -57,27 +58,21 @@ export function computeMeanSolarDay({
   return computeSolarDay({ latitudeDeg, dayOfYear: MEAN_DAYS_OF_YEAR[month - 1] });
 }
 
-/** Negative while the sun is below the horizon. */
-export function computeCosZenith({ latitudeRad, declinationRad, hourAngleRad }: SunAngles): number {
-  return (
-    Math.sin(latitudeRad) * Math.sin(declinationRad) +
-    Math.cos(latitudeRad) * Math.cos(declinationRad) * Math.cos(hourAngleRad)
-  );
-}
-
 /** The azimuth that faces the equator: 0 is north, and 180, also used at latitude 0, is south. */
 export function selectAzimuthDeg(latitudeDeg: number): 0 | 180 {
   return latitudeDeg < 0 ? 0 : 180;
 }
 
-/**
- * For a plane that faces the equator, which is parallel to the level surface `tiltRad` nearer to the equator.
- * Negative while the sun is behind the plane.
- */
-export function computeCosIncidence(
-  { latitudeRad, declinationRad, hourAngleRad }: SunAngles,
-  tiltRad: number,
-): number {
-  const parallelLatitudeRad = latitudeRad < 0 ? latitudeRad + tiltRad : latitudeRad - tiltRad;
-  return computeCosZenith({ latitudeRad: parallelLatitudeRad, declinationRad, hourAngleRad });
+export function computeSunDirection(
+  { latitudeRad, declinationRad }: Pick<SolarDay, 'latitudeRad' | 'declinationRad'>,
+  hourAngleRad: number,
+): SunDirection {
+  const polarComponent = Math.sin(declinationRad);
+  const meridianComponent = Math.cos(declinationRad) * Math.cos(hourAngleRad);
+  const southwardComponent =
+    Math.sin(latitudeRad) * meridianComponent - Math.cos(latitudeRad) * polarComponent;
+  return {
+    cosZenith: Math.sin(latitudeRad) * polarComponent + Math.cos(latitudeRad) * meridianComponent,
+    equatorwardComponent: latitudeRad < 0 ? -southwardComponent : southwardComponent,
+  };
 }
