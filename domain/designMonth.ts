@@ -33,10 +33,9 @@ export function findCriticalMonth(input: SeasonInput, region: Region): number {
 
 /** The fraction of a crop's critical-month demand that the design flow of the lowest-sun month supplies. */
 export function computeCriticalMonthCoverage(input: SeasonInput, region: Region): number {
-  return (
-    computeEt0PerSunHour(region, findLowestSunMonth(region)) /
-    computeEt0PerSunHour(region, findCriticalMonth(input, region))
-  );
+  const criticalEt0PerSunHour = computeEt0PerSunHour(region, findCriticalMonth(input, region));
+  if (criticalEt0PerSunHour === 0) return 1;
+  return computeEt0PerSunHour(region, findLowestSunMonth(region)) / criticalEt0PerSunHour;
 }
 
 /** `lowest` becomes `critical` for a crop that is not irrigated in the lowest-sun month. */

@@ -4,6 +4,7 @@ import { WARNING_CODES, type SizingResult, type WarningCode } from '../types/siz
 import type { PipeHydraulics } from './hydraulics';
 import { exceedsRating } from './pipeAdvice';
 import { getPipeRatingBar } from './pipeCatalog';
+import { removeFloatingPointError } from './rounding';
 
 const HIGH_LOSS_FRACTION = 0.2;
 const HIGH_LOSS_MIN_M = 2;
@@ -12,11 +13,12 @@ type OperatingPoint = PipeHydraulics & Pick<SizingResult, 'flowM3h' | 'pumpKw' |
 
 export function listWarnings(input: HydraulicsInput, point: OperatingPoint): WarningCode[] {
   const lossM = point.frictionM + point.minorLossM;
+  const flowM3h = removeFloatingPointError(point.flowM3h);
   const isRaised: Record<WarningCode, boolean> = {
     outsidePreliminaryRange: point.pumpClass === 'outOfRange' || point.pumpKw > MAX_PUMP_KW,
     pipeOverpressure: exceedsRating(point.pressureBar, getPipeRatingBar(input)),
     exceedsWellYield:
-      input.sourceType === 'borehole' && input.wellYieldM3h !== null && point.flowM3h > input.wellYieldM3h,
+      input.sourceType === 'borehole' && input.wellYieldM3h !== null && flowM3h > input.wellYieldM3h,
     highVelocity: point.velocityMs > MAX_VELOCITY_MS,
     highFriction: lossM > HIGH_LOSS_FRACTION * point.nonFrictionHeadM && lossM > HIGH_LOSS_MIN_M,
     lowVelocity: point.velocityMs < MIN_VELOCITY_MS,
