@@ -1,4 +1,4 @@
-import type { DemandMethod, HydraulicsInput } from '../types/project';
+import type { DemandInput, DemandMethod, HydraulicsInput } from '../types/project';
 
 export const DEFAULT_HYDRAULICS = {
   sourceType: 'borehole',
@@ -15,3 +15,14 @@ export const DEFAULT_HYDRAULICS = {
 
 /** A crop needs less storage than people or animals, because the soil holds water. */
 export const DEFAULT_STORAGE_DAYS: Record<DemandMethod, number> = { direct: 3, livestock: 3, crop: 1 };
+
+/** The values of the demand fields that the selected method does not use. */
+export const EMPTY_DEMAND: Omit<DemandInput, 'demandMethod'> = {
+  directVolumeM3: null,
+  livestockLines: [],
+  cropType: null,
+  cropKc: null,
+  cropAreaHa: null,
+  irrigationMethod: null,
+  irrigationMonths: [],
+};

@@ -30,6 +30,7 @@ export const colors = {
   chartDeficit: '#FCA5A5',
 
   backdrop: 'rgba(0, 0, 0, 0.72)',
+  shadow: 'rgba(0, 0, 0, 0.4)',
   rippleOnDark: 'rgba(255, 255, 255, 0.16)',
   rippleOnLight: 'rgba(0, 0, 0, 0.12)',
   transparent: 'transparent',
@@ -92,3 +93,5 @@ export const sizes = {
   rule: 2,
   maxContentWidth: 600,
 } as const;
+
+export const MOTION_DURATION_MS = 200;

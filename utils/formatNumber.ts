@@ -1,0 +1,34 @@
+import { i18n } from '@/i18n/translate';
+import type { DecimalSeparator, Language } from '@/types/settings';
+
+export const NO_BREAK_SPACE = '\u00A0';
+
+export type Separators = { decimalSeparator: DecimalSeparator; groupSeparator: string };
+
+type NumberFormat = Separators & { decimals: number; trimsZeros?: boolean };
+
+/** Spanish-speaking countries use both decimal marks, so Spanish follows the device. */
+export function selectSeparators(language: Language, deviceDecimalSeparator: string | null): Separators {
+  switch (language) {
+    case 'en':
+      return { decimalSeparator: '.', groupSeparator: ',' };
+    case 'pt':
+      return { decimalSeparator: ',', groupSeparator: '.' };
+    case 'es':
+      return { decimalSeparator: deviceDecimalSeparator === ',' ? ',' : '.', groupSeparator: NO_BREAK_SPACE };
+  }
+}
+
+export function formatNumber(value: number, format: NumberFormat): string {
+  return i18n.formatNumber(value, {
+    precision: format.decimals,
+    separator: format.decimalSeparator,
+    delimiter: format.groupSeparator,
+    stripInsignificantZeros: format.trimsZeros ?? false,
+  });
+}
+
+/** The decimals that show `significantDigits` of `value`. Zero or negative when the integer part has enough. */
+export function countDecimals(value: number, significantDigits: number): number {
+  return value === 0 ? 0 : significantDigits - 1 - Math.floor(Math.log10(Math.abs(value)));
+}

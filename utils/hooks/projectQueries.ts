@@ -1,0 +1,54 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { MOTION_DURATION_MS } from '@/constants/theme';
+import { useServices } from '@/contexts/ServicesContext';
+import type { ProjectList } from '@/services/ProjectStore';
+import type { Project } from '@/types/project';
+
+const PROJECT_LIST_KEY = ['projectList'];
+
+function buildProjectKey(id: string): string[] {
+  return ['project', id];
+}
+
+export function useProjectList(): UseQueryResult<ProjectList> {
+  const { projectStore } = useServices();
+  return useQuery({ queryKey: PROJECT_LIST_KEY, queryFn: () => projectStore.listProjects() });
+}
+
+export function useProject(id: string): UseQueryResult<Project | null> {
+  const { projectStore } = useServices();
+  return useQuery({ queryKey: buildProjectKey(id), queryFn: () => projectStore.getProject(id) });
+}
+
+export function useSaveProject(onSaved: (project: Project) => void): UseMutationResult<void, Error, Project> {
+  const { projectStore } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (project) => projectStore.saveProject(project),
+    onSuccess: (_, project) => {
+      queryClient.setQueryData(buildProjectKey(project.id), project);
+      void queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
+      onSaved(project);
+    },
+  });
+}
+
+export function useDeleteProject(): UseMutationResult<void, Error, string> {
+  const { projectStore } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id) => projectStore.deleteProject(id),
+    onSuccess: async (_, id) => {
+      // The list collapses the row while this mutation is pending.
+      await new Promise((resolve) => setTimeout(resolve, MOTION_DURATION_MS));
+      await queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
+      await queryClient.invalidateQueries({ queryKey: buildProjectKey(id), refetchType: 'none' });
+    },
+  });
+}

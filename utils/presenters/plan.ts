@@ -1,0 +1,87 @@
+import { MONTHS } from '@/constants/months';
+import { listDeficitMonths, listDemandMonths } from '@/domain/coverage';
+import type { Localizer } from '@/i18n/localizer';
+import type { ProjectInput } from '@/types/project';
+import type { InstallationPlan } from '@/types/sizingResult';
+import { joinPhrases } from './detail';
+import { formatChosenPipe } from './pipe';
+
+export type Instruction = { title: string; description: string };
+
+export type Installation = Record<'panels' | 'orientation' | 'tank' | 'pipe', Instruction>;
+
+type Coverage = { hasDeficit: boolean; phrase: string; sentence: string };
+
+export function getFacing({ azimuthDeg }: InstallationPlan): 'north' | 'south' {
+  return azimuthDeg === 0 ? 'north' : 'south';
+}
+
+export function describeCoverage(
+  plan: InstallationPlan,
+  { t, formatList, formatMonth }: Localizer,
+): Coverage {
+  const deficitMonths = listDeficitMonths(plan);
+  if (deficitMonths.length > 0) {
+    return {
+      hasDeficit: true,
+      phrase: t('coverage.deficit.phrase', { count: deficitMonths.length }),
+      sentence: t('coverage.deficit.sentence', { months: formatList(deficitMonths.map(formatMonth)) }),
+    };
+  }
+  const period = listDemandMonths(plan).length === MONTHS.length ? 'year' : 'season';
+  return {
+    hasDeficit: false,
+    phrase: t(`coverage.${period}.phrase`),
+    sentence: t(`coverage.${period}.sentence`),
+  };
+}
+
+/** The line under the array: how many panels to buy. */
+export function describePanels(panelWp: number, plan: InstallationPlan, localizer: Localizer): Instruction {
+  const { t, formatQuantity } = localizer;
+  const addedCount = plan.panelCount - plan.minimumPanelCount;
+  const coverage = describeCoverage(plan, localizer);
+  return {
+    title: t('plan.install', { count: plan.panelCount, power: formatQuantity(panelWp, 'panelPower') }),
+    description: joinPhrases([
+      formatQuantity(plan.panelCount * panelWp, 'arrayPower'),
+      addedCount > 0 ? t('plan.addedPhrase', { count: addedCount }) : null,
+      addedCount === 0 || coverage.hasDeficit ? coverage.phrase : null,
+    ]),
+  };
+}
+
+export function describeInstallation(
+  input: ProjectInput,
+  plan: InstallationPlan,
+  localizer: Localizer,
+): Installation {
+  const { t, formatQuantity, formatMagnitude } = localizer;
+  const addedCount = plan.panelCount - plan.minimumPanelCount;
+  const totalPower = formatQuantity(plan.panelCount * input.panelWp, 'arrayPower');
+  return {
+    panels: {
+      title: t('plan.total', { count: plan.panelCount, power: totalPower }),
+      description: addedCount > 0 ? t('plan.addedReason', { count: addedCount }) : t('plan.noneAdded'),
+    },
+    orientation: {
+      title: t(`plan.orientation.${getFacing(plan)}`, { tilt: plan.tiltDeg }),
+      description: t('plan.shade'),
+    },
+    tank: {
+      title: t('plan.tank', { volume: formatQuantity(plan.tankVolumeM3, 'volume') }),
+      description: t('plan.storage', {
+        count: input.storageDays,
+        days: formatMagnitude(input.storageDays, 'days'),
+      }),
+    },
+    pipe: {
+      title: t('plan.pipeRating', { pressure: formatQuantity(plan.pipePressureBar, 'pressure') }),
+      description: t('plan.pipe', {
+        length: formatQuantity(input.pipeLengthM, 'length'),
+        material: t(`pipeMaterials.${input.pipeMaterial}`),
+        size: formatChosenPipe(input, localizer),
+      }),
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { UNITS, type QuantityKind } from '@/constants/units';
+import { removeFloatingPointError } from '@/domain/rounding';
+import type { InputFormat } from '@/types/settings';
+import { countDecimals, formatNumber } from './formatNumber';
+import { parseDecimal, type ParseResult } from './parseDecimal';
+import { parseInteger } from './parseInteger';
+
+const INPUT_MIN_DECIMALS = 2;
+const INPUT_MIN_SIGNIFICANT_DIGITS = 4;
+
+/** Reads text in the shown unit and returns the metric value. */
+export function parseQuantity(text: string, kind: QuantityKind, format: InputFormat): ParseResult {
+  const result = kind === 'count' ? parseInteger(text) : parseDecimal(text, format.decimalSeparator);
+  if ('error' in result) return result;
+  return { value: removeFloatingPointError(result.value / UNITS[kind][format.unitSystem].factor) };
+}
+
+/** The text that prefills a field with a metric `value`: in the shown unit, without grouping or trailing zeros. */
+export function formatInputValue(value: number, kind: QuantityKind, format: InputFormat): string {
+  const shownValue = value * UNITS[kind][format.unitSystem].factor;
+  return formatNumber(shownValue, {
+    decimals: Math.max(INPUT_MIN_DECIMALS, countDecimals(shownValue, INPUT_MIN_SIGNIFICANT_DIGITS)),
+    decimalSeparator: format.decimalSeparator,
+    groupSeparator: '',
+    trimsZeros: true,
+  });
+}
