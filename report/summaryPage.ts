@@ -1,0 +1,168 @@
+import { buildHeadBarSvg } from '@/graphics/buildHeadBarSvg';
+import { buildLogoSvg } from '@/graphics/buildLogoSvg';
+import { buildSchematicSvg } from '@/graphics/buildSchematicSvg';
+import { buildSupplyChart } from '@/graphics/monthlyCharts';
+import type { Localizer } from '@/i18n/localizer';
+import type { Project } from '@/types/project';
+import type { ReportAuthor } from '@/types/settings';
+import type { InstallationPlan } from '@/types/sizingResult';
+import { describeClimate, listKeyFigures } from '@/utils/presenters/designPoint';
+import { joinPhrases } from '@/utils/presenters/detail';
+import { describeHeadComponents } from '@/utils/presenters/head';
+import { formatRatedPipeSize } from '@/utils/presenters/pipe';
+import { describeCoverage, describeInstallation } from '@/utils/presenters/plan';
+import { describePumpNotes, formatDutyPoint } from '@/utils/presenters/pump';
+import { describeSchematic } from '@/utils/presenters/schematic';
+import { formatTownAndDivision } from '@/utils/presenters/site';
+import { describeWarnings } from '@/utils/presenters/warnings';
+import { buildColumns, buildDetailTable, buildSection } from './layout';
+import { markup, trustMarkup, type Markup } from './markup';
+
+const SUPPLY_CHART_FRAME = { width: 700, height: 104, medium: 'print' } as const;
+const HEAD_BAR_WIDTH = 420;
+
+export type ReportSubject = { project: Project; author: ReportAuthor; date: Date };
+
+function buildAuthor({ businessName, phone }: ReportAuthor, { t }: Localizer): Markup | null {
+  if (businessName.trim() === '' && phone.trim() === '') return null;
+  return markup`<div class="author">
+    <p class="secondary">${t('report.preparedBy')}</p><b>${businessName}</b><p class="secondary">${phone}</p>
+  </div>`;
+}
+
+function buildHeader(
+  { project: { input, region }, author, date }: ReportSubject,
+  localizer: Localizer,
+): Markup {
+  const { t, formatDate } = localizer;
+  const location = `${formatTownAndDivision(region, localizer)}, ${t(`countries.${region.countryCode}`)}`;
+  const subtitle = joinPhrases([t('report.title'), location, formatDate(date, 'long')]);
+  return markup`<header>
+    <div class="logo">${trustMarkup(buildLogoSvg())}</div>
+    <div class="title"><h1>${input.name}</h1><p class="secondary">${subtitle}</p></div>
+    ${buildAuthor(author, localizer)}
+  </header>`;
+}
+
+function buildHeadline(headline: {
+  label: string;
+  figure: string;
+  caption: string;
+  isAccented?: boolean;
+}): Markup {
+  const { label, figure, caption, isAccented } = headline;
+  return markup`<div class="headline ${isAccented ? 'accent' : ''}"><b>${label}</b><p class="figure">${figure}</p><p>${caption}</p></div>`;
+}
+
+function buildArrayHeadline({ input, result }: Project, { t, formatQuantity }: Localizer): Markup {
+  const plan = result.installationPlan;
+  const wp = formatQuantity(result.arrayWp, 'arrayPower');
+  const kwp = formatQuantity(result.arrayWp, 'arrayPowerInKwp');
+  if (!plan) return buildHeadline({ label: t('results.array'), figure: kwp, caption: wp });
+
+  return buildHeadline({
+    label: t('report.panels'),
+    figure: `${plan.panelCount} × ${formatQuantity(input.panelWp, 'panelPower')}`,
+    caption: t('report.minimumArray', { wp, kwp }),
+    isAccented: true,
+  });
+}
+
+function buildHeadlines(project: Project, localizer: Localizer): Markup {
+  const { t, formatQuantity, formatMonthLabel } = localizer;
+  const { result } = project;
+  const plan = result.installationPlan;
+  const pump = buildHeadline({
+    label: t(`pumpClasses.${result.pumpClass}.name`),
+    figure: formatQuantity(result.pumpKw, 'power'),
+    caption: joinPhrases([formatQuantity(result.pumpHp, 'horsepower'), formatDutyPoint(result, localizer)]),
+  });
+  const water = buildHeadline({
+    label: t('figures.waterNeeded'),
+    figure: formatQuantity(result.dailyVolumeM3, 'dailyVolume'),
+    caption: plan ? describeCoverage(plan, localizer).sentence : formatMonthLabel(result.usedMonth),
+  });
+  return markup`<div class="columns headlines">${buildArrayHeadline(project, localizer)}${pump}${water}</div>`;
+}
+
+function buildWarnings(project: Project, localizer: Localizer): Markup[] {
+  return describeWarnings(project, localizer).map(({ severity, title, message, recommendedSize }) => {
+    const advice =
+      recommendedSize &&
+      localizer.t('pipes.recommendation', { size: formatRatedPipeSize(recommendedSize, localizer) });
+    return markup`<p class="alert ${severity}"><b>${title}.</b> ${message} ${advice}</p>`;
+  });
+}
+
+function buildPumpRequest(project: Project, localizer: Localizer): Markup | null {
+  if (project.result.pumpClass === 'outOfRange') return null;
+  const notes = describePumpNotes(project, localizer).join(' ');
+  return markup`<p class="request">${localizer.t('pump.request')} <b>${formatDutyPoint(project.result, localizer)}</b>. ${notes}</p>`;
+}
+
+function buildSystemSection(project: Project, localizer: Localizer): Markup {
+  const svg = buildSchematicSvg(describeSchematic(project, localizer), 'print');
+  return buildSection(localizer.t('report.system'), markup`<div class="schematic">${trustMarkup(svg)}</div>`);
+}
+
+function buildDesignPointSection({ input, result }: Project, localizer: Localizer): Markup {
+  const { t, formatMonthLabel, formatQuantity } = localizer;
+  const designMonth = t(`designMonth.${input.designMonthMode}.month`, {
+    month: formatMonthLabel(result.usedMonth),
+  });
+  const table = buildDetailTable([
+    { label: t('designMonth.label'), value: designMonth },
+    ...describeClimate(result, localizer),
+    ...listKeyFigures(result).map(({ name, value, kind }) => ({
+      label: t(`figures.${name}`),
+      value: formatQuantity(value, kind),
+    })),
+  ]);
+  return buildSection(t('report.designPoint'), markup`<div class="design-point">${table}</div>`);
+}
+
+function buildSupplySection({ result }: Project, plan: InstallationPlan, localizer: Localizer): Markup {
+  const { svg, subtitle, legend } = buildSupplyChart(
+    { plan, designMonth: result.usedMonth },
+    SUPPLY_CHART_FRAME,
+    localizer,
+  );
+  const legendItems = legend.map(
+    ({ swatchSvg, label }) => markup`<span>${trustMarkup(swatchSvg)}${label}</span>`,
+  );
+  return buildSection(
+    localizer.t('supply.title'),
+    markup`${trustMarkup(svg)}<div class="legend">${legendItems}<p>${subtitle}</p></div>`,
+  );
+}
+
+function buildHeadSection(project: Project, localizer: Localizer): Markup {
+  const components = describeHeadComponents(project, localizer);
+  const title = `${localizer.t('head.total')}: ${localizer.formatQuantity(project.result.tdhM, 'head')}`;
+  const bar = trustMarkup(buildHeadBarSvg(components, HEAD_BAR_WIDTH));
+  return buildSection(title, markup`<div class="head-bar">${bar}</div>${buildDetailTable(components)}`);
+}
+
+function buildInstallationSection({ input }: Project, plan: InstallationPlan, localizer: Localizer): Markup {
+  const instructions = Object.values(describeInstallation(input, plan, localizer)).map(
+    ({ title, description }) =>
+      markup`<p class="instruction"><b>${title}.</b> <span class="secondary">${description}</span></p>`,
+  );
+  return buildSection(localizer.t('report.installation'), markup`${instructions}`);
+}
+
+/** Page 1, for the client. */
+export function buildSummaryPage(subject: ReportSubject, localizer: Localizer): Markup {
+  const { t } = localizer;
+  const { project } = subject;
+  const plan = project.result.installationPlan;
+  return markup`
+    ${buildHeader(subject, localizer)}
+    ${buildHeadlines(project, localizer)}
+    ${buildWarnings(project, localizer)}
+    ${buildPumpRequest(project, localizer)}
+    ${buildColumns([buildSystemSection(project, localizer), buildDesignPointSection(project, localizer)])}
+    ${plan && buildSupplySection(project, plan, localizer)}
+    ${buildColumns([buildHeadSection(project, localizer), plan && buildInstallationSection(project, plan, localizer)])}
+    <footer><b>${t('disclaimer.title')}.</b> ${t('disclaimer.message')} ${t('report.footer')}</footer>`;
+}
