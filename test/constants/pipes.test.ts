@@ -1,0 +1,36 @@
+import { INPUT_RANGES } from '@/constants/limits';
+import { PIPE_SERIES } from '@/constants/pipes';
+import { isWithinRange } from '@/domain/ranges';
+
+const PIPE_SIZES = PIPE_SERIES.flatMap((series) => series.sizes);
+
+describe('PIPE_SERIES', () => {
+  it('gives every size a unique id', () => {
+    expect(new Set(PIPE_SIZES.map(({ id }) => id)).size).toBe(PIPE_SIZES.length);
+  });
+
+  it.each(PIPE_SERIES)('lists the bores of $id in ascending order', ({ sizes }) => {
+    const boresMm = sizes.map((size) => size.innerDiameterMm);
+
+    expect(boresMm).toEqual([...boresMm].sort((first, second) => first - second));
+  });
+
+  it('has only bores that the diameter field accepts', () => {
+    expect(
+      PIPE_SIZES.filter((size) => !isWithinRange(size.innerDiameterMm, INPUT_RANGES.pipeDiameterMm)),
+    ).toEqual([]);
+  });
+
+  it.each([
+    ['pe100Sdr11', 11],
+    ['pe100Sdr17', 17],
+  ])('gives %s a wall of 1/%i of the outer diameter', (seriesId, dimensionRatio) => {
+    const wallErrorsMm = PIPE_SIZES.filter((size) => size.seriesId === seriesId).map(
+      ({ nominalSize, innerDiameterMm }) =>
+        Math.abs((nominalSize - innerDiameterMm) / 2 - nominalSize / dimensionRatio),
+    );
+
+    // The dimension ratio is nominal, and ISO 4427 rounds each wall up.
+    expect(Math.max(...wallErrorsMm)).toBeLessThan(0.2);
+  });
+});
