@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { AppText } from './AppText';
+import type { IconComponent } from './icons';
+
+const VARIANTS = {
+  primary: {
+    background: colors.accent,
+    border: colors.accent,
+    text: colors.cardText,
+    ripple: colors.rippleOnLight,
+  },
+  secondary: {
+    background: colors.surface,
+    border: colors.surfaceBorder,
+    text: colors.text,
+    ripple: colors.rippleOnDark,
+  },
+  accented: {
+    background: colors.surface,
+    border: colors.surfaceBorder,
+    text: colors.accent,
+    ripple: colors.rippleOnDark,
+  },
+  light: {
+    background: colors.cardField,
+    border: colors.cardField,
+    text: colors.cardText,
+    ripple: colors.rippleOnLight,
+  },
+  destructive: {
+    background: colors.destructive,
+    border: colors.destructive,
+    text: colors.text,
+    ripple: colors.rippleOnDark,
+  },
+  disabled: {
+    background: colors.surfaceRaised,
+    border: colors.surfaceRaised,
+    text: colors.textMuted,
+    ripple: colors.transparent,
+  },
+};
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
+  icon?: IconComponent;
+  trailingIcon?: IconComponent;
+  isDisabled?: boolean;
+  /** Shows progress and ignores presses. */
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Built on Paper's TouchableRipple, because Paper's Button truncates its label to one line. */
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon: Icon,
+  trailingIcon: TrailingIcon,
+  isDisabled = false,
+  isBusy = false,
+  style,
+}: Props): ReactElement {
+  const { background, border, text, ripple } = VARIANTS[isDisabled ? 'disabled' : variant];
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      accessibilityLabel={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      rippleColor={ripple}
+      style={[styles.button, { backgroundColor: background, borderColor: border }, style]}
+    >
+      <View style={styles.content}>
+        {isBusy && <ActivityIndicator color={text} />}
+        {Icon && !isBusy && <Icon size={sizes.icon} color={text} />}
+        <AppText variant="title" color={text} style={styles.label}>
+          {label}
+        </AppText>
+        {TrailingIcon && <TrailingIcon size={sizes.icon} color={text} />}
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.control,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.small,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.small,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,30 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '@/constants/theme';
+
+/** Two fields fit side by side on a 360 dp phone, and stack on a narrower one. */
+export const FIELD_COLUMN_WIDTH = 156;
+
+type Props = {
+  children: ReactNode;
+  /** At the default font size. Without it, each column starts from the width of its content. */
+  minColumnWidth?: number;
+};
+
+/** Lays children side by side, and stacks them when the screen is narrow or the text is large. */
+export function Columns({ children, minColumnWidth }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = minColumnWidth ? minColumnWidth * fontScale : 'auto';
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => (
+        <View style={[styles.column, { flexBasis }]}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  column: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '@/constants/theme';
+import type { Detail } from '@/utils/presenters/detail';
+import { AppText } from './AppText';
+import { layoutStyles } from './layoutStyles';
+
+type Props = { details: Detail[] };
+
+export function DetailList({ details }: Props): ReactElement {
+  return (
+    <View style={styles.list}>
+      {details.map(({ label, value, color }) => (
+        <View key={label} accessible style={layoutStyles.spreadRow}>
+          <View style={styles.label}>
+            {color && <View style={[styles.swatch, { backgroundColor: color }]} />}
+            <AppText color={colors.cardText} style={layoutStyles.shrink}>
+              {label}
+            </AppText>
+          </View>
+          <AppText variant="label" color={colors.cardText}>
+            {value}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.small },
+  label: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.small },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+});

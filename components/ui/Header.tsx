@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { useLocalizer } from '@/contexts/LocalizerContext';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { layoutStyles } from './layoutStyles';
+
+/** The header does not scroll, so its text stops growing before it crowds out the content. */
+export const HEADER_MAX_FONT_SCALE = 1.4;
+
+/** A longer title, such as a 60-character project name, is set smaller. */
+const MAX_LARGE_TITLE_LENGTH = 24;
+
+type Props = {
+  title: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Replaces the yellow rule. */
+  rule?: ReactNode;
+};
+
+export function Header({ title, leading, trailing, rule }: Props): ReactElement {
+  return (
+    <View>
+      <View style={[layoutStyles.contentColumn, styles.bar]}>
+        {leading}
+        <AppText
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'header'}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          style={[layoutStyles.fill, !leading && styles.titleWithoutLeading]}
+        >
+          {title}
+        </AppText>
+        {trailing}
+      </View>
+      {rule ?? <View style={styles.rule} />}
+    </View>
+  );
+}
+
+export function BackButton(): ReactElement {
+  const { t } = useLocalizer();
+  return <IconButton label={t('common.back')} icon={ArrowLeft} onPress={router.back} />;
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    gap: spacing.tiny,
+    padding: spacing.tiny,
+  },
+  titleWithoutLeading: { paddingLeft: spacing.gap },
+  rule: { height: sizes.rule, backgroundColor: colors.accent },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '@/constants/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { IconDisc } from './IconDisc';
+import type { IconComponent } from './icons';
+import { layoutStyles } from './layoutStyles';
+
+type Props = { icon: IconComponent; message: string };
+
+/** Stands where a card will be once the user has entered what it needs. */
+export function PlaceholderCard({ icon, message }: Props): ReactElement {
+  return (
+    <Card variant="dark" style={styles.card}>
+      <IconDisc icon={icon} diameter={56} color={colors.textMuted} backgroundColor={colors.surfaceRaised} />
+      <AppText variant="help" color={colors.textSecondary} style={layoutStyles.centeredText}>
+        {message}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', justifyContent: 'center', minHeight: 164, padding: spacing.large },
+});

@@ -1,0 +1,57 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { useLocalizer } from '@/contexts/LocalizerContext';
+import { BareTextInput } from './BareTextInput';
+import { FieldBox } from './FieldBox';
+import { IconButton } from './IconButton';
+
+type Props = {
+  label: string;
+  query: string;
+  onChange: (query: string) => void;
+  isDark?: boolean;
+  autoFocus?: boolean;
+};
+
+export function SearchField({ label, query, onChange, isDark = false, autoFocus }: Props): ReactElement {
+  const { t } = useLocalizer();
+  const [isFocused, setIsFocused] = useState(false);
+  const secondaryColor = isDark ? colors.textSecondary : colors.cardTextSecondary;
+
+  return (
+    <FieldBox isFocused={isFocused} style={isDark && styles.darkBox}>
+      <Search size={sizes.icon} color={secondaryColor} style={styles.icon} />
+      <BareTextInput
+        role="searchbox"
+        accessibilityLabel={label}
+        placeholder={label}
+        placeholderTextColor={secondaryColor}
+        textColor={isDark ? colors.text : colors.cardText}
+        value={query}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        autoFocus={autoFocus}
+        autoCorrect={false}
+        autoCapitalize="none"
+        returnKeyType="search"
+      />
+      {query !== '' && (
+        <IconButton
+          label={t('common.clearSearch')}
+          icon={X}
+          isOnCard={!isDark}
+          onPress={() => onChange('')}
+        />
+      )}
+    </FieldBox>
+  );
+}
+
+const styles = StyleSheet.create({
+  darkBox: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.surfaceBorder },
+  icon: { marginLeft: spacing.gutter, marginRight: -spacing.small },
+});

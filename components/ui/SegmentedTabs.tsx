@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SegmentedButtons } from 'react-native-paper';
+import { colors, fonts, radii, sizes, spacing } from '@/constants/theme';
+import { useContentWidth } from '@/utils/hooks/useContentWidth';
+import type { IconComponent } from './icons';
+
+/** Segment widths at the default font size. Paper truncates labels, so narrower segments drop the icon, then stack. */
+const MIN_WIDTH_WITH_ICON = 112;
+const MIN_WIDTH_IN_ROW = 90;
+
+/** Paper pads each segment by a fixed 16 dp. A label may extend this far into that padding. */
+const LABEL_OVERFLOW = 12;
+const PAPER_VERTICAL_PADDING = 9;
+const LABEL_LINE_HEIGHT = 20;
+
+type Tab<Value> = { value: Value; label: string; icon?: IconComponent; isDisabled?: boolean };
+
+type Props<Value extends string> = { tabs: Tab<Value>[]; value: Value; onChange: (value: Value) => void };
+
+export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: Props<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const segmentWidth = useContentWidth() / tabs.length / fontScale;
+  const showsIcons = segmentWidth >= MIN_WIDTH_WITH_ICON;
+  const isStacked = segmentWidth < MIN_WIDTH_IN_ROW;
+
+  const buttons = tabs.map(({ icon, ...tab }) => ({
+    value: tab.value,
+    label: tab.label,
+    accessibilityLabel: tab.label,
+    disabled: tab.isDisabled,
+    icon: icon && showsIcons ? ({ color }: { color: string }) => renderIcon(icon, color) : undefined,
+    checkedColor: colors.cardText,
+    uncheckedColor: colors.text,
+    labelStyle: styles.label,
+    style: [
+      styles.segment,
+      isStacked && styles.stackedSegment,
+      tab.value === value && styles.selectedSegment,
+    ],
+  }));
+
+  return (
+    <SegmentedButtons
+      value={value}
+      onValueChange={onChange}
+      buttons={buttons}
+      theme={{ roundness: radii.inner / 5 }}
+      style={[styles.track, isStacked && styles.stackedTrack]}
+    />
+  );
+}
+
+function renderIcon(Icon: IconComponent, color: string): ReactElement {
+  return (
+    <View style={styles.icon}>
+      <Icon size={18} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    padding: spacing.tiny - 1,
+    borderWidth: 1,
+    borderColor: colors.surfaceBorder,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  stackedTrack: { flexDirection: 'column' },
+  segment: {
+    borderWidth: 0,
+    borderColor: colors.transparent,
+    borderTopLeftRadius: radii.inner,
+    borderTopRightRadius: radii.inner,
+    borderBottomLeftRadius: radii.inner,
+    borderBottomRightRadius: radii.inner,
+  },
+  stackedSegment: { flex: 0, flexBasis: 'auto' },
+  selectedSegment: { backgroundColor: colors.accent },
+  label: {
+    fontFamily: fonts.semiBold,
+    lineHeight: LABEL_LINE_HEIGHT,
+    paddingVertical: (sizes.touchTarget - LABEL_LINE_HEIGHT) / 2 - PAPER_VERTICAL_PADDING,
+    marginHorizontal: -LABEL_OVERFLOW,
+    maxWidth: sizes.maxContentWidth,
+  },
+  icon: { marginLeft: -LABEL_OVERFLOW, marginRight: LABEL_OVERFLOW },
+});

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { sizes, spacing } from '@/constants/theme';
+
+export const layoutStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  /** Lets text in a row wrap instead of overflowing. */
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  /** Two ends of a line; the second moves under the first when they do not fit. */
+  spreadRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+    rowGap: spacing.tiny,
+  },
+  stack: { gap: spacing.gap },
+  centeredText: { textAlign: 'center' },
+  /** Caps and centres content on a tablet. */
+  contentColumn: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+});
