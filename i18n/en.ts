@@ -482,6 +482,10 @@ export const en = {
     deficit: 'Falls short (!)',
   },
   coverage: {
+    well: {
+      phrase: 'if the well keeps up',
+      sentence: 'The panels are enough, but the well may not keep up.',
+    },
     year: { phrase: 'enough in all 12 months', sentence: 'Enough water in all 12 months.' },
     season: { phrase: 'enough in all your months', sentence: 'Enough water in every irrigation month.' },
     deficit: {

@@ -510,6 +510,10 @@ export const es: typeof en = {
     deficit: 'No alcanza (!)',
   },
   coverage: {
+    well: {
+      phrase: 'si el pozo da abasto',
+      sentence: 'Los paneles alcanzan, pero el pozo podría no dar abasto.',
+    },
     year: { phrase: 'alcanza los 12 meses', sentence: 'El agua alcanza los 12 meses.' },
     season: {
       phrase: 'alcanza en todos sus meses',

@@ -501,6 +501,7 @@ export const pt: typeof en = {
     deficit: 'Não basta (!)',
   },
   coverage: {
+    well: { phrase: 'se o poço der conta', sentence: 'Os painéis bastam, mas o poço pode não dar conta.' },
     year: { phrase: 'basta nos 12 meses', sentence: 'Água suficiente nos 12 meses.' },
     season: {
       phrase: 'basta em todos os seus meses',

@@ -80,7 +80,7 @@ function buildHeadlines(project: Project, localizer: Localizer): Markup {
   const water = buildHeadline({
     label: t('figures.waterNeeded'),
     figure: formatQuantity(result.dailyVolumeM3, 'dailyVolume'),
-    caption: plan ? describeCoverage(plan, localizer).sentence : formatMonthLabel(result.usedMonth),
+    caption: plan ? describeCoverage(project, plan, localizer).sentence : formatMonthLabel(result.usedMonth),
   });
   return markup`<div class="columns headlines">${buildArrayHeadline(project, localizer)}${pump}${water}</div>`;
 }

@@ -1,7 +1,7 @@
 import { MONTHS } from '@/constants/months';
 import { listDeficitMonths, listDemandMonths } from '@/domain/coverage';
 import type { Localizer } from '@/i18n/localizer';
-import type { ProjectInput } from '@/types/project';
+import type { Project, ProjectInput } from '@/types/project';
 import type { InstallationPlan } from '@/types/sizingResult';
 import { joinPhrases } from './detail';
 import { formatChosenPipe } from './pipe';
@@ -17,6 +17,7 @@ export function getFacing({ azimuthDeg }: InstallationPlan): 'north' | 'south' {
 }
 
 export function describeCoverage(
+  { result }: Project,
   plan: InstallationPlan,
   { t, formatList, formatMonth }: Localizer,
 ): Coverage {
@@ -28,6 +29,10 @@ export function describeCoverage(
       sentence: t('coverage.deficit.sentence', { months: formatList(deficitMonths.map(formatMonth)) }),
     };
   }
+  // The simulation assumes that the well keeps up with the pump.
+  if (result.warnings.includes('exceedsWellYield')) {
+    return { hasDeficit: true, phrase: t('coverage.well.phrase'), sentence: t('coverage.well.sentence') };
+  }
   const period = listDemandMonths(plan).length === MONTHS.length ? 'year' : 'season';
   return {
     hasDeficit: false,
@@ -37,10 +42,11 @@ export function describeCoverage(
 }
 
 /** The line under the array: how many panels to buy. */
-export function describePanels(panelWp: number, plan: InstallationPlan, localizer: Localizer): Instruction {
+export function describePanels(project: Project, plan: InstallationPlan, localizer: Localizer): Instruction {
   const { t, formatQuantity } = localizer;
   const addedCount = plan.panelCount - plan.minimumPanelCount;
-  const coverage = describeCoverage(plan, localizer);
+  const { panelWp } = project.input;
+  const coverage = describeCoverage(project, plan, localizer);
   return {
     title: t('plan.install', { count: plan.panelCount, power: formatQuantity(panelWp, 'panelPower') }),
     description: joinPhrases([

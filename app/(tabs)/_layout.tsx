@@ -1,0 +1,58 @@
+import { Tabs } from 'expo-router/js-tabs';
+import Settings from 'lucide-react-native/icons/settings';
+import SolarPanel from 'lucide-react-native/icons/solar-panel';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, spacing, typography } from '@/constants/theme';
+import { useLocalizer } from '@/contexts/LocalizerContext';
+
+const TAB_BAR_HEIGHT_WITHOUT_LABEL = 48;
+
+export default function TabsLayout(): ReactElement {
+  const { t } = useLocalizer();
+  const { fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const height = TAB_BAR_HEIGHT_WITHOUT_LABEL + typography.badge.lineHeight * fontScale + insets.bottom;
+
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.tabBar, { height }],
+      }}
+    >
+      <Tabs.Screen
+        name="index"
+        options={{
+          title: t('projects.title'),
+          tabBarAccessibilityLabel: t('projects.title'),
+          tabBarIcon: ({ color }) => <SolarPanel size={sizes.iconLarge} color={color} />,
+        }}
+      />
+      <Tabs.Screen
+        name="settings"
+        options={{
+          title: t('settings.title'),
+          tabBarAccessibilityLabel: t('settings.title'),
+          tabBarIcon: ({ color }) => <Settings size={sizes.iconLarge} color={color} />,
+        }}
+      />
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: {
+    paddingTop: spacing.tiny,
+    borderTopWidth: sizes.rule,
+    borderColor: colors.accent,
+    backgroundColor: colors.background,
+  },
+  // The navigator's own fontWeight would make Android replace the loaded family.
+  label: { ...typography.badge, fontWeight: 'normal' },
+});

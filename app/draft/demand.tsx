@@ -1,0 +1,1 @@
+export { DemandScreen as default } from '@/components/demand/DemandScreen';

@@ -1,0 +1,1 @@
+export { HydraulicsScreen as default } from '@/components/hydraulics/HydraulicsScreen';

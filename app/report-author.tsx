@@ -1,0 +1,1 @@
+export { ReportAuthorScreen as default } from '@/components/settings/ReportAuthorScreen';

@@ -1,0 +1,55 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useQuery } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { useDraftStore } from '@/contexts/DraftContext';
+import { useLocalizer } from '@/contexts/LocalizerContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useSettings } from '@/contexts/SettingsContext';
+import { NewerSchemaError } from '@/services/ProjectStore';
+import { BrandHeader } from './BrandHeader';
+
+type Props = { children: ReactNode };
+
+/** Holds the splash screen until the fonts, the settings, the database and the draft are ready. */
+export function LaunchGate({ children }: Props): ReactNode {
+  const { t } = useLocalizer();
+  const { projectStore } = useServices();
+  const draftStore = useDraftStore();
+  const { isReady: areSettingsReady } = useSettings();
+  const [areFontsLoaded, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_500Medium,
+    Inter_600SemiBold,
+    Inter_700Bold,
+  });
+  const storageQuery = useQuery({
+    queryKey: ['storageOpened'],
+    queryFn: () => Promise.all([projectStore.open(), draftStore.getState().restoreDraft()]),
+  });
+  const isSettled = (areFontsLoaded || fontError !== null) && areSettingsReady && !storageQuery.isPending;
+
+  useEffect(() => {
+    if (isSettled) hideSplashScreen();
+  }, [isSettled]);
+
+  if (!isSettled) return null;
+  if (storageQuery.isSuccess) return children;
+
+  const failure = storageQuery.error instanceof NewerSchemaError ? 'newerDatabase' : 'openDatabase';
+  return (
+    <Screen header={<BrandHeader />}>
+      <ErrorState
+        title={t(`errors.${failure}.title`)}
+        message={t(`errors.${failure}.message`)}
+        onRetry={storageQuery.refetch}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ProjectLoader } from '@/components/results/ProjectLoader';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { BackButton, Header } from '@/components/ui/Header';
+import { OperationErrorBanner } from '@/components/ui/OperationErrorBanner';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import { colors, spacing } from '@/constants/theme';
+import { useLocalizer } from '@/contexts/LocalizerContext';
+import type { Project } from '@/types/project';
+import { useSaveProject } from '@/utils/hooks/projectQueries';
+import { describeIrrigationComparison, describeMonthComparison } from '@/utils/presenters/comparison';
+import { reviseProject } from '@/utils/projects';
+import { CompareRow } from './CompareRow';
+
+const TABS = ['month', 'irrigation'] as const;
+type Tab = (typeof TABS)[number];
+
+function ProjectComparison({ project }: { project: Project }): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const saveMutation = useSaveProject(() => router.dismissTo(`/projects/${project.id}`));
+  const [tab, setTab] = useState<Tab>('month');
+  const [selectedTitle, setSelectedTitle] = useState<string | null>(null);
+
+  const { introduction, rows } = useMemo(
+    () =>
+      tab === 'month'
+        ? describeMonthComparison(project, localizer)
+        : describeIrrigationComparison(project, localizer),
+    [tab, project, localizer],
+  );
+  const chosenRow = rows.find((row) => row.title === selectedTitle && !row.isCurrent);
+  const maxWp = Math.max(...rows.filter((row) => row.isValid).map((row) => row.result.arrayWp));
+
+  const footer = (
+    <>
+      {saveMutation.isError && <OperationErrorBanner operation="reviseProject" />}
+      <Button
+        label={chosenRow?.actionLabel ?? t('compare.useThis')}
+        isDisabled={!chosenRow}
+        isBusy={saveMutation.isPending}
+        onPress={() => chosenRow && saveMutation.mutate(reviseProject(project, chosenRow.input))}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<Header title={t('compare.title')} leading={<BackButton />} />} footer={footer}>
+      {project.input.demandMethod === 'crop' && (
+        <SegmentedTabs
+          tabs={TABS.map((value) => ({ value, label: t(`compare.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      )}
+      <AppText variant="help" color={colors.textSecondary}>
+        {introduction}
+      </AppText>
+      <Card style={styles.card}>
+        {rows.map((row) => (
+          <CompareRow
+            key={row.title}
+            row={row}
+            currentWp={project.result.arrayWp}
+            maxWp={maxWp}
+            isSelected={chosenRow ? row === chosenRow : row.isCurrent}
+            onPress={() => setSelectedTitle(row.title)}
+          />
+        ))}
+      </Card>
+    </Screen>
+  );
+}
+
+export function CompareScreen(): ReactElement {
+  return <ProjectLoader renderProject={(project) => <ProjectComparison project={project} />} />;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.small, padding: spacing.gap },
+});

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { SearchField } from '@/components/ui/SearchField';
+import { SelectField } from '@/components/ui/SelectField';
+import { StatusMessage } from '@/components/ui/StatusMessage';
+import { colors, spacing } from '@/constants/theme';
+import { useLocalizer } from '@/contexts/LocalizerContext';
+import { searchRegions, type CountryRegions, type RegionIndexEntry } from '@/utils/regionSearch';
+import { sortByLabel } from '@/utils/text';
+import { RegionRow } from './RegionRow';
+
+const ALL_DIVISIONS = 'all';
+
+type Props = CountryRegions & {
+  selectedRegionId: string | undefined;
+  onSelect: (entry: RegionIndexEntry) => void;
+};
+
+export function RegionSearch({ divisions, regionIndex, selectedRegionId, onSelect }: Props): ReactElement {
+  const { t, language } = useLocalizer();
+  const insets = useSafeAreaInsets();
+  const [query, setQuery] = useState('');
+  const [divisionId, setDivisionId] = useState<string | null>(null);
+  const matches = searchRegions(regionIndex, { query, divisionId });
+  const divisionOptions = useMemo(
+    () => sortByLabel(divisions.map(({ id, name }) => ({ value: id, label: name[language] }))),
+    [divisions, language],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <SelectField
+        label={t('region.division')}
+        options={[{ value: ALL_DIVISIONS, label: t('region.allDivisions') }, ...divisionOptions]}
+        value={divisionId ?? ALL_DIVISIONS}
+        onChange={(value) => setDivisionId(value === ALL_DIVISIONS ? null : value)}
+      />
+      <SearchField label={t('region.search')} query={query} onChange={setQuery} autoFocus />
+      {/* While the user types, the keyboard leaves little room, and the matches need it. */}
+      {query === '' && (
+        <AppText variant="help" color={colors.textSecondary}>
+          {t('region.help')}
+        </AppText>
+      )}
+    </View>
+  );
+
+  const noMatch = (
+    <View style={styles.noMatch}>
+      <StatusMessage icon={MapPinOff} title={t('region.noMatch.title')} message={t('region.noMatch.message')}>
+        {divisionId !== null && (
+          <Button label={t('region.searchCountry')} variant="accented" onPress={() => setDivisionId(null)} />
+        )}
+      </StatusMessage>
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={matches}
+      keyExtractor={(entry) => entry.region.id}
+      renderItem={({ item, index }) => (
+        <RegionRow
+          entry={item}
+          isSelected={item.region.id === selectedRegionId}
+          isFirst={index === 0}
+          isLast={index === matches.length - 1}
+          onSelect={onSelect}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={noMatch}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ padding: spacing.gutter, paddingBottom: spacing.gutter + insets.bottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.gap, paddingBottom: spacing.gap },
+  noMatch: { paddingTop: spacing.gap },
+});
