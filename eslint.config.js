@@ -43,7 +43,7 @@ const DEVICE_SERVICE_IMPORTS = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['build/', '**/.expo/', 'android/', 'ios/']),
+  globalIgnores(['build/', 'dev/dist/', '**/.expo/', 'android/', 'ios/']),
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
@@ -106,5 +106,6 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['dev/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['test/**'], ...jestPlugin.configs['flat/recommended'] },
 ]);

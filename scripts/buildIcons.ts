@@ -3,7 +3,7 @@ import path from 'node:path';
 import { colors } from '@/constants/theme';
 import { buildLogoSvg } from '@/graphics/buildLogoSvg';
 
-import { launchChromium } from './launchChromium';
+import { launchChromium } from './browser/launchChromium';
 
 const OUTPUT_DIRECTORY = 'assets/images';
 const IMAGE_SIZE_PX = 1024;

@@ -1,0 +1,111 @@
+import type { CropType } from '@/constants/crops';
+import type { AppPage } from '../browser/AppPage';
+import type { ScreenState } from './ScreenState';
+
+type Step = (app: AppPage) => Promise<void>;
+
+function chainSteps(...steps: Step[]): Step {
+  return async (app) => {
+    for (const step of steps) await step(app);
+  };
+}
+
+const openSite: Step = (app) => app.press(app.t('projects.new'));
+const fillSite: Step = (app) => app.fillSite();
+const openRegionSearch: Step = (app) => app.openRegionSearch('BR');
+const openDemand: Step = (app) => app.openDemand();
+const openHydraulics: Step = (app) => app.openHydraulics();
+const pressNext: Step = (app) => app.press(app.t('common.next'));
+const pressCalculate: Step = (app) => app.press(app.t('hydraulics.calculate'));
+const openPipeSizes: Step = (app) => app.press(app.t('pipes.title'));
+const openLivestock = chainSteps(openDemand, (app) => app.press(app.t('demandMethods.livestock')));
+const fillHeads = chainSteps(openHydraulics, (app) =>
+  app.fillFields({ pipeLengthM: '120', staticHeadM: '42' }),
+);
+const fillHydraulics = chainSteps(fillHeads, (app) =>
+  app.press(app.t('pipes.useRecommended', { size: '32 mm' })),
+);
+
+function addAnimal(animalType: string, headCount: string): Step {
+  return async (app) => {
+    await app.press(app.t('demand.livestock.add'));
+    await app.select(app.t('demand.livestock.animal'), animalType);
+    await app.fillFields({ headCount });
+  };
+}
+
+function fillCrop(cropType: CropType, cropAreaHa: string): Step {
+  return async (app) => {
+    await app.openDemand();
+    await app.press(app.t('demandMethods.crop'));
+    await app.select(app.t('demand.crop.type'), cropType);
+    await app.fillFields({ cropAreaHa });
+  };
+}
+
+/** The states of Site, Region, Demand and Hydraulics. */
+export const DRAFT_STATES: Record<string, ScreenState> = {
+  'site-empty': { prepare: openSite },
+  'site-errors': { prepare: chainSteps(openSite, pressNext) },
+  'site-filled': { prepare: fillSite, hasFullCapture: true },
+  'site-fixed-month': {
+    prepare: chainSteps(fillSite, (app) => app.select(app.t('designMonth.label'), '10')),
+  },
+  'site-discard-dialog': { prepare: chainSteps(fillSite, (app) => app.press(app.t('common.close'))) },
+  'site-draft-save-failed': { url: '/?fail=saveDraft', prepare: fillSite },
+
+  'region-empty-query': { prepare: openRegionSearch },
+  'region-matches': {
+    prepare: chainSteps(openRegionSearch, (app) => app.type(app.t('region.search'), 'petro')),
+  },
+  'region-no-match': {
+    prepare: chainSteps(openRegionSearch, (app) => app.type(app.t('region.search'), 'xyz')),
+  },
+  'region-loading': { url: '/?pending=listRegions', prepare: openRegionSearch },
+  'region-failed': { url: '/?fail=listRegions', prepare: openRegionSearch },
+
+  'demand-direct-empty': { prepare: openDemand },
+  'demand-direct': { prepare: chainSteps(openDemand, (app) => app.fillFields({ directVolumeM3: '6.6' })) },
+  'demand-livestock-empty': { prepare: chainSteps(openLivestock, pressNext) },
+  'demand-livestock': {
+    prepare: chainSteps(openLivestock, addAnimal('dairy', '50'), addAnimal('sheepGoat', '200')),
+    hasFullCapture: true,
+  },
+  'demand-over-limit': { prepare: chainSteps(openLivestock, addAnimal('dairy', '25000')) },
+  'demand-crop': { prepare: fillCrop('tableGrape', '2'), hasFullCapture: true },
+  'demand-crop-other': { prepare: fillCrop('other', '2') },
+  'demand-crop-disabled': { url: '/?scenario=missingEt0', prepare: openDemand },
+  'demand-critical-month': { prepare: chainSteps(fillCrop('tableGrape', '2'), pressNext) },
+
+  'hydraulics-empty': { prepare: openHydraulics },
+  'hydraulics-recommendation': { prepare: fillHeads, hasFullCapture: true },
+  'hydraulics-surface': { prepare: chainSteps(fillHeads, (app) => app.press(app.t('sourceTypes.surface'))) },
+  'hydraulics-pipe-sizes': { prepare: chainSteps(fillHydraulics, openPipeSizes) },
+  'hydraulics-no-pipe-size': {
+    prepare: chainSteps(
+      fillHeads,
+      (app) => app.fillFields({ staticHeadM: '300', pipeLengthM: '5000' }),
+      openPipeSizes,
+    ),
+  },
+  'hydraulics-static-head-sheet': {
+    prepare: chainSteps(
+      openHydraulics,
+      (app) => app.press(app.t('staticHead.open')),
+      (app) => app.fillFields({ waterDepthM: '36', tankHeightM: '6', pumpingDepthM: '39' }),
+    ),
+  },
+  'hydraulics-advanced-error': {
+    prepare: chainSteps(
+      fillHydraulics,
+      (app) => app.press(app.t('hydraulics.advanced')),
+      (app) => app.fillFields({ derate: '1.2' }),
+    ),
+    hasFullCapture: true,
+  },
+  'hydraulics-saving': { url: '/?pending=saveProject', prepare: chainSteps(fillHydraulics, pressCalculate) },
+  'hydraulics-save-failed': {
+    url: '/?fail=saveProject',
+    prepare: chainSteps(fillHydraulics, pressCalculate),
+  },
+};

@@ -1,0 +1,111 @@
+import type { AppPage } from '../browser/AppPage';
+import type { ScreenState } from './ScreenState';
+
+const SAMPLES = '?scenario=samples';
+const LIVESTOCK_RESULTS = `/projects/livestock${SAMPLES}`;
+
+async function openDeleteDialog(app: AppPage): Promise<void> {
+  await app.swipeLeft('North maize field');
+  await app.press(app.t('common.delete'));
+}
+
+/** The states of launch, Projects, Results, Compare and Settings. */
+export const PROJECT_STATES: Record<string, ScreenState> = {
+  'launch-database-failed': { url: '/?fail=open' },
+  'launch-newer-database': { url: '/?scenario=newerDatabase' },
+  'launch-error-boundary': { url: `/${SAMPLES}&scenario=renderError` },
+  'launch-unknown-route': { url: '/unknown' },
+
+  'projects-empty': {},
+  'projects-list': { url: `/${SAMPLES}` },
+  'projects-loading': { url: '/?pending=listProjects' },
+  'projects-read-failed': { url: '/?fail=listProjects' },
+  'projects-regions-failed': { url: `/${SAMPLES}&fail=listCountries` },
+  'projects-unreadable': { url: `/${SAMPLES}&scenario=unreadableRow&fail=loadDraft` },
+  'projects-no-match': {
+    url: `/${SAMPLES}`,
+    prepare: (app) => app.type(app.t('projects.search'), 'orchard'),
+  },
+  'projects-swiped': { url: `/${SAMPLES}`, prepare: (app) => app.swipeLeft('North maize field') },
+  'projects-delete-dialog': { url: `/${SAMPLES}`, prepare: openDeleteDialog },
+  'projects-delete-failed': {
+    url: `/${SAMPLES}&fail=deleteProject`,
+    async prepare(app) {
+      await openDeleteDialog(app);
+      await app.waitForText(app.t('projects.delete.message'));
+      await app.press(app.t('common.delete'));
+    },
+  },
+  'projects-unfinished-draft': {
+    url: `/${SAMPLES}`,
+    async prepare(app) {
+      await app.fillSite('East trough');
+      await app.press(app.t('common.close'));
+      await app.press(app.t('draft.exit.finishLater'));
+    },
+  },
+
+  'results-livestock': { url: LIVESTOCK_RESULTS, hasFullCapture: true },
+  'results-crop': { url: `/projects/crop${SAMPLES}`, hasFullCapture: true },
+  'results-overpressure': { url: `/projects/overpressure${SAMPLES}` },
+  'results-deficit': { url: `/projects/deficit${SAMPLES}`, hasFullCapture: true },
+  'results-surface': { url: `/projects/surface${SAMPLES}`, hasFullCapture: true },
+  'results-out-of-range': { url: `/projects/out-of-range${SAMPLES}` },
+  'results-loading': { url: `${LIVESTOCK_RESULTS}&pending=getProject` },
+  'results-read-failed': { url: `${LIVESTOCK_RESULTS}&fail=getProject` },
+  'results-not-found': { url: '/projects/unknown' },
+  'results-supply': {
+    url: LIVESTOCK_RESULTS,
+    prepare: (app) => app.getControl(app.t('results.duplicate')).scrollIntoViewIfNeeded(),
+  },
+  'results-delete-dialog': { url: LIVESTOCK_RESULTS, prepare: (app) => app.press(app.t('results.delete')) },
+  'results-panel-sheet': {
+    url: LIVESTOCK_RESULTS,
+    prepare: (app) => app.press(app.t('plan.install', { count: 2, power: '400 W' })),
+  },
+  'results-exporting': {
+    url: `${LIVESTOCK_RESULTS}&pending=exportReport`,
+    prepare: (app) => app.press(app.t('results.export')),
+  },
+  'results-export-failed': {
+    url: `${LIVESTOCK_RESULTS}&fail=exportReport`,
+    prepare: (app) => app.press(app.t('results.export')),
+  },
+  'results-pipe-fixed': {
+    url: `/projects/overpressure${SAMPLES}`,
+    prepare: (app) => app.press(app.t('pipes.use', { size: '75 mm' })),
+  },
+  'results-us-units': {
+    url: `/settings${SAMPLES}`,
+    hasFullCapture: true,
+    async prepare(app) {
+      await app.press(app.t('unitSystems.us.name'));
+      await app.press(app.t('projects.title'), 'tab');
+      await app.press('North maize field');
+    },
+  },
+
+  'compare-months': { url: `/projects/crop/compare${SAMPLES}` },
+  'compare-irrigation': {
+    url: `/projects/crop/compare${SAMPLES}`,
+    async prepare(app) {
+      await app.press(app.t('compare.tabs.irrigation'));
+      await app.press(app.t('irrigationMethods.drip.name'), 'radio');
+    },
+  },
+
+  settings: { url: '/settings', hasFullCapture: true },
+  'settings-load-failed': { url: '/settings?fail=loadSettings' },
+  'settings-save-failed': {
+    url: '/settings?fail=saveSettings',
+    prepare: (app) => app.press(app.t('unitSystems.us.name')),
+  },
+  'settings-data-sources': { url: '/data-sources' },
+  'settings-report-author': {
+    url: '/report-author',
+    async prepare(app) {
+      await app.type(app.t('reportAuthor.businessName'), 'Example Pumps');
+      await app.type(app.t('reportAuthor.phone'), '+1 555 0100');
+    },
+  },
+};
