@@ -38,7 +38,9 @@ export function buildBarChartSvg(bars: Bar[], { width, height, medium }: ChartFr
     const outline = bar.isEmphasized ? `stroke="${colors.cardText}" stroke-width="1.5"` : '';
     const color = bar.isEmphasized ? colors.cardText : colors.cardTextSecondary;
     const label = { x, color, anchor: 'middle', isBold: bar.isEmphasized } as const;
-    const valueLabelY = scaleToY(Math.max(bar.value, threshold)) - 5;
+    const thresholdY = scaleToY(threshold);
+    const isLabelCrossed = threshold > bar.value && topY - thresholdY < VALUE_LABEL_HEIGHT;
+    const valueLabelY = (isLabelCrossed ? thresholdY : topY) - 5;
 
     const elements = [
       `<rect x="${x - barWidth / 2}" y="${topY}" width="${barWidth}" height="${baselineY - topY}" rx="4" fill="${bar.color}" ${outline}/>`,
@@ -58,7 +60,7 @@ export function buildBarChartSvg(bars: Bar[], { width, height, medium }: ChartFr
     if (threshold > 0) {
       const dashPeriod = columnWidth / Math.round(columnWidth / 8);
       elements.push(
-        `<path d="M${index * columnWidth} ${scaleToY(threshold)}h${columnWidth}" stroke="${colors.cardText}" stroke-width="2" stroke-dasharray="${dashPeriod - 3} 3"/>`,
+        `<path d="M${index * columnWidth} ${thresholdY}h${columnWidth}" stroke="${colors.cardText}" stroke-width="2" stroke-dasharray="${dashPeriod - 3} 3"/>`,
       );
     }
     return elements.join('');

@@ -178,14 +178,17 @@ export const en = {
       label: 'Each drinks',
       help: 'In hot weather or in milk, animals can drink twice as much. Raise the amount to match.',
     },
-    cropKc: { label: 'Crop factor (Kc)', help: 'How thirsty the grown crop is next to grass, which is 1.' },
+    cropKc: {
+      label: 'Crop factor (Kc)',
+      help: 'The grown crop’s water use compared with grass: 1.2 means 20% more.',
+    },
     cropAreaHa: { label: 'Area', help: 'The land that this pump irrigates.' },
     staticHeadM: { label: 'Static head', help: 'Height from the water level to the tank inlet.' },
     pipeLengthM: { label: 'Pipe length', help: 'Include the pipe inside the well.' },
     pipeDiameterMm: { label: 'Inner diameter', help: 'The bore, not the size printed on the pipe.' },
     minorLossPct: {
       label: 'Fittings (minor losses)',
-      help: 'Extra friction from bends and valves. 10% suits most lines.',
+      help: 'Extra friction from bends and valves, usually 10%.',
     },
     efficiency: {
       label: 'Pump and motor efficiency',
@@ -206,14 +209,14 @@ export const en = {
     },
     panelWp: { label: 'Power of one panel', help: 'The watts on the label of the panels you can buy.' },
     storageDays: { label: 'Days of storage', help: 'How long the tank should last with no sun.' },
-    waterDepthM: { label: 'Depth to water', help: 'From the ground down to the water, with the pump off.' },
+    waterDepthM: { label: 'Depth to water', help: 'Measured from the ground, with the pump off.' },
     tankHeightM: {
       label: 'Height of the tank inlet',
-      help: 'Above the ground at the water source. Include any hill.',
+      help: 'Above the ground at the source. Include any hill.',
     },
     pumpingDepthM: {
       label: 'Depth while pumping (optional)',
-      help: 'From the ground down to the water, with the pump running.',
+      help: 'Measured from the ground, with the pump on.',
     },
   },
   validation: {
@@ -270,7 +273,7 @@ export const en = {
     countryPlaceholder: 'Choose a country',
     region: 'Region (nearest town)',
     chartSubtitle: 'Per day, 20-year average',
-    chartPlaceholder: 'Choose a town to see its sunshine through the year.',
+    chartPlaceholder: 'Choose a town to see how much sun it gets in each month.',
     lowestMonth: 'Lowest: %{month}',
   },
   region: {

@@ -12,6 +12,13 @@ const VOLUME_FORMULAS: Record<DemandMethod, string> = {
 
 const US_CONVERSIONS = '1 ft = 0.3048 m; 1 in = 25.4 mm; 1 gal = 3.785 L; 1 ac = 0.4047 ha; 1 psi = 0.7028 m';
 
+/** Turns each `^1.852` into a superscript. `split` puts the captured exponents at the odd indexes. */
+function raiseExponents(formula: string): (Markup | string)[] {
+  return formula
+    .split(/\^([\d.,]+)/)
+    .map((part, index) => (index % 2 === 1 ? markup`<sup>${part}</sup>` : part));
+}
+
 export function buildFormulaSection(
   { input, result }: Project,
   { t, inputFormat, formatQuantity }: Localizer,
@@ -21,7 +28,7 @@ export function buildFormulaSection(
   }
 
   function buildRow(label: string, formula: string, value: number, kind: QuantityKind): Markup {
-    return markup`<tr><th>${label}</th><td class="formula">${localizeDecimals(formula)}</td><td><b>${formatQuantity(value, kind)}</b></td></tr>`;
+    return markup`<tr><th>${label}</th><td class="formula">${raiseExponents(localizeDecimals(formula))}</td><td><b>${formatQuantity(value, kind)}</b></td></tr>`;
   }
 
   const heads = [t('head.static'), t('head.drawdown'), t('head.outlet')].join(' + ').toLowerCase();

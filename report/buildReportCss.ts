@@ -8,18 +8,18 @@ export function buildReportCss(paperSize: PaperSize): string {
 @supports not (-webkit-touch-callout: none) { @page { margin: ${PAGE_MARGIN_PT}pt; } }
 @media screen { body { max-width: 700px; margin: 40px auto; } .calculation { margin-top: 64px; } }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { font: 11px/1.3 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; color: ${colors.cardText}; overflow-wrap: break-word; -webkit-text-size-adjust: 100%; }
+body { font: 12px/1.3 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; color: ${colors.cardText}; overflow-wrap: break-word; -webkit-text-size-adjust: 100%; }
 svg { display: block; width: 100%; }
 section, header, footer, tr, .alert, .columns { break-inside: avoid; }
-section { margin-top: 11px; }
-h1 { font-size: 19px; line-height: 1.2; }
-h2 { font-size: 12px; padding-bottom: 3px; margin-bottom: 3px; border-bottom: 2px solid ${colors.accent}; }
+section { margin-top: 16px; }
+h1 { font-size: 21px; line-height: 1.2; }
+h2 { font-size: 1.1em; padding-bottom: 3px; margin-bottom: 3px; border-bottom: 2px solid ${colors.accent}; }
 table { width: 100%; border-collapse: collapse; font: inherit; }
-th, td { padding: 3px 0; border-bottom: 1px solid ${colors.cardDivider}; vertical-align: top; }
+th, td { padding: 4px 0; border-bottom: 1px solid ${colors.cardDivider}; vertical-align: top; }
 th { text-align: left; font-weight: 400; color: ${colors.cardTextSecondary}; }
 td { text-align: right; }
 header { display: flex; align-items: center; gap: 12px; margin-bottom: 12px; }
-footer { margin-top: 12px; font-size: 10px; color: ${colors.cardTextSecondary}; }
+footer { margin-top: 18px; font-size: 10px; color: ${colors.cardTextSecondary}; }
 .secondary { color: ${colors.cardTextSecondary}; }
 .note { margin-top: 4px; font-size: 10px; color: ${colors.cardTextSecondary}; }
 .logo { flex: none; width: 44px; }
@@ -28,29 +28,35 @@ footer { margin-top: 12px; font-size: 10px; color: ${colors.cardTextSecondary}; 
 .columns { display: flex; gap: 28px; }
 .columns > * { flex: 1; min-width: 0; }
 .headlines { gap: 10px; }
-.headline { padding: 10px 12px; border-radius: 10px; background: ${colors.cardField}; font-size: 10px; }
+.headline { padding: 1.1em 12px; border-radius: 10px; background: ${colors.cardField}; font-size: 0.9em; }
 .headline.accent { background: ${colors.accent}; }
-.headline b { font-size: 11px; }
-.headline .figure { font-size: 24px; font-weight: 700; letter-spacing: -0.4px; }
-.alert { margin-top: 5px; padding: 5px 10px; border-left: 4px solid; border-radius: 4px; font-size: 10.5px; }
+.headline b { font-size: 1.1em; }
+.headline .figure { font-size: 2.4em; font-weight: 700; letter-spacing: -0.4px; }
+.alert { margin-top: 5px; padding: 5px 10px; border-left: 4px solid; border-radius: 4px; font-size: 0.95em; }
 .error { background: ${badgeColors.error.background}; color: ${badgeColors.error.text}; }
 .warning { background: ${badgeColors.warning.background}; color: ${badgeColors.warning.text}; }
 .info { background: ${colors.cardField}; color: ${alertColors.info.background}; }
 .request { margin-top: 8px; }
-.schematic { max-width: 262px; margin: 4px auto 0; }
+.schematic { max-width: 316px; margin: 4px auto 0; }
 .details td { padding-left: 10px; font-weight: 700; }
-.design-point th, .design-point td { padding: 5px 0; }
+.design-point th, .design-point td { padding: 7px 0; }
 .swatch { display: inline-block; width: 8px; height: 8px; margin-right: 6px; border-radius: 2px; }
 .head-bar { margin: 8px 0 4px; }
-.legend { display: flex; flex-wrap: wrap; align-items: center; gap: 0 10px; font-size: 10px; color: ${colors.cardTextSecondary}; }
+.legend { display: flex; flex-wrap: wrap; align-items: center; gap: 0 10px; margin-top: 4px; font-size: 0.9em; color: ${colors.cardTextSecondary}; }
 .legend span { display: flex; align-items: center; gap: 3px; }
 .legend svg { width: 14px; }
 .legend p { margin-left: auto; }
 .instruction { padding: 3px 0; border-bottom: 1px solid ${colors.cardDivider}; }
-.calculation { break-before: page; font-size: 10.5px; }
+.calculation { break-before: page; font-size: 11px; }
 .calculation h1 { font-size: 15px; }
-.monthly td { padding: 3px; font-size: 9.5px; white-space: nowrap; }
+.monthly td { padding: 0 3px; font-size: 9.5px; white-space: nowrap; vertical-align: middle; }
 .monthly .design-month { background: ${colors.selected}; font-weight: 700; }
 .formula { text-align: left; }
+sup { line-height: 0; }
+.compact { font-size: 10.5px; }
+.compact section, .compact footer { margin-top: 10px; }
+.compact th, .compact td { padding-top: 1.5px; padding-bottom: 1.5px; }
+.compact .design-point th, .compact .design-point td { padding: 5px 0; }
+.compact .schematic { max-width: 256px; }
 `;
 }

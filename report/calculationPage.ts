@@ -14,6 +14,9 @@ import { buildFormulaSection } from './buildFormulaSection';
 import { buildSection, buildSplitDetailTable } from './layout';
 import { markup, type Markup } from './markup';
 
+/** With more livestock lines, the page is set tighter so that it still fits on Letter paper. */
+const MAX_REGULAR_LINE_COUNT = 6;
+
 /** One line for each of `fields` that has a value. */
 function describeFields(
   input: ProjectInput,
@@ -147,7 +150,8 @@ function buildSourceSection({ t }: Localizer): Markup {
 
 /** Page 2, from which an engineer can repeat the calculation. */
 export function buildCalculationPage(project: Project, localizer: Localizer): Markup {
-  return markup`<div class="calculation">
+  const isCompact = project.input.livestockLines.length > MAX_REGULAR_LINE_COUNT;
+  return markup`<div class="calculation ${isCompact && 'compact'}">
     <h1>${joinPhrases([localizer.t('report.calculation'), project.input.name])}</h1>
     ${buildDemandSection(project, localizer)}
     ${buildInputSection(project, localizer)}

@@ -18,8 +18,10 @@ import { describeWarnings } from '@/utils/presenters/warnings';
 import { buildColumns, buildDetailTable, buildSection } from './layout';
 import { markup, trustMarkup, type Markup } from './markup';
 
-const SUPPLY_CHART_FRAME = { width: 700, height: 104, medium: 'print' } as const;
+const SUPPLY_CHART_FRAME = { width: 700, height: 120, medium: 'print' } as const;
 const HEAD_BAR_WIDTH = 420;
+/** With more warnings, the page is set tighter so that it still fits on Letter paper. */
+const MAX_REGULAR_WARNING_COUNT = 1;
 
 export type ReportSubject = { project: Project; author: ReportAuthor; date: Date };
 
@@ -156,7 +158,8 @@ export function buildSummaryPage(subject: ReportSubject, localizer: Localizer): 
   const { t } = localizer;
   const { project } = subject;
   const plan = project.result.installationPlan;
-  return markup`
+  const isCompact = project.result.warnings.length > MAX_REGULAR_WARNING_COUNT;
+  return markup`<div class="summary ${isCompact && 'compact'}">
     ${buildHeader(subject, localizer)}
     ${buildHeadlines(project, localizer)}
     ${buildWarnings(project, localizer)}
@@ -164,5 +167,6 @@ export function buildSummaryPage(subject: ReportSubject, localizer: Localizer): 
     ${buildColumns([buildSystemSection(project, localizer), buildDesignPointSection(project, localizer)])}
     ${plan && buildSupplySection(project, plan, localizer)}
     ${buildColumns([buildHeadSection(project, localizer), plan && buildInstallationSection(project, plan, localizer)])}
-    <footer><b>${t('disclaimer.title')}.</b> ${t('disclaimer.message')} ${t('report.footer')}</footer>`;
+    <footer><b>${t('disclaimer.title')}.</b> ${t('disclaimer.message')} ${t('report.footer')}</footer>
+  </div>`;
 }

@@ -14,6 +14,9 @@ const LABEL_OVERFLOW = 12;
 const PAPER_VERTICAL_PADDING = 9;
 const LABEL_LINE_HEIGHT = 20;
 
+/** Paper rounds a segment's ripple by five times the theme's roundness. */
+const SEGMENT_THEME = { roundness: radii.inner / 5 };
+
 type Tab<Value> = { value: Value; label: string; icon?: IconComponent; isDisabled?: boolean };
 
 type Props<Value extends string> = { tabs: Tab<Value>[]; value: Value; onChange: (value: Value) => void };
@@ -45,7 +48,7 @@ export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: P
       value={value}
       onValueChange={onChange}
       buttons={buttons}
-      theme={{ roundness: radii.inner / 5 }}
+      theme={SEGMENT_THEME}
       style={[styles.track, isStacked && styles.stackedTrack]}
     />
   );
@@ -71,6 +74,8 @@ const styles = StyleSheet.create({
   segment: {
     borderWidth: 0,
     borderColor: colors.transparent,
+    // Paper squares the corners between segments, with both the shorthand and the single-corner properties.
+    borderRadius: radii.inner,
     borderTopLeftRadius: radii.inner,
     borderTopRightRadius: radii.inner,
     borderBottomLeftRadius: radii.inner,

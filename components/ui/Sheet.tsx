@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, MOTION_DURATION_MS, spacing } from '@/constants/theme';
+import { colors, MOTION_DURATION_MS, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -20,7 +20,7 @@ export function Sheet({ title, children, footer, onClose }: Props): ReactElement
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const bounds = {
-    maxHeight: height - insets.top - spacing.gutter,
+    maxHeight: height - insets.top - sizes.touchTarget,
     paddingBottom: Math.max(insets.bottom, keyboardHeight),
   };
 

@@ -7,6 +7,7 @@ import type { Language } from '@/types/settings';
 const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES', pt: 'pt-PT' };
 const SWIPE_STEP_COUNT = 10;
 const SWIPE_STEP_PX = 14;
+const SWIPE_HOLD_MS = 200;
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -75,6 +76,8 @@ export class AppPage {
       const touchPoints = [{ x: start.x - step * SWIPE_STEP_PX, y: start.y }];
       await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
     }
+    // A release while moving is a fling, after which Chromium ignores the next tap.
+    await this.page.waitForTimeout(SWIPE_HOLD_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 

@@ -99,7 +99,7 @@ export const DRAFT_STATES: Record<string, ScreenState> = {
     prepare: chainSteps(
       fillHydraulics,
       (app) => app.press(app.t('hydraulics.advanced')),
-      (app) => app.fillFields({ derate: '1.2' }),
+      (app) => app.fillFields({ derate: '1.2', drawdownM: '3' }),
     ),
     hasFullCapture: true,
   },

@@ -1,5 +1,6 @@
+import { MONTHS } from '@/constants/months';
 import { compareDesignMonths, compareIrrigationMethods, type Alternative } from '@/domain/compare';
-import { listDeficitMonths, listDemandMonths } from '@/domain/coverage';
+import { listDeficitMonths } from '@/domain/coverage';
 import type { Localizer } from '@/i18n/localizer';
 import { IRRIGATION_METHODS, type Project } from '@/types/project';
 import type { InstallationPlan } from '@/types/sizingResult';
@@ -36,8 +37,10 @@ export function describeMonthComparison(
   const { t, formatMonth, formatMonthLabel } = localizer;
 
   function describeSuppliedMonths(plan: InstallationPlan): string {
-    const count = listDemandMonths(plan).length;
-    return t('compare.suppliedMonths', { supplied: count - listDeficitMonths(plan).length, count });
+    const months = input.demandMethod === 'crop' ? input.irrigationMonths : MONTHS;
+    const deficitMonths = listDeficitMonths(plan);
+    const suppliedMonths = months.filter((month) => !deficitMonths.includes(month));
+    return t('compare.suppliedMonths', { supplied: suppliedMonths.length, count: months.length });
   }
 
   function describeRow(alternative: Alternative): ComparisonRow {
