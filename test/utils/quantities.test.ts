@@ -1,0 +1,94 @@
+import * as fc from 'fast-check';
+import type { Range } from '@/constants/limits';
+import { NUMBER_FIELDS } from '@/constants/numberFields';
+import type { QuantityKind } from '@/constants/units';
+import { ALL_LOCALE_SETTINGS, buildLocalizer } from '@/test/i18n/buildLocalizer';
+import { formatInputValue, parseQuantity } from '@/utils/quantities';
+import { METRIC_COMMA, METRIC_POINT, US_POINT } from './inputFormats';
+
+fc.configureGlobal({ seed: 20_260_314, numRuns: 200 });
+
+/** Half a unit in the fourth significant digit. */
+const MAX_RELATIVE_ERROR = 5e-4;
+const STEPS_PER_UNIT = 1_000_000;
+
+function buildValueArbitrary(kind: QuantityKind, { min, max, isMinExclusive }: Range): fc.Arbitrary<number> {
+  if (kind === 'count') return fc.integer({ min, max });
+  return fc
+    .integer({ min: isMinExclusive ? 1 : min * STEPS_PER_UNIT, max: max * STEPS_PER_UNIT })
+    .map((stepCount) => stepCount / STEPS_PER_UNIT);
+}
+
+describe('parseQuantity', () => {
+  it('returns a metric value unchanged', () => {
+    expect(parseQuantity('27,8', 'diameter', METRIC_COMMA)).toEqual({ value: 27.8 });
+  });
+
+  it('converts a percentage to a fraction without floating-point error', () => {
+    expect(parseQuantity('57.7', 'fraction', METRIC_POINT)).toEqual({ value: 0.577 });
+  });
+
+  it.each([
+    ['235', 'length', 71.628],
+    ['1.38', 'diameter', 35.052],
+    ['2500', 'dailyVolume', 9.46352946],
+    ['10', 'dailyVolumePerHead', 37.85411784],
+    ['8', 'flow', 1.81699765632],
+    ['10', 'area', 4.0468564224],
+  ] as const)('converts %s US units of %s to %d', (text, kind, value) => {
+    expect(parseQuantity(text, kind, US_POINT)).toEqual({ value });
+  });
+
+  it('converts an outlet pressure in bar to metres of head', () => {
+    expect(parseQuantity('0.981', 'pressureHead', METRIC_POINT)).toEqual({ value: 10 });
+  });
+
+  it('reads the decimal separator in a count as grouping', () => {
+    expect(parseQuantity('1.500', 'count', METRIC_POINT)).toEqual({ value: 1500 });
+  });
+
+  it('returns the parse error', () => {
+    expect(parseQuantity('1.500', 'length', METRIC_COMMA)).toEqual({ error: 'ambiguous' });
+  });
+});
+
+describe('formatInputValue', () => {
+  it('omits grouping and trailing zeros', () => {
+    expect(formatInputValue(1500, 'length', METRIC_COMMA)).toBe('1500');
+  });
+
+  it('uses decimalSeparator', () => {
+    expect(formatInputValue(27.8, 'diameter', METRIC_COMMA)).toBe('27,8');
+  });
+
+  it('shows an efficiency as a percentage', () => {
+    expect(formatInputValue(0.57, 'fraction', METRIC_POINT)).toBe('57');
+  });
+
+  it('restores a value that was typed in US units', () => {
+    expect(formatInputValue(71.628, 'length', US_POINT)).toBe('235');
+  });
+
+  it('keeps four significant digits of a small value', () => {
+    // 0.3 L ÷ 3.785412 L/gal
+    expect(formatInputValue(0.3, 'dailyVolumePerHead', US_POINT)).toBe('0.07925');
+  });
+
+  it.each(Object.entries(NUMBER_FIELDS))(
+    'returns text for %s that parses back in every language and unit system',
+    (_field, { kind, range }) => {
+      const formats = ALL_LOCALE_SETTINGS.map((settings) => buildLocalizer(settings).inputFormat);
+
+      fc.assert(
+        fc.property(buildValueArbitrary(kind, range), (value) => {
+          for (const format of formats) {
+            const result = parseQuantity(formatInputValue(value, kind, format), kind, format);
+
+            const parsedValue = 'value' in result ? result.value : NaN;
+            expect(Math.abs(parsedValue - value)).toBeLessThanOrEqual(value * MAX_RELATIVE_ERROR);
+          }
+        }),
+      );
+    },
+  );
+});
