@@ -1,0 +1,179 @@
+import { en } from '@/i18n/en';
+import { es } from '@/i18n/es';
+import { pt } from '@/i18n/pt';
+import { buildCropInput, buildLivestockInput, buildProject, buildRegion } from '@/test/fixtures/builders';
+import { buildLocalizer } from '@/test/i18n/buildLocalizer';
+import { buildMonthlyValues, buildPlan } from '@/test/utils/presenters/buildPlan';
+import { LANGUAGES } from '@/types/settings';
+import { PETROLINA_PROJECT, renderPages } from './fixtures';
+
+describe('the demand section', () => {
+  it.each([/Dairy cattle:? 50 × 100 L\/day 5\.0 m³\/day/, /Sheep and goats:? 200 × 8 L\/day 1\.6 m³\/day/])(
+    'has the livestock line %s',
+    (expected) => {
+      expect(renderPages(PETROLINA_PROJECT).calculation).toMatch(expected);
+    },
+  );
+
+  it('has all of 30 livestock lines', () => {
+    const livestockLines = Array.from({ length: 30 }, (_, index) => ({
+      id: `line-${index}`,
+      animalType: 'pig' as const,
+      headCount: index + 1,
+      litresPerHead: 20,
+    }));
+
+    const { calculation } = renderPages(buildProject(buildLivestockInput({ livestockLines })));
+
+    expect(calculation.match(/Pigs/g)).toHaveLength(30);
+  });
+
+  it.each([
+    ['crop', en.crops.maize],
+    ['area', '2.5 ha'],
+    ['irrigation months', 'May, Jun, Jul'],
+    ['Kc', '(Kc) × 1.20'],
+    ['ETc', '(ETc) 6.00 mm/day'],
+    ['irrigation efficiency', 'Sprinkler efficiency 75%'],
+    // 6 mm × 2.5 ha × 10 ÷ 0.75
+    ['crop volume', '200.0 m³/day'],
+  ])('has the %s', (_content, expected) => {
+    const input = buildCropInput({
+      cropType: 'maize',
+      cropKc: 1.2,
+      cropAreaHa: 2.5,
+      irrigationMethod: 'sprinkler',
+      irrigationMonths: [5, 6, 7],
+    });
+
+    expect(renderPages(buildProject(input)).calculation).toContain(expected);
+  });
+});
+
+describe('the input section', () => {
+  const { calculation } = renderPages(
+    buildProject({
+      directVolumeM3: 12.5,
+      staticHeadM: 42.5,
+      drawdownM: 3,
+      outletHeadM: 20,
+      wellYieldM3h: 4.25,
+      pipeLengthM: 120,
+      pipeMaterial: 'hdpe',
+      pipeSizeId: 'pe100Sdr11-50',
+      pipeDiameterMm: 40.8,
+      minorLossPct: 15,
+      efficiency: 0.52,
+      derate: 0.75,
+      panelWp: 550,
+      storageDays: 2.5,
+    }),
+  );
+
+  it.each([
+    ['directVolumeM3', '12.5 m³/day'],
+    ['staticHeadM', '42.5 m'],
+    ['drawdownM', '3 m'],
+    ['outletHeadM', '1.96'],
+    ['wellYieldM3h', '4.25 m³/h'],
+    ['pipeLengthM', '120 m'],
+    ['pipeDiameterMm', '40.8 mm'],
+    ['minorLossPct', '15%'],
+    ['efficiency', '52%'],
+    ['derate', '0.75'],
+    ['panelWp', '550 W'],
+    ['storageDays', '2.5'],
+  ] as const)('has %s', (field, expected) => {
+    expect(calculation).toContain(`${en.fields[field].label} ${expected}`);
+  });
+
+  it.each([
+    ['source type', en.sourceTypes.borehole],
+    ['pipe material with its C factor', `${en.pipeMaterials.hdpe}, C = 140`],
+    ['standard pipe size', 'PE100 SDR 11 50 mm, 16 bar'],
+    ['coordinates', /15\.00°.*41\.00°/],
+  ])('has the %s', (_content, expected) => {
+    expect(calculation).toMatch(expected);
+  });
+
+  it.each([
+    ['directVolumeM3', 1.25],
+    ['derate', 0.775],
+  ] as const)('prints %s of %d unrounded, so that the calculation can be repeated', (field, value) => {
+    const pages = renderPages(buildProject({ [field]: value }));
+
+    expect(pages.calculation).toContain(`${en.fields[field].label} ${value}`);
+  });
+
+  it('omits a well yield that was not given', () => {
+    expect(renderPages(buildProject()).calculation).not.toContain(en.fields.wellYieldM3h.label);
+  });
+});
+
+describe('the monthly table', () => {
+  it.each([
+    ['month names', 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'],
+    ['PSH values', '(h) 6.37 6.09 5.94 5.47 4.88 4.69 4.93 5.78 6.56 6.78 6.64 6.41'],
+    ['ET0 values', 'ET0 (mm/day) 6.75 6.11 5.95 5.75 5.76 5.56 5.83 6.83 8.12 8.61 7.96 7.31'],
+  ])('has the twelve %s', (_content, expected) => {
+    expect(renderPages(PETROLINA_PROJECT).calculation).toContain(expected);
+  });
+
+  it.each([
+    ['supply', /Pumped \(m³\/day\) 7\.5( 12\.0){11}/],
+    ['demand', /Needed \(m³\/day\)( 10\.0){12}/],
+  ])('has the monthly %s', (_content, expected) => {
+    const project = buildProject();
+    project.result.installationPlan = buildPlan({ monthlySupplyM3Day: buildMonthlyValues(12, { 1: 7.5 }) });
+
+    expect(renderPages(project).calculation).toMatch(expected);
+  });
+
+  it('omits the ET0 row when the region has no ET0', () => {
+    const project = buildProject({ region: buildRegion({ et0: [] }) });
+
+    expect(renderPages(project).calculation).not.toContain('ET0 (mm/day)');
+  });
+
+  it('omits the supply row of an outOfRange result', () => {
+    const project = buildProject({ directVolumeM3: 40, staticHeadM: 250 });
+
+    expect(renderPages(project).calculation).not.toContain(en.supply.pumped);
+  });
+});
+
+describe('the formulas and sources', () => {
+  const { calculation } = renderPages(PETROLINA_PROJECT);
+
+  it.each([
+    ['design flow', /V ÷ PSH 1\.41 m³\/h/],
+    ['friction', /10\.67 × L.*1\.852.*4\.87.* 2\.2 m/],
+    ['hydraulic power', /2\.725 × Q × H ÷ 1000 0\.18 kW/],
+    ['pump power', /0\.7457 0\.40 kW/],
+    ['array', /E × 1000 ÷ \(PSH × F\).* 510 Wp/],
+  ])('give the %s formula with its result', (_quantity, expected) => {
+    expect(calculation).toMatch(expected);
+  });
+
+  it('write the coefficients with a comma in Portuguese', () => {
+    const pages = renderPages(PETROLINA_PROJECT, buildLocalizer({ language: 'pt' }));
+
+    expect(pages.calculation).toMatch(/10,67.*1,852.*4,87.*2,725.*0,7457/);
+  });
+
+  it('give the conversion factors in US units', () => {
+    const pages = renderPages(PETROLINA_PROJECT, buildLocalizer({ unitSystem: 'us' }));
+
+    expect(pages.calculation).toContain('1 ft = 0.3048 m');
+  });
+
+  it.each(['NASA POWER', 'FAO-56', 'GeoNames', 'CC BY 4.0'])('credit %s', (source) => {
+    expect(calculation).toContain(source);
+  });
+
+  it.each(LANGUAGES)('state the limits of the simulation in %s', (language) => {
+    const pages = renderPages(PETROLINA_PROJECT, buildLocalizer({ language }));
+
+    expect(pages.calculation).toContain({ en, es, pt }[language].report.simulation);
+  });
+});
