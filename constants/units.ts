@@ -27,12 +27,15 @@ export type Unit = {
   minSignificantDigits?: number;
   /** Drops trailing zeros, for values that people type or read off a label. */
   trimsZeros?: boolean;
+  roundsUp?: boolean;
 };
 
 const FEET_PER_M = 1 / M_PER_FOOT;
 const GALLONS_PER_M3 = LITRES_PER_M3 / LITRES_PER_GALLON;
 const COMPUTED = { minSignificantDigits: 2 };
 const TYPED = { minSignificantDigits: 3, trimsZeros: true };
+const BAR: Unit = { symbol: 'bar', factor: 1, decimals: 1, trimsZeros: true };
+const PSI: Unit = { symbol: 'psi', factor: 1 / BAR_PER_PSI, decimals: 0 };
 
 function shareUnit(unit: Unit): Record<UnitSystem, Unit> {
   return { metric: unit, us: unit };
@@ -83,10 +86,9 @@ const UNITS_BY_KIND = {
     metric: { symbol: 'mPerSecond', factor: 1, decimals: 2 },
     us: { symbol: 'ftPerSecond', factor: FEET_PER_M, decimals: 2 },
   },
-  pressure: {
-    metric: { symbol: 'bar', factor: 1, decimals: 1, minSignificantDigits: 1, trimsZeros: true },
-    us: { symbol: 'psi', factor: 1 / BAR_PER_PSI, decimals: 0, minSignificantDigits: 1 },
-  },
+  pressure: { metric: BAR, us: PSI },
+  /** Rounded up, so that it never reads as within a rating that it exceeds. */
+  workingPressure: { metric: { ...BAR, roundsUp: true }, us: { ...PSI, roundsUp: true } },
   /** Stored as metres of head and shown as pressure. */
   pressureHead: {
     metric: { symbol: 'bar', factor: BAR_PER_M, decimals: 2, ...TYPED },

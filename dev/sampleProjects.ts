@@ -4,7 +4,7 @@ import { DEFAULT_HYDRAULICS, DEFAULT_STORAGE_DAYS, EMPTY_DEMAND } from '@/consta
 import { sizeSystem } from '@/domain/sizeSystem';
 import type { RegionRepository } from '@/services/RegionRepository';
 import type { Project, ProjectInput } from '@/types/project';
-import { loadCountryRegions, searchRegions } from '@/utils/regionSearch';
+import { createRegionSnapshot, loadCountryRegions, searchRegions } from '@/utils/regionSearch';
 
 type RequiredField =
   'name' | 'countryCode' | 'demandMethod' | 'staticHeadM' | 'pipeLengthM' | 'pipeDiameterMm';
@@ -53,7 +53,7 @@ async function buildSampleProject(
   repository: RegionRepository,
 ): Promise<Project> {
   const { regionIndex } = await loadCountryRegions(repository, sample.countryCode, 'en');
-  const [{ region, division }] = searchRegions(regionIndex, { query: town, divisionId: null });
+  const region = createRegionSnapshot(searchRegions(regionIndex, { query: town, divisionId: null })[0]);
   const input: ProjectInput = {
     ...DEFAULT_HYDRAULICS,
     ...EMPTY_DEMAND,
@@ -67,7 +67,7 @@ async function buildSampleProject(
   return {
     id,
     input,
-    region: { ...region, divisionName: division.name },
+    region,
     result: sizeSystem(input, region),
     createdAt: timestamp,
     updatedAt: timestamp,

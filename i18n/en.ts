@@ -185,7 +185,7 @@ export const en = {
     cropAreaHa: { label: 'Area', help: 'The land that this pump irrigates.' },
     staticHeadM: { label: 'Static head', help: 'Height from the water level to the tank inlet.' },
     pipeLengthM: { label: 'Pipe length', help: 'Include the pipe inside the well.' },
-    pipeDiameterMm: { label: 'Inner diameter', help: 'The bore, not the size printed on the pipe.' },
+    pipeDiameterMm: { label: 'Inner diameter', help: 'Inside the pipe, not its printed size.' },
     minorLossPct: {
       label: 'Fittings (minor losses)',
       help: 'Extra friction from bends and valves, usually 10%.',
@@ -196,7 +196,7 @@ export const en = {
     },
     derate: {
       label: 'Array derate',
-      help: 'The share of their rated power that panels still give when hot and dusty.',
+      help: 'The share of their rated power that panels still give when hot and dusty. 1 means no loss.',
     },
     drawdownM: { label: 'Drawdown', help: 'How far the water drops while pumping.' },
     wellYieldM3h: {
@@ -421,7 +421,7 @@ export const en = {
   pump: {
     request: 'Ask for a solar pump with its controller and dry-run protection, for',
     dutyPoint: '%{flow} at %{head}',
-    suctionNote: 'Keep the pump within %{height} above the water.',
+    suctionNote: 'Keep the pump no more than %{height} above the water.',
     submergedNote: 'This pump sits in the water, not on the bank.',
     openTankNote: 'This system fills a tank. The pressure for drippers or sprinklers is not included.',
   },
@@ -458,12 +458,12 @@ export const en = {
     install: { one: 'Install 1 panel of %{power}', other: 'Install %{count} panels of %{power}' },
     panelCount: { one: '1 panel', other: '%{count} panels' },
     total: { one: '1 panel, %{power}', other: '%{count} panels, %{power} in all' },
-    addedPhrase: '%{count} extra for weak sun',
+    addedPhrase: 'includes %{count} extra for weak sun',
     addedReason: {
       one: 'A pump stalls in weak sun, so the month-by-month check added 1 panel to the minimum.',
       other: 'A pump stalls in weak sun, so the month-by-month check added %{count} panels to the minimum.',
     },
-    noneAdded: 'The month-by-month check added none to the minimum.',
+    noneAdded: 'The month-by-month check called for no extra panels.',
     orientation: { north: 'Face north, tilt %{tilt}°', south: 'Face south, tilt %{tilt}°' },
     shade: 'Keep the panels out of shade.',
     tank: 'Tank of %{volume}',
@@ -490,7 +490,10 @@ export const en = {
       sentence: 'The panels are enough, but the well may not keep up.',
     },
     year: { phrase: 'enough in all 12 months', sentence: 'Enough water in all 12 months.' },
-    season: { phrase: 'enough in all your months', sentence: 'Enough water in every irrigation month.' },
+    season: {
+      phrase: 'enough in every irrigation month',
+      sentence: 'Enough water in every irrigation month.',
+    },
     deficit: {
       phrase: { one: 'short in 1 month', other: 'short in %{count} months' },
       sentence: 'The water falls short in %{months}.',
@@ -526,7 +529,7 @@ export const en = {
     inputs: 'Inputs',
     coordinates: 'Latitude; longitude',
     irrigationMonths: 'Months',
-    roundedUp: 'rounded up to 10 Wp',
+    roundedUp: 'rounded up to a multiple of 10 Wp',
     monthly: 'Month by month',
     formulas: 'Formulas',
     formulaUnits:
@@ -575,7 +578,7 @@ export const en = {
     },
     pipes: {
       name: 'Pipe standards',
-      subject: 'Bores and pressure ratings',
+      subject: 'Diameters and pressure ratings',
       credit:
         'ASTM D1785, ASTM D2239, ASME B36.10M, ISO 4427 and NBR 5648. Check the rating printed on the pipe you buy.',
     },

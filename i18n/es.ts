@@ -134,7 +134,7 @@ export const es: typeof en = {
     sprinkler: { name: 'Aspersión', efficiency: 'Eficiencia de la aspersión', use: 'Usar aspersión' },
     furrow: { name: 'Surcos', efficiency: 'Eficiencia de los surcos', use: 'Usar surcos' },
   },
-  sourceTypes: { borehole: 'Pozo', surface: 'Río o estanque' },
+  sourceTypes: { borehole: 'Pozo', surface: 'Río o laguna' },
   pipeMaterials: { pvc: 'PVC', hdpe: 'Polietileno', steel: 'Acero' },
   pipeSeries: {
     pvcMetric: 'PVC métrico',
@@ -186,8 +186,8 @@ export const es: typeof en = {
       help: 'Cuánta agua usa el cultivo ya crecido frente al pasto, que vale 1.',
     },
     cropAreaHa: { label: 'Superficie', help: 'El terreno que riega esta bomba.' },
-    staticHeadM: { label: 'Carga estática', help: 'Altura del agua a la entrada del tanque.' },
-    pipeLengthM: { label: 'Largo del tubo', help: 'Incluya el tramo dentro del pozo.' },
+    staticHeadM: { label: 'Carga estática', help: 'Desnivel del agua a la entrada del tanque.' },
+    pipeLengthM: { label: 'Largo de tubería', help: 'Incluya el tramo dentro del pozo.' },
     pipeDiameterMm: { label: 'Diámetro interior', help: 'No es la medida impresa en el tubo.' },
     minorLossPct: {
       label: 'Accesorios (pérdidas menores)',
@@ -199,7 +199,7 @@ export const es: typeof en = {
     },
     derate: {
       label: 'Factor de rendimiento de los paneles',
-      help: 'La parte de su potencia nominal que los paneles entregan con calor y polvo.',
+      help: 'La parte de su potencia nominal que los paneles entregan con calor y polvo. 1 es sin pérdidas.',
     },
     drawdownM: { label: 'Abatimiento', help: 'Cuánto baja el agua mientras se bombea.' },
     wellYieldM3h: {
@@ -325,7 +325,7 @@ export const es: typeof en = {
     },
   },
   demand: {
-    title: 'Demanda de agua',
+    title: 'Demanda',
     noEt0: {
       title: 'No hay datos de evapotranspiración para esta región',
       message: 'Para un cultivo, ingrese su volumen diario en Directo o elija otra localidad.',
@@ -362,7 +362,7 @@ export const es: typeof en = {
     message:
       'Un sistema calculado para %{lowest} le daría a este cultivo solo el %{percent} del agua que necesita en %{critical}.',
     switched: 'Como no riega en %{lowest}, Noria calcula para %{critical}, su mes más exigente.',
-    critical: { title: 'Calcular para %{critical}', description: 'Cubre todos sus meses' },
+    critical: { title: 'Calcular para %{critical}', description: 'Cubre toda la temporada' },
     lowest: { title: 'Mantener %{lowest}', description: 'El mes con menos sol' },
   },
   hydraulics: {
@@ -389,7 +389,7 @@ export const es: typeof en = {
     series: 'Tipo de tubo',
     inside: '%{diameter} por dentro',
     duty: 'Para %{flow} a lo largo de %{length}',
-    dutyMissing: 'Ingrese la carga estática y el largo del tubo para ver qué medidas sirven.',
+    dutyMissing: 'Ingrese la carga estática y el largo de tubería para ver qué medidas sirven.',
     use: 'Usar %{size}',
     useRecommended: 'Usar el recomendado: %{size}',
     recommendation: 'Tubo recomendado: %{size}.',
@@ -400,7 +400,7 @@ export const es: typeof en = {
   schematic: {
     summary: 'Dibujo: los paneles solares alimentan una bomba, que sube el agua por un tubo hasta un tanque.',
     staticHead: 'carga estática',
-    pipe: 'largo del tubo',
+    pipe: 'largo de tubería',
     north: 'hacia el norte',
     south: 'hacia el sur',
   },
@@ -446,7 +446,7 @@ export const es: typeof en = {
     outsidePreliminaryRange: {
       title: 'Fuera del rango preliminar',
       message:
-        '%{flow} a %{head} supera a las bombas solares estándar. No compre con estas cifras: revise los datos o consulte a un ingeniero.',
+        'Las bombas solares estándar no dan %{flow} a %{head}. No compre con base en estas cifras: revise los datos o consulte a un ingeniero.',
     },
     pipeOverpressure: {
       title: 'Este tubo podría reventar',
@@ -465,7 +465,8 @@ export const es: typeof en = {
     },
     highFriction: {
       title: 'El tubo desperdicia energía',
-      message: 'La fricción agrega %{loss} de carga. Con un tubo más ancho hacen falta menos paneles.',
+      message:
+        'La fricción agrega %{loss} de carga. Con un tubo de mayor diámetro hacen falta menos paneles.',
     },
     lowVelocity: {
       title: 'Puede acumularse sedimento',
@@ -476,13 +477,13 @@ export const es: typeof en = {
     install: { one: 'Instale 1 panel de %{power}', other: 'Instale %{count} paneles de %{power}' },
     panelCount: { one: '1 panel', other: '%{count} paneles' },
     total: { one: '1 panel, %{power}', other: '%{count} paneles, %{power} en total' },
-    addedPhrase: '%{count} más para el sol débil',
+    addedPhrase: 'incluye %{count} de refuerzo por poco sol',
     addedReason: {
-      one: 'La bomba se detiene con sol débil, por eso la revisión mes a mes agregó 1 panel al mínimo.',
+      one: 'Con poco sol la bomba se detiene, por eso la revisión mes a mes agregó 1 panel al arreglo mínimo.',
       other:
-        'La bomba se detiene con sol débil, por eso la revisión mes a mes agregó %{count} paneles al mínimo.',
+        'Con poco sol la bomba se detiene, por eso la revisión mes a mes agregó %{count} paneles al arreglo mínimo.',
     },
-    noneAdded: 'La revisión mes a mes no agregó ninguno al mínimo.',
+    noneAdded: 'Según la revisión mes a mes, no hacen falta paneles adicionales.',
     orientation: {
       north: 'Hacia el norte, inclinación de %{tilt}°',
       south: 'Hacia el sur, inclinación de %{tilt}°',
@@ -516,7 +517,7 @@ export const es: typeof en = {
     },
     year: { phrase: 'alcanza los 12 meses', sentence: 'El agua alcanza los 12 meses.' },
     season: {
-      phrase: 'alcanza en todos sus meses',
+      phrase: 'alcanza en los meses de riego',
       sentence: 'El agua alcanza en todos los meses de riego.',
     },
     deficit: {
@@ -551,13 +552,13 @@ export const es: typeof en = {
     inputs: 'Datos de entrada',
     coordinates: 'Latitud; longitud',
     irrigationMonths: 'Meses',
-    roundedUp: 'redondeado a los 10 Wp superiores',
+    roundedUp: 'redondeado hacia arriba, de 10 en 10 Wp',
     monthly: 'Mes a mes',
     formulas: 'Fórmulas',
     formulaUnits:
       'Las fórmulas usan V en m³/día, Q en m³/h, ET0 en mm/día, A en ha, w en L/día, potencias en kW, y d, L y cargas en m. PSH son las horas sol pico, η una eficiencia, k la fracción por accesorios y F el factor de rendimiento de los paneles.',
     simulation:
-      'El número de paneles resulta de simular cinco días de cada mes, de nublado a despejado, con paneles inclinados y una bomba que se detiene por debajo de un cuarto de su potencia. Busca el 110% de la demanda. Con nubosidad persistente, el agua real puede ser mucho menor.',
+      'El número de paneles resulta de simular cinco días de cada mes, de nublado a despejado, con paneles inclinados y una bomba que se detiene por debajo de un cuarto de su potencia. La meta es el 110% de la demanda. Con nubosidad persistente, el volumen bombeado puede ser mucho menor.',
     sources: 'Fuentes',
     footer: 'Sol y clima: NASA POWER. Evapotranspiración: FAO-56. Hecho con Noria.',
   },

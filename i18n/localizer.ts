@@ -5,7 +5,13 @@ import { es } from 'date-fns/locale/es';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { UNITS, type QuantityKind } from '@/constants/units';
 import type { InputFormat, Language, UnitSystem } from '@/types/settings';
-import { countDecimals, formatNumber, NO_BREAK_SPACE, type Separators } from '@/utils/formatNumber';
+import {
+  countDecimals,
+  countInputDecimals,
+  formatNumber,
+  NO_BREAK_SPACE,
+  type Separators,
+} from '@/utils/formatNumber';
 import { capitalizeFirstLetter } from '@/utils/text';
 import { createTranslate, type Translate } from './translate';
 
@@ -26,6 +32,8 @@ export type Localizer = {
   formatUnit: (kind: QuantityKind) => string;
   appendUnit: (magnitude: string, kind: QuantityKind) => string;
   formatQuantity: (value: number, kind: QuantityKind) => string;
+  /** Keeps the precision of a form field, for a value that the user entered. */
+  formatEnteredQuantity: (value: number, kind: QuantityKind) => string;
   /** As written inside a sentence: lower case in Spanish and Portuguese. */
   formatMonth: (month: number) => string;
   formatMonthLabel: (month: number, width?: 'wide' | 'abbreviated' | 'narrow') => string;
@@ -38,11 +46,11 @@ export function createLocalizer({ language, unitSystem, ...separators }: Localiz
   const locale = DATE_LOCALES[language];
 
   function formatMagnitude(value: number, kind: QuantityKind): string {
-    const { factor, decimals, minSignificantDigits, trimsZeros } = UNITS[kind][unitSystem];
+    const { factor, decimals, minSignificantDigits, trimsZeros, roundsUp } = UNITS[kind][unitSystem];
     const shownValue = value * factor;
     const significantDecimals = minSignificantDigits ? countDecimals(shownValue, minSignificantDigits) : 0;
     const shownDecimals = Math.min(Math.max(decimals, significantDecimals), MAX_DECIMALS);
-    return formatNumber(shownValue, { ...separators, decimals: shownDecimals, trimsZeros });
+    return formatNumber(shownValue, { ...separators, decimals: shownDecimals, trimsZeros, roundsUp });
   }
 
   function formatUnit(kind: QuantityKind): string {
@@ -54,6 +62,12 @@ export function createLocalizer({ language, unitSystem, ...separators }: Localiz
     const { symbol } = UNITS[kind][unitSystem];
     const separator = symbol === null || symbol === 'percent' ? '' : NO_BREAK_SPACE;
     return magnitude + separator + formatUnit(kind);
+  }
+
+  function formatEnteredQuantity(value: number, kind: QuantityKind): string {
+    const shownValue = value * UNITS[kind][unitSystem].factor;
+    const decimals = countInputDecimals(shownValue);
+    return appendUnit(formatNumber(shownValue, { ...separators, decimals, trimsZeros: true }), kind);
   }
 
   function formatList(items: string[]): string {
@@ -70,6 +84,7 @@ export function createLocalizer({ language, unitSystem, ...separators }: Localiz
     formatUnit,
     appendUnit,
     formatQuantity: (value, kind) => appendUnit(formatMagnitude(value, kind), kind),
+    formatEnteredQuantity,
     formatMonth: (month) => locale.localize.month((month - 1) as Month),
     formatMonthLabel: (month, width) =>
       capitalizeFirstLetter(locale.localize.month((month - 1) as Month, { width })),

@@ -147,7 +147,7 @@ export const pt: typeof en = {
   pipeStatuses: {
     overpressure: 'Pode estourar',
     highVelocity: 'Muito estreito',
-    highFriction: 'Muito atrito',
+    highFriction: 'Perda alta',
     lowSurgeMargin: 'Pressão no limite',
     lowVelocity: 'Fluxo lento',
     suitable: 'Adequado',
@@ -186,8 +186,8 @@ export const pt: typeof en = {
       help: 'Quanta água a cultura adulta usa em relação à grama, que vale 1.',
     },
     cropAreaHa: { label: 'Área', help: 'A área que esta bomba irriga.' },
-    staticHeadM: { label: 'Altura estática', help: 'Do nível da água à entrada do reservatório.' },
-    pipeLengthM: { label: 'Extensão do tubo', help: 'Inclua o trecho dentro do poço.' },
+    staticHeadM: { label: 'Altura geométrica', help: 'Do nível da água à entrada do reservatório.' },
+    pipeLengthM: { label: 'Extensão do tubo', help: 'Toda a tubulação, com o trecho dentro do poço.' },
     pipeDiameterMm: { label: 'Diâmetro interno', help: 'Não é a bitola impressa no tubo.' },
     minorLossPct: {
       label: 'Conexões (perdas localizadas)',
@@ -199,7 +199,7 @@ export const pt: typeof en = {
     },
     derate: {
       label: 'Fator de desempenho dos painéis',
-      help: 'A parte da potência nominal que os painéis entregam com calor e poeira.',
+      help: 'A parte da potência nominal que os painéis entregam com calor e poeira. 1 é sem perdas.',
     },
     drawdownM: { label: 'Rebaixamento', help: 'Quanto a água desce durante o bombeamento.' },
     wellYieldM3h: {
@@ -318,7 +318,7 @@ export const pt: typeof en = {
     },
   },
   demand: {
-    title: 'Demanda de água',
+    title: 'Demanda',
     noEt0: {
       title: 'Sem dados de evapotranspiração para esta região',
       message: 'Para uma cultura, informe o volume diário em Direto ou escolha outra cidade.',
@@ -356,7 +356,7 @@ export const pt: typeof en = {
       'Um sistema dimensionado para %{lowest} daria a esta cultura só %{percent} da água de que ela precisa em %{critical}.',
     switched:
       'Como você não irriga em %{lowest}, o Noria dimensiona para %{critical}, seu mês mais exigente.',
-    critical: { title: 'Dimensionar para %{critical}', description: 'Cobre todos os seus meses' },
+    critical: { title: 'Dimensionar para %{critical}', description: 'Cobre toda a safra' },
     lowest: { title: 'Manter %{lowest}', description: 'O mês de menos sol' },
   },
   hydraulics: {
@@ -372,7 +372,7 @@ export const pt: typeof en = {
   },
   staticHead: {
     open: 'Ajuda para calcular',
-    title: 'Calcular a altura estática',
+    title: 'Calcular a altura geométrica',
     confirm: 'Usar estes valores',
     tooHigh: 'A profundidade e a altura não podem somar mais de %{max}.',
     invalidDrawdown: 'O nível dinâmico deve ficar de 0 a %{max} abaixo do nível estático.',
@@ -383,7 +383,7 @@ export const pt: typeof en = {
     series: 'Linha de tubos',
     inside: '%{diameter} por dentro',
     duty: 'Para %{flow} ao longo de %{length}',
-    dutyMissing: 'Informe a altura estática e a extensão do tubo para ver quais bitolas servem.',
+    dutyMissing: 'Informe a altura geométrica e a extensão do tubo para ver quais bitolas servem.',
     use: 'Usar %{size}',
     useRecommended: 'Usar o recomendado: %{size}',
     recommendation: 'Tubo recomendado: %{size}.',
@@ -394,7 +394,7 @@ export const pt: typeof en = {
   schematic: {
     summary:
       'Desenho: os painéis solares alimentam uma bomba, que eleva a água por um tubo até um reservatório.',
-    staticHead: 'altura estática',
+    staticHead: 'altura geométrica',
     pipe: 'extensão do tubo',
     north: 'para o norte',
     south: 'para o sul',
@@ -424,7 +424,7 @@ export const pt: typeof en = {
   },
   head: {
     total: 'Altura manométrica total',
-    static: 'Altura estática',
+    static: 'Altura geométrica',
     drawdown: 'Rebaixamento',
     outlet: 'Pressão na saída',
     friction: 'Perda de carga no tubo',
@@ -442,7 +442,7 @@ export const pt: typeof en = {
     outsidePreliminaryRange: {
       title: 'Fora da faixa preliminar',
       message:
-        '%{flow} a %{head} está além das bombas solares comuns. Não compre com base nestes números: confira os dados ou consulte um engenheiro.',
+        'As bombas solares comuns não entregam %{flow} a %{head}. Não compre com base nestes números: confira os dados ou consulte um engenheiro.',
     },
     pipeOverpressure: {
       title: 'Este tubo pode estourar',
@@ -460,7 +460,7 @@ export const pt: typeof en = {
     },
     highFriction: {
       title: 'O tubo desperdiça energia',
-      message: 'O atrito acrescenta %{loss} de altura. Um tubo mais largo exige menos painéis.',
+      message: 'A perda de carga chega a %{loss}. Um tubo de diâmetro maior exige menos painéis.',
     },
     lowVelocity: {
       title: 'Pode acumular sedimento',
@@ -471,12 +471,13 @@ export const pt: typeof en = {
     install: { one: 'Instale 1 painel de %{power}', other: 'Instale %{count} painéis de %{power}' },
     panelCount: { one: '1 painel', other: '%{count} painéis' },
     total: { one: '1 painel, %{power}', other: '%{count} painéis, %{power} no total' },
-    addedPhrase: '%{count} a mais para o sol fraco',
+    addedPhrase: 'inclui %{count} de reforço para sol fraco',
     addedReason: {
-      one: 'A bomba para com sol fraco, por isso a verificação mês a mês somou 1 painel ao mínimo.',
-      other: 'A bomba para com sol fraco, por isso a verificação mês a mês somou %{count} painéis ao mínimo.',
+      one: 'Com sol fraco a bomba deixa de funcionar, por isso a verificação mês a mês somou 1 painel ao arranjo mínimo.',
+      other:
+        'Com sol fraco a bomba deixa de funcionar, por isso a verificação mês a mês somou %{count} painéis ao arranjo mínimo.',
     },
-    noneAdded: 'A verificação mês a mês não somou nenhum ao mínimo.',
+    noneAdded: 'Pela verificação mês a mês, não é preciso nenhum painel a mais.',
     orientation: {
       north: 'Para o norte, inclinação de %{tilt}°',
       south: 'Para o sul, inclinação de %{tilt}°',
@@ -498,13 +499,13 @@ export const pt: typeof en = {
     thousands: 'Milhares de %{unit}',
     pumped: 'Bombeada',
     needed: 'Necessária',
-    deficit: 'Não basta (!)',
+    deficit: 'Falta água (!)',
   },
   coverage: {
     well: { phrase: 'se o poço der conta', sentence: 'Os painéis bastam, mas o poço pode não dar conta.' },
-    year: { phrase: 'basta nos 12 meses', sentence: 'Água suficiente nos 12 meses.' },
+    year: { phrase: 'atende os 12 meses', sentence: 'Água suficiente nos 12 meses.' },
     season: {
-      phrase: 'basta em todos os seus meses',
+      phrase: 'atende os meses de irrigação',
       sentence: 'Água suficiente em todos os meses de irrigação.',
     },
     deficit: {
@@ -539,13 +540,13 @@ export const pt: typeof en = {
     inputs: 'Dados de entrada',
     coordinates: 'Latitude; longitude',
     irrigationMonths: 'Meses',
-    roundedUp: 'arredondado para os 10 Wp acima',
+    roundedUp: 'arredondado para cima, de 10 em 10 Wp',
     monthly: 'Mês a mês',
     formulas: 'Fórmulas',
     formulaUnits:
       'As fórmulas usam V em m³/dia, Q em m³/h, ET0 em mm/dia, A em ha, w em L/dia, potências em kW, e d, L e alturas em m. PSH são as horas de sol pleno, η um rendimento, k a fração das conexões e F o fator de desempenho dos painéis.',
     simulation:
-      'O número de painéis vem da simulação de cinco dias de cada mês, de nublado a limpo, com painéis inclinados e uma bomba que para abaixo de um quarto da potência. A meta é 110% da demanda. Com nebulosidade persistente, a água real pode ser bem menor.',
+      'O número de painéis vem da simulação de cinco dias de cada mês, de nublado a ensolarado, com painéis inclinados e uma bomba que desliga abaixo de um quarto da potência. A meta é 110% da demanda. Com nebulosidade persistente, o volume bombeado pode ser bem menor.',
     sources: 'Fontes',
     footer: 'Sol e clima: NASA POWER. Evapotranspiração: FAO-56. Feito com o Noria.',
   },

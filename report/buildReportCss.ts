@@ -53,7 +53,8 @@ footer { margin-top: 18px; font-size: 10px; color: ${colors.cardTextSecondary}; 
 .monthly .design-month { background: ${colors.selected}; font-weight: 700; }
 .formula { text-align: left; }
 sup { line-height: 0; }
-.compact { font-size: 10.5px; }
+.compact { font-size: 10.5px; line-height: 1.2; }
+.compact h1 { font-size: 15px; }
 .compact section, .compact footer { margin-top: 10px; }
 .compact th, .compact td { padding-top: 1.5px; padding-bottom: 1.5px; }
 .compact .design-point th, .compact .design-point td { padding: 5px 0; }

@@ -21,13 +21,13 @@ const MAX_REGULAR_LINE_COUNT = 6;
 function describeFields(
   input: ProjectInput,
   fields: (NumberFieldName & keyof ProjectInput)[],
-  { t, formatQuantity }: Localizer,
+  { t, formatEnteredQuantity }: Localizer,
 ): Detail[] {
   return fields.flatMap((field) => {
     const value = input[field];
     return value === null
       ? []
-      : { label: t(`fields.${field}.label`), value: formatQuantity(value, NUMBER_FIELDS[field].kind) };
+      : { label: t(`fields.${field}.label`), value: formatEnteredQuantity(value, NUMBER_FIELDS[field].kind) };
   });
 }
 

@@ -1,12 +1,9 @@
 import { UNITS, type QuantityKind } from '@/constants/units';
 import { removeFloatingPointError } from '@/domain/rounding';
 import type { InputFormat } from '@/types/settings';
-import { countDecimals, formatNumber } from './formatNumber';
+import { countInputDecimals, formatNumber } from './formatNumber';
 import { parseDecimal, type ParseResult } from './parseDecimal';
 import { parseInteger } from './parseInteger';
-
-const INPUT_MIN_DECIMALS = 2;
-const INPUT_MIN_SIGNIFICANT_DIGITS = 4;
 
 /** Reads text in the shown unit and returns the metric value. */
 export function parseQuantity(text: string, kind: QuantityKind, format: InputFormat): ParseResult {
@@ -19,7 +16,7 @@ export function parseQuantity(text: string, kind: QuantityKind, format: InputFor
 export function formatInputValue(value: number, kind: QuantityKind, format: InputFormat): string {
   const shownValue = value * UNITS[kind][format.unitSystem].factor;
   return formatNumber(shownValue, {
-    decimals: Math.max(INPUT_MIN_DECIMALS, countDecimals(shownValue, INPUT_MIN_SIGNIFICANT_DIGITS)),
+    decimals: countInputDecimals(shownValue),
     decimalSeparator: format.decimalSeparator,
     groupSeparator: '',
     trimsZeros: true,

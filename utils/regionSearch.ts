@@ -1,9 +1,21 @@
 import type { RegionRepository } from '@/services/RegionRepository';
-import type { CountryCode, Division, Region } from '@/types/region';
+import type { CountryCode, Division, Region, RegionSnapshot } from '@/types/region';
 import { LANGUAGES, type Language } from '@/types/settings';
 import { buildSearchKey } from './text';
 
-const ABBREVIATIONS: Record<string, string> = { st: 'saint', ft: 'fort', mt: 'mount' };
+/** The source data writes both "St. Louis" and "Saint Paul", and so do users. */
+const ABBREVIATIONS = new Map([
+  ['cd', 'ciudad'],
+  ['ft', 'fort'],
+  ['gral', 'general'],
+  ['mt', 'mount'],
+  ['st', 'saint'],
+  ['sta', 'santa'],
+  ['sto', 'santo'],
+]);
+
+/** As in "Lubbock TX". The index holds the divisions' names, not their codes. */
+const DIVISION_CODE_PATTERN = / [a-z]{2,3}$/;
 
 export type RegionIndexEntry = {
   region: Region;
@@ -15,9 +27,12 @@ export type RegionIndexEntry = {
 
 export type CountryRegions = { divisions: Division[]; regionIndex: RegionIndexEntry[] };
 
-/** The source data writes both "St. Louis" and "Saint Paul", and so do users. */
+function expandAbbreviation(word: string): string {
+  return ABBREVIATIONS.get(word) ?? word;
+}
+
 function buildRegionKey(name: string): string {
-  return buildSearchKey(name).replace(/\b(st|ft|mt)(?= )/g, (abbreviation) => ABBREVIATIONS[abbreviation]);
+  return buildSearchKey(name).split(' ').map(expandAbbreviation).join(' ');
 }
 
 /** Computes every search key once, so that a keystroke only compares strings. Keeps the order of `regions`. */
@@ -55,24 +70,38 @@ export async function loadCountryRegions(
   return { divisions, regionIndex: buildRegionIndex(regions, divisions, language) };
 }
 
-/** Ranks names that start with `query`, then names that contain it, then matches on the division or another language. */
+function rankMatches(entries: RegionIndexEntry[], searchKey: string): RegionIndexEntry[] {
+  const typedWords = searchKey.split(' ');
+  const words = typedWords.map(expandAbbreviation);
+  const expandedKey = words.join(' ');
+  // The last word may be unfinished: "st" also starts "Stockton".
+  const unfinishedKey = [...words.slice(0, -1), ...typedWords.slice(-1)].join(' ');
+
+  const prefixMatches: RegionIndexEntry[] = [];
+  const substringMatches: RegionIndexEntry[] = [];
+  const wordMatches: RegionIndexEntry[] = [];
+  for (const entry of entries) {
+    const { nameKey, fullKey } = entry;
+    if (nameKey.startsWith(unfinishedKey) || nameKey.startsWith(expandedKey)) prefixMatches.push(entry);
+    else if (nameKey.includes(unfinishedKey)) substringMatches.push(entry);
+    else if (words.every((word) => fullKey.includes(word))) wordMatches.push(entry);
+  }
+  return prefixMatches.concat(substringMatches, wordMatches);
+}
+
+/** Ranks names that start with `query`, then names that contain it, then entries whose `fullKey` holds all its words. */
 export function searchRegions(
   regionIndex: RegionIndexEntry[],
   { query, divisionId }: { query: string; divisionId: string | null },
 ): RegionIndexEntry[] {
-  const queryKey = buildRegionKey(query);
-  const prefixMatches: RegionIndexEntry[] = [];
-  const substringMatches: RegionIndexEntry[] = [];
-  const otherMatches: RegionIndexEntry[] = [];
+  const entries =
+    divisionId === null ? regionIndex : regionIndex.filter((entry) => entry.division.id === divisionId);
+  const searchKey = buildSearchKey(query);
+  const matches = rankMatches(entries, searchKey);
+  if (matches.length > 0 || !DIVISION_CODE_PATTERN.test(searchKey)) return matches;
+  return rankMatches(entries, searchKey.replace(DIVISION_CODE_PATTERN, ''));
+}
 
-  for (const entry of regionIndex) {
-    if (divisionId !== null && entry.division.id !== divisionId) continue;
-    if (!entry.fullKey.includes(queryKey)) continue;
-
-    const matchIndex = entry.nameKey.indexOf(queryKey);
-    if (matchIndex === 0) prefixMatches.push(entry);
-    else if (matchIndex > 0) substringMatches.push(entry);
-    else otherMatches.push(entry);
-  }
-  return prefixMatches.concat(substringMatches, otherMatches);
+export function createRegionSnapshot({ region, division }: RegionIndexEntry): RegionSnapshot {
+  return { ...region, divisionName: division.name };
 }

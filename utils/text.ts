@@ -9,7 +9,7 @@ export function buildSearchKey(text: string): string {
   return removeAccents(text)
     .toLowerCase()
     .replace(/['’‘ʻ´`]/g, '')
-    .replace(/[\s.,/-]+/g, ' ')
+    .replace(/[\s.,/()[\]–—-]+/g, ' ')
     .trim();
 }
 

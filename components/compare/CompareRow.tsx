@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { CardHeader } from '@/components/ui/CardHeader';
+import { FlexibleCell } from '@/components/ui/FlexibleCell';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { colors, radii } from '@/constants/theme';
@@ -40,12 +41,12 @@ export function CompareRow({ row, currentWp, maxWp, isSelected, onPress }: Props
       onPress={onPress}
     >
       <View style={layoutStyles.spreadRow}>
-        <View style={[layoutStyles.spreadRow, layoutStyles.shrink]}>
+        <FlexibleCell style={[layoutStyles.spreadRow, styles.title]}>
           <AppText variant="title" color={colors.cardText}>
             {title}
           </AppText>
           <Badge tone="neutral" label={change} />
-        </View>
+        </FlexibleCell>
         <AppText variant="title" color={colors.cardText}>
           {arraySize}
         </AppText>
@@ -63,6 +64,7 @@ export function CompareRow({ row, currentWp, maxWp, isSelected, onPress }: Props
 }
 
 const styles = StyleSheet.create({
+  title: { justifyContent: 'flex-start' },
   track: { borderRadius: radii.round, backgroundColor: colors.cardDivider },
   bar: { height: 8, minWidth: 8, borderRadius: radii.round, backgroundColor: colors.water },
   selectedBar: { backgroundColor: colors.cardText },

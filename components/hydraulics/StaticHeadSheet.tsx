@@ -56,9 +56,7 @@ export function StaticHeadSheet({ sourceType, onConfirm, onClose }: Props): Reac
 
   const footer = (
     <>
-      {heads && <Divider />}
       {error && <ErrorMessage message={error} isOnCard />}
-      {heads && !error && <DetailList details={describeHeads(heads, localizer)} />}
       <Button
         label={t('staticHead.confirm')}
         isDisabled={Boolean(error)}
@@ -74,6 +72,12 @@ export function StaticHeadSheet({ sourceType, onConfirm, onClose }: Props): Reac
         <NumberField field="tankHeightM" isOnCard />
         {sourceType === 'borehole' && <NumberField field="pumpingDepthM" isOnCard />}
       </FormProvider>
+      {heads && !error && (
+        <>
+          <Divider />
+          <DetailList details={describeHeads(heads, localizer)} />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { CountryCode } from '@/types/region';
 import { useCountryRegions } from '@/utils/hooks/regionQueries';
 import { useDraftForm } from '@/utils/hooks/useDraftForm';
-import type { RegionIndexEntry } from '@/utils/regionSearch';
+import { createRegionSnapshot, type RegionIndexEntry } from '@/utils/regionSearch';
 import { RegionSearch } from './RegionSearch';
 
 function CountryRegionScreen({ countryCode }: { countryCode: CountryCode }): ReactElement {
@@ -17,8 +17,8 @@ function CountryRegionScreen({ countryCode }: { countryCode: CountryCode }): Rea
   const regionsQuery = useCountryRegions(countryCode);
   const title = t('region.title', { country: t(`countries.${countryCode}`) });
 
-  function selectRegion({ region, division }: RegionIndexEntry): void {
-    setValue('site.region', { ...region, divisionName: division.name }, { shouldValidate: true });
+  function selectRegion(entry: RegionIndexEntry): void {
+    setValue('site.region', createRegionSnapshot(entry), { shouldValidate: true });
     router.dismissTo('/draft/site');
   }
 

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Columns, FIELD_COLUMN_WIDTH } from '@/components/ui/Columns';
+import { Columns } from '@/components/ui/Columns';
 import { Figure } from '@/components/ui/Figure';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { colors, spacing } from '@/constants/theme';
@@ -14,6 +14,7 @@ import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { SizingResult } from '@/types/sizingResult';
 import { listKeyFigures, type KeyFigure } from '@/utils/presenters/designPoint';
 
+const MIN_TILE_WIDTH = 136;
 const ICONS = { flow: Droplets, velocity: Gauge, energy: Zap, dailyWater: Droplet };
 
 type Props = { result: SizingResult };
@@ -39,8 +40,8 @@ export function KeyFigures({ result }: Props): ReactElement {
 
   return (
     <>
-      <Columns minColumnWidth={FIELD_COLUMN_WIDTH}>{figures.slice(0, 2).map(renderTile)}</Columns>
-      <Columns minColumnWidth={FIELD_COLUMN_WIDTH}>{figures.slice(2).map(renderTile)}</Columns>
+      <Columns minColumnWidth={MIN_TILE_WIDTH}>{figures.slice(0, 2).map(renderTile)}</Columns>
+      <Columns minColumnWidth={MIN_TILE_WIDTH}>{figures.slice(2).map(renderTile)}</Columns>
     </>
   );
 }

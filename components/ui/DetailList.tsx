@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 import type { Detail } from '@/utils/presenters/detail';
 import { AppText } from './AppText';
+import { FlexibleCell } from './FlexibleCell';
 import { layoutStyles } from './layoutStyles';
 
 type Props = { details: Detail[] };
@@ -12,12 +13,12 @@ export function DetailList({ details }: Props): ReactElement {
     <View style={styles.list}>
       {details.map(({ label, value, color }) => (
         <View key={label} accessible style={layoutStyles.spreadRow}>
-          <View style={styles.label}>
+          <FlexibleCell style={styles.label}>
             {color && <View style={[styles.swatch, { backgroundColor: color }]} />}
             <AppText color={colors.cardText} style={layoutStyles.shrink}>
               {label}
             </AppText>
-          </View>
+          </FlexibleCell>
           <AppText variant="label" color={colors.cardText}>
             {value}
           </AppText>
@@ -29,6 +30,6 @@ export function DetailList({ details }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.small },
-  label: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.small },
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

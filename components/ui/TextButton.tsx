@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, sizes } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 
@@ -34,6 +34,6 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  button: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.small },
   pressed: { opacity: 0.6 },
 });

@@ -32,7 +32,7 @@ describe('the demand section', () => {
     ['crop', en.crops.maize],
     ['area', '2.5 ha'],
     ['irrigation months', 'May, Jun, Jul'],
-    ['Kc', '(Kc) × 1.20'],
+    ['Kc', '(Kc) × 1.2'],
     ['ETc', '(ETc) 6.00 mm/day'],
     ['irrigation efficiency', 'Sprinkler efficiency 75%'],
     // 6 mm × 2.5 ha × 10 ÷ 0.75

@@ -42,11 +42,11 @@ export function describeCropWaterUse(
   demand: DesignDemand,
   localizer: Localizer,
 ): Detail[] {
-  const { t, formatQuantity } = localizer;
+  const { t, formatQuantity, formatEnteredQuantity } = localizer;
   if (cropKc === null || irrigationMethod === null || demand.etcMmDay === null) return [];
   return [
     describeEt0(demand, localizer),
-    { label: t('fields.cropKc.label'), value: `× ${formatQuantity(cropKc, 'ratio')}` },
+    { label: t('fields.cropKc.label'), value: `× ${formatEnteredQuantity(cropKc, 'ratio')}` },
     { label: t('figures.etc'), value: formatQuantity(demand.etcMmDay, 'evapotranspiration') },
     {
       label: t(`irrigationMethods.${irrigationMethod}.efficiency`),

@@ -82,7 +82,7 @@ export function describeInstallation(
       }),
     },
     pipe: {
-      title: t('plan.pipeRating', { pressure: formatQuantity(plan.pipePressureBar, 'pressure') }),
+      title: t('plan.pipeRating', { pressure: formatQuantity(plan.pipePressureBar, 'workingPressure') }),
       description: t('plan.pipe', {
         length: formatQuantity(input.pipeLengthM, 'length'),
         material: t(`pipeMaterials.${input.pipeMaterial}`),

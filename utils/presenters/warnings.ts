@@ -43,7 +43,7 @@ function buildMessage(
         head: formatQuantity(result.tdhM, 'head'),
       });
     case 'pipeOverpressure': {
-      const pressure = formatQuantity(computePressureBar(result.tdhM), 'pressure');
+      const pressure = formatQuantity(computePressureBar(result.tdhM), 'workingPressure');
       const ratingBar = findPipeSize(input.pipeSizeId)?.ratingBar;
       return ratingBar
         ? t('warnings.pipeOverpressure.message', { pressure, rating: formatQuantity(ratingBar, 'pressure') })

@@ -33,7 +33,7 @@ describe('describeCropWaterUse', () => {
 
     expect(listValues(describeCropWaterUse(input, result, localizer))).toEqual([
       '5.00 mm/day',
-      '× 1.20',
+      '× 1.2',
       '6.00 mm/day',
       '75%',
     ]);

@@ -1,0 +1,17 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+
+/** At the default font size. */
+const MIN_WIDTH = 112;
+
+type Props = { children: ReactNode; style?: StyleProp<ViewStyle> };
+
+/** The text side of a `spreadRow`. Its text wraps until it gets too narrow; then the other side moves under it. */
+export function FlexibleCell({ children, style }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return <View style={[styles.cell, { flexBasis: MIN_WIDTH * fontScale }, style]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, flexShrink: 1 },
+});
