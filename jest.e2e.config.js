@@ -1,0 +1,11 @@
+const { projects } = require('./jest.config');
+
+const { transform, moduleNameMapper } = projects.find((project) => project.displayName === 'node');
+
+module.exports = {
+  testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
+  transform,
+  transformIgnorePatterns: ['/node_modules/(?!expo/)'],
+  moduleNameMapper,
+  testTimeout: 120_000,
+};

@@ -1,0 +1,124 @@
+import type { Browser } from 'playwright-core';
+import { AppPage, PHONE_VIEWPORT } from '@/scripts/browser/AppPage';
+import { launchChromium } from '@/scripts/browser/launchChromium';
+import { serveWebBuild, type WebServer } from '@/scripts/browser/serveWebBuild';
+
+let server: WebServer;
+let browser: Browser;
+let app: AppPage;
+let violations: string[];
+
+beforeAll(async () => {
+  server = await serveWebBuild();
+  browser = await launchChromium();
+});
+
+afterAll(async () => {
+  await browser.close();
+  server.close();
+});
+
+beforeEach(async () => {
+  violations = [];
+  app = await AppPage.create(browser, { origin: server.origin, language: 'en', viewport: PHONE_VIEWPORT });
+  const context = app.page.context();
+  context.on('weberror', (webError) => violations.push(`Uncaught error: ${webError.error()}`));
+  context.on('console', (message) => {
+    if (message.type() === 'error') violations.push(`Console error: ${message.text()}`);
+  });
+  context.on('request', (request) => {
+    if (new URL(request.url()).origin !== server.origin) violations.push(`Request to ${request.url()}`);
+  });
+  await app.page.goto('/');
+});
+
+afterEach(async () => {
+  await app.page.context().close();
+  if (violations.length > 0) throw new Error(violations.join('\n'));
+});
+
+/** 6.6 m³/day at 45 m through 120 m of 27.8 mm PVC in Petrolina, which needs 510 Wp. */
+async function createProject() {
+  await app.openHydraulics('Well A');
+  await app.fillFields({ staticHeadM: '45', pipeLengthM: '120', pipeDiameterMm: '27.8' });
+  await app.press('Calculate');
+  await app.waitForText('Solar array, minimum');
+}
+
+/** Waits until `readyText` is visible, and returns the page's text with plain spaces. */
+async function readPageText(readyText: string) {
+  await app.waitForText(readyText);
+  return (await app.page.locator('body').innerText()).replace(/\s+/g, ' ');
+}
+
+it('sizes a new project', async () => {
+  await createProject();
+
+  expect(await readPageText('Helical rotor pump')).toContain('510 Wp');
+});
+
+it('lists a saved project after a reload', async () => {
+  await createProject();
+
+  await app.page.goto('/');
+
+  expect(await readPageText('Well A')).toMatch(/Well A Petrolina, Brazil .* 0\.51 kWp/);
+});
+
+it('overwrites the stored result after an edit', async () => {
+  await createProject();
+
+  await app.press('Edit');
+  await app.press('Next');
+  await app.waitForText('Water demand');
+  await app.press('Next');
+  await app.fillFields({ staticHeadM: '90' });
+  await app.press('Calculate');
+  await app.waitForText('92.4');
+  await app.page.goto('/');
+
+  // 2.725 × 1.407 m³/h × 92.4 m ÷ 0.45 ÷ 0.8 = 984 Wp.
+  expect((await readPageText('Well A')).match(/[\d.]+ kWp/g)).toEqual(['0.99 kWp']);
+});
+
+it('keeps a project deleted by a touch swipe out of the list after a reload', async () => {
+  await createProject();
+  await app.press('Back');
+
+  await app.swipeLeft('Well A');
+  await app.press('Delete');
+  await app.waitForText('Delete “Well A”?');
+  await app.press('Delete');
+  await app.waitForText('No projects yet');
+  await app.page.reload();
+
+  expect(await readPageText('No projects yet')).not.toContain('Well A');
+});
+
+it('restores a draft after a reload', async () => {
+  await app.fillSite('East trough');
+
+  await app.page.goto('/');
+  await app.press('Continue');
+
+  expect(await readPageText('Step 1 of 3')).toContain('Petrolina, Pernambuco');
+});
+
+it('opens the report under its file name', async () => {
+  await createProject();
+
+  const [reportPage] = await Promise.all([app.page.waitForEvent('popup'), app.press('Export PDF')]);
+  await reportPage.getByText('June (lowest sun)').waitFor();
+
+  expect(await reportPage.title()).toMatch(/^SolarPump_Well-A_\d{4}-\d{2}-\d{2}$/);
+});
+
+it('keeps the chosen language after a reload', async () => {
+  await app.press('Settings', 'tab');
+  await app.press('Português');
+  await app.waitForText('Idioma');
+
+  await app.page.goto('/');
+
+  expect(await readPageText('Novo projeto')).toContain('Nenhum projeto ainda');
+});
