@@ -1,0 +1,22 @@
+import { buildCropInput, buildLivestockInput, buildProject } from '@/test/fixtures/builders';
+
+import { buildDraft, type StoredData } from './storedData';
+
+/** Gives every screen of `ROUTE_URLS` something to show. */
+export const SAMPLE_DATA: StoredData = {
+  projects: [buildProject({ ...buildCropInput(), id: 'project-1' })],
+  draft: buildDraft(buildLivestockInput()),
+};
+
+export const ROUTE_URLS = [
+  '/',
+  '/settings',
+  '/report-author',
+  '/data-sources',
+  '/draft/site',
+  '/draft/region',
+  '/draft/demand',
+  '/draft/hydraulics',
+  '/projects/project-1',
+  '/projects/project-1/compare',
+] as const;
