@@ -1,11 +1,12 @@
 import { MAX_VELOCITY_MS, MIN_VELOCITY_MS } from '../constants/limits';
 import type { PipeSize, PipeStatus } from '../types/pipe';
 import { computePipeHydraulics, type PipeDuty, type PipeHydraulics } from './hydraulics';
-import { listPipeSeries, type PipeSelection } from './pipeCatalog';
+import { getPipeRatingBar, listPipeSeries, type PipeSelection } from './pipeCatalog';
 
 const MAX_LOSS_FRACTION = 0.1;
 const ALWAYS_ACCEPTABLE_LOSS_M = 1;
 const SURGE_FACTOR = 1.2;
+const FAILING_STATUSES: PipeStatus[] = ['overpressure', 'highVelocity', 'highFriction'];
 
 export type PipeAssessment = { velocityMs: number; pipeStatus: PipeStatus };
 
@@ -31,6 +32,17 @@ export function assessPipe(
 ): PipeAssessment {
   const hydraulics = computePipeHydraulics(duty, pipe.innerDiameterMm);
   return { velocityMs: hydraulics.velocityMs, pipeStatus: selectPipeStatus(hydraulics, pipe.ratingBar) };
+}
+
+/** A typed plastic bore has no known rating, so it is not called suitable where the weakest standard pipe would not be. */
+export function assessChosenPipe(duty: PipeDuty & PipeSelection, innerDiameterMm: number): PipeAssessment {
+  const assessment = assessPipe(duty, { innerDiameterMm, ratingBar: getPipeRatingBar(duty) });
+  if (duty.pipeSizeId !== null || FAILING_STATUSES.includes(assessment.pipeStatus)) return assessment;
+
+  const { pressureBar } = computePipeHydraulics(duty, innerDiameterMm);
+  const sizes = listPipeSeries(duty).flatMap((series) => series.sizes);
+  const mayExceedRating = sizes.some((size) => exceedsRating(pressureBar * SURGE_FACTOR, size.ratingBar));
+  return mayExceedRating ? { ...assessment, pipeStatus: 'unknownRating' } : assessment;
 }
 
 /** The smallest size that passes the velocity, loss and surge limits, in the first series that has one. */

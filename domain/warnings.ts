@@ -25,3 +25,8 @@ export function listWarnings(input: HydraulicsInput, point: OperatingPoint): War
   };
   return WARNING_CODES.filter((code) => isRaised[code]);
 }
+
+/** True when `result` is no basis for buying equipment. */
+export function isOutsideRange(result: SizingResult): boolean {
+  return result.warnings.includes('outsidePreliminaryRange');
+}

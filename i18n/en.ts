@@ -142,6 +142,7 @@ export const en = {
     steelSchedule40: 'Steel schedule 40',
   },
   pipeStatuses: {
+    unknownRating: 'Check its rating',
     overpressure: 'Could burst',
     highVelocity: 'Too narrow',
     highFriction: 'High friction',
@@ -261,6 +262,7 @@ export const en = {
       finishLater: 'Finish later',
     },
     discardUnfinished: {
+      continue: 'Finish it first',
       title: 'Discard the unfinished project?',
       message: 'What you typed in it will be lost. Your saved projects stay as they are.',
     },
@@ -277,6 +279,7 @@ export const en = {
     lowestMonth: 'Lowest: %{month}',
   },
   region: {
+    latitudeLimit: 'Alaska north of 60° is not covered: it gets too little winter sun.',
     title: 'Region in %{country}',
     division: 'State or province',
     allDivisions: 'Whole country',
@@ -295,7 +298,7 @@ export const en = {
     glossary:
       'Peak sun hours count a day’s sunshine as hours of full sun. ET0 is the water that grass uses in a day.',
     lowest: {
-      help: 'Sizes for the month with the least sun, so there is water all year.',
+      help: 'Sizes for the month with the least sun, so a steady demand is met all year.',
       reason: 'The lowest-sun month here',
       month: '%{month} (lowest sun)',
     },
@@ -349,6 +352,7 @@ export const en = {
     lowest: { title: 'Keep %{lowest}', description: 'The lowest-sun month' },
   },
   hydraulics: {
+    shortPipe: 'The pipe is shorter than the height it must climb. Check both figures.',
     title: 'Hydraulics',
     source: 'Water source',
     material: 'Pipe material',
@@ -377,8 +381,8 @@ export const en = {
     useRecommended: 'Use recommended: %{size}',
     recommendation: 'Recommended pipe: %{size}.',
     noRecommendation: 'No standard size of this material suits this flow and pressure.',
-    changed: 'The pipe is now %{size}. The array went from %{before} to %{after}.',
-    changedWithSameArray: 'The pipe is now %{size}. The array stays at %{after}.',
+    changed: 'The pipe is now %{pipe}. The array went from %{before} to %{after}.',
+    changedWithSameArray: 'The pipe is now %{pipe}. The array stays at %{after}.',
   },
   schematic: {
     summary: 'Drawing: solar panels power a pump, which lifts water through a pipe into a tank.',
@@ -394,7 +398,7 @@ export const en = {
     export: 'Export PDF',
     exporting: 'Exporting…',
     duplicate: 'Duplicate',
-    duplicated: 'Copy saved. You are now viewing the copy.',
+    duplicated: 'Copy saved.',
     copySuffix: '(copy)',
     delete: 'Delete project',
   },
@@ -423,7 +427,7 @@ export const en = {
     dutyPoint: '%{flow} at %{head}',
     suctionNote: 'Keep the pump no more than %{height} above the water.',
     submergedNote: 'This pump sits in the water, not on the bank.',
-    openTankNote: 'This system fills a tank. The pressure for drippers or sprinklers is not included.',
+    openTankNote: 'This system fills a tank. Any pressure for drippers or sprinklers is not included.',
   },
   warnings: {
     outsidePreliminaryRange: {
@@ -469,7 +473,7 @@ export const en = {
     tank: 'Tank of %{volume}',
     storage: { one: '1 day of water for cloudy spells.', other: '%{days} days of water for cloudy spells.' },
     pipeRating: 'Pipe rated above %{pressure}',
-    pipe: 'The pressure at the pump. %{material}, %{size}, %{length} long.',
+    pipe: 'The pressure at the pump; allow 20% more for surges. Sized for %{length} of %{pipe}.',
     changePanel: 'Change the panel',
     recalculate: 'Recalculate',
   },

@@ -145,6 +145,7 @@ export const es: typeof en = {
     steelSchedule40: 'Acero cédula 40',
   },
   pipeStatuses: {
+    unknownRating: 'Revise la clase',
     overpressure: 'Puede reventar',
     highVelocity: 'Muy angosto',
     highFriction: 'Mucha fricción',
@@ -273,6 +274,7 @@ export const es: typeof en = {
       finishLater: 'Terminar después',
     },
     discardUnfinished: {
+      continue: 'Terminarlo primero',
       title: '¿Descartar el proyecto sin terminar?',
       message: 'Se perderá lo que escribió en él. Sus proyectos guardados no cambian.',
     },
@@ -289,6 +291,7 @@ export const es: typeof en = {
     lowestMonth: 'Mínimo: %{month}',
   },
   region: {
+    latitudeLimit: 'Alaska al norte de los 60° no está incluida: recibe muy poco sol en invierno.',
     title: 'Región en %{country}',
     division: 'Estado, provincia o departamento',
     allDivisions: 'Todo el país',
@@ -308,7 +311,7 @@ export const es: typeof en = {
     glossary:
       'Las horas sol pico cuentan el sol de un día como horas de sol pleno. La ET0 es el agua que usa el pasto en un día.',
     lowest: {
-      help: 'Calcula para el mes con menos sol, para tener agua todo el año.',
+      help: 'Calcula para el mes con menos sol, para cubrir todo el año una demanda constante.',
       reason: 'El mes con menos sol del lugar',
       month: '%{month} (menos sol)',
     },
@@ -366,6 +369,7 @@ export const es: typeof en = {
     lowest: { title: 'Mantener %{lowest}', description: 'El mes con menos sol' },
   },
   hydraulics: {
+    shortPipe: 'La tubería es más corta que la altura que debe subir. Revise ambos valores.',
     title: 'Hidráulica',
     source: 'Fuente de agua',
     material: 'Material del tubo',
@@ -394,8 +398,8 @@ export const es: typeof en = {
     useRecommended: 'Usar el recomendado: %{size}',
     recommendation: 'Tubo recomendado: %{size}.',
     noRecommendation: 'Ninguna medida comercial de este material sirve para este caudal y esta presión.',
-    changed: 'El tubo ahora es de %{size}. El arreglo pasó de %{before} a %{after}.',
-    changedWithSameArray: 'El tubo ahora es de %{size}. El arreglo sigue en %{after}.',
+    changed: 'El tubo ahora es %{pipe}. El arreglo pasó de %{before} a %{after}.',
+    changedWithSameArray: 'El tubo ahora es %{pipe}. El arreglo sigue en %{after}.',
   },
   schematic: {
     summary: 'Dibujo: los paneles solares alimentan una bomba, que sube el agua por un tubo hasta un tanque.',
@@ -411,7 +415,7 @@ export const es: typeof en = {
     export: 'Exportar PDF',
     exporting: 'Exportando…',
     duplicate: 'Duplicar',
-    duplicated: 'Copia guardada. Ahora está viendo la copia.',
+    duplicated: 'Copia guardada.',
     copySuffix: '(copia)',
     delete: 'Eliminar proyecto',
   },
@@ -495,7 +499,7 @@ export const es: typeof en = {
       other: '%{days} días de agua para tiempo nublado.',
     },
     pipeRating: 'Tubo para más de %{pressure}',
-    pipe: 'Es la presión en la bomba. %{material}, %{size}, %{length} de largo.',
+    pipe: 'Es la presión en la bomba; prevea un 20% más por golpe de ariete. Cálculo con %{length} de %{pipe}.',
     changePanel: 'Cambiar el panel',
     recalculate: 'Recalcular',
   },

@@ -145,6 +145,7 @@ export const pt: typeof en = {
     steelSchedule40: 'Aço schedule 40',
   },
   pipeStatuses: {
+    unknownRating: 'Confira a classe',
     overpressure: 'Pode estourar',
     highVelocity: 'Muito estreito',
     highFriction: 'Perda alta',
@@ -267,6 +268,7 @@ export const pt: typeof en = {
       finishLater: 'Terminar depois',
     },
     discardUnfinished: {
+      continue: 'Concluí-lo primeiro',
       title: 'Descartar o projeto não concluído?',
       message: 'O que você digitou nele será perdido. Seus projetos salvos não mudam.',
     },
@@ -283,6 +285,7 @@ export const pt: typeof en = {
     lowestMonth: 'Mínimo: %{month}',
   },
   region: {
+    latitudeLimit: 'O Alasca ao norte de 60° não está incluído: recebe pouco sol no inverno.',
     title: 'Região: %{country}',
     division: 'Estado ou província',
     allDivisions: 'Todo o país',
@@ -301,7 +304,7 @@ export const pt: typeof en = {
     glossary:
       'As horas de sol pleno somam o sol de um dia como se fosse sempre forte. A ET0 é a água que a grama usa em um dia.',
     lowest: {
-      help: 'Dimensiona para o mês com menos sol, para ter água o ano todo.',
+      help: 'Dimensiona para o mês com menos sol, para atender o ano todo uma demanda constante.',
       reason: 'O mês de menos sol no local',
       month: '%{month} (menos sol)',
     },
@@ -360,6 +363,7 @@ export const pt: typeof en = {
     lowest: { title: 'Manter %{lowest}', description: 'O mês de menos sol' },
   },
   hydraulics: {
+    shortPipe: 'A tubulação é mais curta que a altura que precisa subir. Confira os dois valores.',
     title: 'Hidráulica',
     source: 'Fonte de água',
     material: 'Material do tubo',
@@ -388,8 +392,8 @@ export const pt: typeof en = {
     useRecommended: 'Usar o recomendado: %{size}',
     recommendation: 'Tubo recomendado: %{size}.',
     noRecommendation: 'Nenhuma bitola comercial deste material atende a esta vazão e pressão.',
-    changed: 'O tubo agora é de %{size}. O arranjo passou de %{before} para %{after}.',
-    changedWithSameArray: 'O tubo agora é de %{size}. O arranjo continua em %{after}.',
+    changed: 'O tubo agora é %{pipe}. O arranjo passou de %{before} para %{after}.',
+    changedWithSameArray: 'O tubo agora é %{pipe}. O arranjo continua em %{after}.',
   },
   schematic: {
     summary:
@@ -406,7 +410,7 @@ export const pt: typeof en = {
     export: 'Exportar PDF',
     exporting: 'Exportando…',
     duplicate: 'Duplicar',
-    duplicated: 'Cópia salva. Você está vendo a cópia.',
+    duplicated: 'Cópia salva.',
     copySuffix: '(cópia)',
     delete: 'Excluir projeto',
   },
@@ -486,7 +490,7 @@ export const pt: typeof en = {
     tank: 'Reservatório de %{volume}',
     storage: { one: '1 dia de água para tempo nublado.', other: '%{days} dias de água para tempo nublado.' },
     pipeRating: 'Tubo para mais de %{pressure}',
-    pipe: 'É a pressão na bomba. %{material}, %{size}, %{length} de extensão.',
+    pipe: 'É a pressão na bomba; preveja 20% a mais para golpe de aríete. Cálculo com %{length} de %{pipe}.',
     changePanel: 'Trocar o painel',
     recalculate: 'Recalcular',
   },

@@ -1,3 +1,4 @@
+import { isOutsideRange } from '@/domain/warnings';
 import { buildHeadBarSvg } from '@/graphics/buildHeadBarSvg';
 import { buildLogoSvg } from '@/graphics/buildLogoSvg';
 import { buildSchematicSvg } from '@/graphics/buildSchematicSvg';
@@ -66,7 +67,7 @@ function buildArrayHeadline({ input, result }: Project, { t, formatQuantity }: L
     label: t('report.panels'),
     figure: `${plan.panelCount} × ${formatQuantity(input.panelWp, 'panelPower')}`,
     caption: t('report.minimumArray', { wp, kwp }),
-    isAccented: true,
+    isAccented: !isOutsideRange(result),
   });
 }
 
@@ -97,7 +98,7 @@ function buildWarnings(project: Project, localizer: Localizer): Markup[] {
 }
 
 function buildPumpRequest(project: Project, localizer: Localizer): Markup | null {
-  if (project.result.pumpClass === 'outOfRange') return null;
+  if (isOutsideRange(project.result)) return null;
   const notes = describePumpNotes(project, localizer).join(' ');
   return markup`<p class="request">${localizer.t('pump.request')} <b>${formatDutyPoint(project.result, localizer)}</b>. ${notes}</p>`;
 }

@@ -1,4 +1,5 @@
 import type { CropType } from '../constants/crops';
+import type { NumberFieldName } from '../constants/numberFields';
 import type {
   AnimalType,
   DemandMethod,
@@ -58,6 +59,8 @@ export type HydraulicsValues = {
   panelWp: NumberEntry;
   storageDays: NumberEntry;
 };
+
+export type HydraulicsField = NumberFieldName & keyof HydraulicsValues;
 
 /** The form state of the three steps. */
 export type DraftValues = {

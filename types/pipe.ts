@@ -1,6 +1,6 @@
 import type { PipeMaterial } from './project';
 
-export type PipeSeriesId =
+type PipeSeriesId =
   'pvcMetric' | 'pvcSchedule40' | 'pe100Sdr11' | 'pe100Sdr17' | 'polySidr' | 'steelSchedule40';
 
 export type PipeSize = {
@@ -24,4 +24,10 @@ export type PipeSeries = {
 };
 
 export type PipeStatus =
-  'overpressure' | 'highVelocity' | 'highFriction' | 'lowSurgeMargin' | 'lowVelocity' | 'suitable';
+  | 'overpressure'
+  | 'highVelocity'
+  | 'highFriction'
+  | 'lowSurgeMargin'
+  | 'unknownRating'
+  | 'lowVelocity'
+  | 'suitable';

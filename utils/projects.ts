@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { sizeSystem } from '@/domain/sizeSystem';
-import type { Project, ProjectInput } from '@/types/project';
+import type { Project } from '@/types/project';
 import { appendSuffix } from './text';
 
 type UnsizedProject = Pick<Project, 'id' | 'input' | 'region'> & { createdAt: string | null };
@@ -17,10 +17,6 @@ export function sizeProject({ id, input, region, createdAt }: UnsizedProject): P
     createdAt: createdAt ?? now,
     updatedAt: now,
   };
-}
-
-export function reviseProject(project: Project, changes: Partial<ProjectInput>): Project {
-  return sizeProject({ ...project, input: { ...project.input, ...changes } });
 }
 
 /** The copy keeps the stored result, and has its own ids and timestamps. */

@@ -4,6 +4,8 @@ import SolarPanel from 'lucide-react-native/icons/solar-panel';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { CoverableView } from '@/components/ui/Overlay';
 import { colors, sizes, spacing, typography } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 
@@ -16,33 +18,35 @@ export default function TabsLayout(): ReactElement {
   const height = TAB_BAR_HEIGHT_WITHOUT_LABEL + typography.badge.lineHeight * fontScale + insets.bottom;
 
   return (
-    <Tabs
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
-        tabBarStyle: [styles.tabBar, { height }],
-      }}
-    >
-      <Tabs.Screen
-        name="index"
-        options={{
-          title: t('projects.title'),
-          tabBarAccessibilityLabel: t('projects.title'),
-          tabBarIcon: ({ color }) => <SolarPanel size={sizes.iconLarge} color={color} />,
+    <CoverableView style={layoutStyles.fill}>
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: colors.accent,
+          tabBarInactiveTintColor: colors.textSecondary,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: styles.label,
+          tabBarStyle: [styles.tabBar, { height }],
         }}
-      />
-      <Tabs.Screen
-        name="settings"
-        options={{
-          title: t('settings.title'),
-          tabBarAccessibilityLabel: t('settings.title'),
-          tabBarIcon: ({ color }) => <Settings size={sizes.iconLarge} color={color} />,
-        }}
-      />
-    </Tabs>
+      >
+        <Tabs.Screen
+          name="index"
+          options={{
+            title: t('projects.title'),
+            tabBarAccessibilityLabel: t('projects.title'),
+            tabBarIcon: ({ color }) => <SolarPanel size={sizes.iconLarge} color={color} />,
+          }}
+        />
+        <Tabs.Screen
+          name="settings"
+          options={{
+            title: t('settings.title'),
+            tabBarAccessibilityLabel: t('settings.title'),
+            tabBarIcon: ({ color }) => <Settings size={sizes.iconLarge} color={color} />,
+          }}
+        />
+      </Tabs>
+    </CoverableView>
   );
 }
 

@@ -21,7 +21,7 @@ function DraftSteps(): ReactElement {
   const form = useForm({
     defaultValues: initialDraft?.values,
     resolver: zodResolver(useDraftSchemas().draft),
-    mode: 'onChange',
+    mode: 'onTouched',
   });
 
   useEffect(() => {

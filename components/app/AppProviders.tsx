@@ -9,6 +9,7 @@ import { colors } from '@/constants/theme';
 import { DraftProvider } from '@/contexts/DraftContext';
 import { LocalizerProvider } from '@/contexts/LocalizerContext';
 import { NoticeProvider } from '@/contexts/NoticeContext';
+import { OverlayProvider } from '@/contexts/OverlayContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { SettingsProvider } from '@/contexts/SettingsContext';
 import type { Services } from '@/services/Services';
@@ -39,8 +40,10 @@ export function AppProviders({ services, children }: Props): ReactElement {
               <LocalizerProvider>
                 <DraftProvider>
                   <NoticeProvider>
-                    {/* Innermost, because a Portal loses every context provided under its host. */}
-                    <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+                    <OverlayProvider>
+                      {/* Innermost, because a Portal loses every context provided under its host. */}
+                      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+                    </OverlayProvider>
                   </NoticeProvider>
                 </DraftProvider>
               </LocalizerProvider>

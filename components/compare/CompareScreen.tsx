@@ -12,9 +12,12 @@ import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Project } from '@/types/project';
-import { useSaveProject } from '@/utils/hooks/projectQueries';
-import { describeIrrigationComparison, describeMonthComparison } from '@/utils/presenters/comparison';
-import { reviseProject } from '@/utils/projects';
+import { useProjectRevision } from '@/utils/hooks/useProjectRevision';
+import {
+  describeIrrigationComparison,
+  describeMonthComparison,
+  type ComparisonRow,
+} from '@/utils/presenters/comparison';
 import { CompareRow } from './CompareRow';
 
 const TABS = ['month', 'irrigation'] as const;
@@ -23,9 +26,9 @@ type Tab = (typeof TABS)[number];
 function ProjectComparison({ project }: { project: Project }): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const saveMutation = useSaveProject(() => router.dismissTo(`/projects/${project.id}`));
+  const revision = useProjectRevision(project, () => router.dismissTo(`/projects/${project.id}`));
   const [tab, setTab] = useState<Tab>('month');
-  const [selectedTitle, setSelectedTitle] = useState<string | null>(null);
+  const [pressedRow, setPressedRow] = useState<ComparisonRow | null>(null);
 
   const { introduction, rows } = useMemo(
     () =>
@@ -34,17 +37,17 @@ function ProjectComparison({ project }: { project: Project }): ReactElement {
         : describeIrrigationComparison(project, localizer),
     [tab, project, localizer],
   );
-  const chosenRow = rows.find((row) => row.title === selectedTitle && !row.isCurrent);
+  const chosenRow = rows.find((row) => row === pressedRow && !row.isCurrent);
   const maxWp = Math.max(...rows.filter((row) => row.isValid).map((row) => row.result.arrayWp));
 
   const footer = (
     <>
-      {saveMutation.isError && <OperationErrorBanner operation="reviseProject" />}
+      {revision.isError && <OperationErrorBanner operation="reviseProject" />}
       <Button
         label={chosenRow?.actionLabel ?? t('compare.useThis')}
         isDisabled={!chosenRow}
-        isBusy={saveMutation.isPending}
-        onPress={() => chosenRow && saveMutation.mutate(reviseProject(project, chosenRow.input))}
+        isBusy={revision.isPending}
+        onPress={() => chosenRow && revision.mutate(chosenRow.changes)}
       />
     </>
   );
@@ -69,7 +72,7 @@ function ProjectComparison({ project }: { project: Project }): ReactElement {
             currentWp={project.result.arrayWp}
             maxWp={maxWp}
             isSelected={chosenRow ? row === chosenRow : row.isCurrent}
-            onPress={() => setSelectedTitle(row.title)}
+            onPress={() => setPressedRow(row)}
           />
         ))}
       </Card>

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { Columns, FIELD_COLUMN_WIDTH } from '@/components/ui/Columns';
 import { NumberField } from '@/components/ui/NumberField';
 import { SelectField } from '@/components/ui/SelectField';
@@ -9,6 +8,7 @@ import { IRRIGATION_METHODS } from '@/types/project';
 import type { Region } from '@/types/region';
 import { createNumberEntry } from '@/utils/draft/numberEntry';
 import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { useFormField } from '@/utils/hooks/useFormField';
 import { sortByLabel } from '@/utils/text';
 import { CropWaterUseCard } from './CropWaterUseCard';
 import { IrrigationMonthsField } from './IrrigationMonthsField';
@@ -18,8 +18,8 @@ type Props = { region: Region };
 export function CropFields({ region }: Props): ReactElement {
   const { t, inputFormat } = useLocalizer();
   const { control, setValue, clearErrors } = useDraftForm();
-  const crop = useController({ control, name: 'demand.cropType' });
-  const irrigation = useController({ control, name: 'demand.irrigationMethod' });
+  const crop = useFormField({ control, name: 'demand.cropType' });
+  const irrigation = useFormField({ control, name: 'demand.irrigationMethod' });
 
   const cropOptions = useMemo(() => {
     const namedCrops = CROP_TYPES.filter((type) => type !== 'other');
@@ -30,7 +30,7 @@ export function CropFields({ region }: Props): ReactElement {
   function changeCrop(cropType: CropType): void {
     setValue('demand.cropKc', createNumberEntry(CROP_KC[cropType], 'cropKc', inputFormat));
     clearErrors('demand.cropKc.text');
-    crop.field.onChange(cropType);
+    crop.changeValue(cropType);
   }
 
   return (
@@ -39,11 +39,11 @@ export function CropFields({ region }: Props): ReactElement {
         label={t('demand.crop.type')}
         placeholder={t('demand.crop.placeholder')}
         options={cropOptions}
-        value={crop.field.value}
+        value={crop.value}
         onChange={changeCrop}
-        error={crop.fieldState.error && t('validation.cropRequired')}
+        error={crop.error && t('validation.cropRequired')}
       />
-      {crop.field.value === 'other' && <NumberField parentPath="demand" field="cropKc" />}
+      {crop.value === 'other' && <NumberField parentPath="demand" field="cropKc" />}
       <Columns minColumnWidth={FIELD_COLUMN_WIDTH}>
         <NumberField parentPath="demand" field="cropAreaHa" showsHelp={false} />
         <SelectField
@@ -52,8 +52,8 @@ export function CropFields({ region }: Props): ReactElement {
             value,
             label: t(`irrigationMethods.${value}.name`),
           }))}
-          value={irrigation.field.value}
-          onChange={irrigation.field.onChange}
+          value={irrigation.value}
+          onChange={irrigation.changeValue}
         />
       </Columns>
       <IrrigationMonthsField />

@@ -22,14 +22,14 @@ import { CriticalMonthSheet } from './CriticalMonthSheet';
 
 type Props = { region: Region };
 
-/** The running total and Next, which settles a crop's design month before it checks the total. */
+/** The running total and Next, which resolves a crop's design month before it checks the total. */
 export function DemandFooter({ region }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, formatMonth } = localizer;
   const { showNotice } = useNotice();
   const { getValues, setValue, trigger } = useDraftForm();
   const preview = useDemandPreview(region);
-  const [isAskingMonth, setIsAskingMonth] = useState(false);
+  const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
   const volumeError = preview && describeVolumeError(preview.designDemand, localizer);
 
   function continueWithMode({ input }: DemandPreview, designMonthMode: DesignMonthMode): void {
@@ -38,8 +38,8 @@ export function DemandFooter({ region }: Props): ReactElement {
     if (isWithinRange(dailyVolumeM3, INPUT_RANGES.dailyVolumeM3)) router.navigate('/draft/hydraulics');
   }
 
-  function answerMonthQuestion(currentPreview: DemandPreview, designMonthMode: DesignMonthMode): void {
-    setIsAskingMonth(false);
+  function confirmDesignMonthMode(currentPreview: DemandPreview, designMonthMode: DesignMonthMode): void {
+    setIsMonthSheetOpen(false);
     setValue('hasAnsweredCriticalMonth', true);
     continueWithMode(currentPreview, designMonthMode);
   }
@@ -53,7 +53,7 @@ export function DemandFooter({ region }: Props): ReactElement {
     const lowestMonth = findLowestSunMonth(region);
     const criticalMonth = findCriticalMonth(preview.input, region);
     if (mode === 'lowest' && criticalMonth !== lowestMonth && !getValues('hasAnsweredCriticalMonth')) {
-      setIsAskingMonth(true);
+      setIsMonthSheetOpen(true);
       return;
     }
     if (mode !== preview.input.designMonthMode) {
@@ -90,12 +90,12 @@ export function DemandFooter({ region }: Props): ReactElement {
           style={styles.button}
         />
       </View>
-      {isAskingMonth && preview && (
+      {isMonthSheetOpen && preview && (
         <CriticalMonthSheet
           demand={preview.input}
           region={region}
-          onConfirm={(mode) => answerMonthQuestion(preview, mode)}
-          onClose={() => setIsAskingMonth(false)}
+          onConfirm={(mode) => confirmDesignMonthMode(preview, mode)}
+          onClose={() => setIsMonthSheetOpen(false)}
         />
       )}
     </>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import { colors, radii, sizes } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useContentWidth } from '@/utils/hooks/useContentWidth';
 import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { useFormField } from '@/utils/hooks/useFormField';
 
 const TOGGLE_GAP = 6;
 /** Divisors of twelve, so that every row is full. */
@@ -25,16 +25,18 @@ function useToggleWidth(): number {
 export function IrrigationMonthsField(): ReactElement {
   const { t, formatMonthLabel } = useLocalizer();
   const { control } = useDraftForm();
-  const { field, fieldState } = useController({ control, name: 'demand.irrigationMonths' });
+  const months = useFormField({ control, name: 'demand.irrigationMonths' });
   const toggleWidth = useToggleWidth();
 
   function toggleMonth(toggledMonth: number): void {
-    const isOn = field.value.includes(toggledMonth);
-    field.onChange(MONTHS.filter((month) => (month === toggledMonth ? !isOn : field.value.includes(month))));
+    const isOn = months.value.includes(toggledMonth);
+    months.changeValue(
+      MONTHS.filter((month) => (month === toggledMonth ? !isOn : months.value.includes(month))),
+    );
   }
 
   function renderToggle(month: number): ReactElement {
-    const isOn = field.value.includes(month);
+    const isOn = months.value.includes(month);
     return (
       <TouchableRipple
         key={month}
@@ -57,7 +59,7 @@ export function IrrigationMonthsField(): ReactElement {
   }
 
   return (
-    <FieldFrame label={t('demand.crop.months')} error={fieldState.error && t('validation.monthRequired')}>
+    <FieldFrame label={t('demand.crop.months')} error={months.error && t('validation.monthRequired')}>
       <View style={styles.grid}>{MONTHS.map(renderToggle)}</View>
     </FieldFrame>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ANIMAL_ICONS } from '@/components/ui/icons';
@@ -56,12 +57,14 @@ export const LivestockRow = memo(function LivestockRow({ index, onRemove }: Prop
             </AppText>
           )}
         </View>
-        <IconButton
-          label={t('demand.livestock.remove', { animal: t(`animals.${line.animalType}`) })}
-          icon={Trash}
-          isOnCard
-          onPress={() => onRemove(index)}
-        />
+        <DoubleTapGuard resetKey={index}>
+          <IconButton
+            label={t('demand.livestock.remove', { animal: t(`animals.${line.animalType}`) })}
+            icon={Trash}
+            isOnCard
+            onPress={() => onRemove(index)}
+          />
+        </DoubleTapGuard>
       </View>
       <Columns minColumnWidth={120}>
         <NumberField parentPath={path} field="headCount" isOnCard showsHelp={false} />

@@ -9,13 +9,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { NumberField } from '@/components/ui/NumberField';
-import type { NumberFieldName } from '@/constants/numberFields';
 import { colors, MOTION_DURATION_MS, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import type { HydraulicsValues } from '@/types/draft';
+import type { HydraulicsField } from '@/types/draft';
 import type { SourceType } from '@/types/project';
-
-export type HydraulicsField = NumberFieldName & keyof HydraulicsValues;
+import { AdvancedSummary } from './AdvancedSummary';
 
 export const ADVANCED_FIELDS: HydraulicsField[] = [
   'efficiency',
@@ -45,9 +43,10 @@ export function AdvancedFields({ sourceType, isOpen, onToggle }: Props): ReactEl
       >
         <View style={[layoutStyles.row, styles.header]}>
           <SlidersHorizontal size={sizes.icon} color={colors.accent} />
-          <AppText variant="title" style={layoutStyles.fill}>
-            {t('hydraulics.advanced')}
-          </AppText>
+          <View style={layoutStyles.fill}>
+            <AppText variant="title">{t('hydraulics.advanced')}</AppText>
+            {!isOpen && <AdvancedSummary fields={fields} />}
+          </View>
           <Chevron size={sizes.icon} color={colors.text} />
         </View>
       </TouchableRipple>

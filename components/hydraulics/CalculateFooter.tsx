@@ -9,17 +9,17 @@ import { TextButton } from '@/components/ui/TextButton';
 import { colors, spacing } from '@/constants/theme';
 import { useDraftStore } from '@/contexts/DraftContext';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import type { HydraulicsField } from '@/types/draft';
 import type { Project } from '@/types/project';
 import type { ValidDraft } from '@/utils/draft/draftSchema';
 import { playLightHaptic } from '@/utils/haptics';
 import { useSaveProject } from '@/utils/hooks/projectQueries';
 import { useDraftForm, useDraftSchemas } from '@/utils/hooks/useDraftForm';
 import { sizeProject } from '@/utils/projects';
-import type { HydraulicsField } from './AdvancedFields';
 
 type Props = { onRevealField: (field: HydraulicsField) => void };
 
-function useFirstInvalidField(): { field: HydraulicsField; isEmpty: boolean } | null {
+function useFirstIssue(): { field: HydraulicsField; isEmpty: boolean } | null {
   const { control } = useDraftForm();
   const { error } = useDraftSchemas().hydraulics.safeParse(useWatch({ control, name: 'hydraulics' }));
   if (!error) return null;
@@ -32,7 +32,7 @@ export function CalculateFooter({ onRevealField }: Props): ReactElement {
   const { handleSubmit } = useDraftForm();
   const draftStore = useDraftStore();
   const saveMutation = useSaveProject(openResults);
-  const invalid = useFirstInvalidField();
+  const firstIssue = useFirstIssue();
 
   function openResults(project: Project): void {
     const { draft, discardDraft } = draftStore.getState();
@@ -55,21 +55,21 @@ export function CalculateFooter({ onRevealField }: Props): ReactElement {
   return (
     <>
       {saveMutation.isError && <OperationErrorBanner operation="saveProject" />}
-      {invalid && (
+      {firstIssue && (
         <TextButton
-          label={t(invalid.isEmpty ? 'hydraulics.enterField' : 'hydraulics.checkField', {
-            field: t(`fields.${invalid.field}.label`),
+          label={t(firstIssue.isEmpty ? 'hydraulics.enterField' : 'hydraulics.checkField', {
+            field: t(`fields.${firstIssue.field}.label`),
           })}
-          color={invalid.isEmpty ? colors.textSecondary : colors.textError}
+          color={firstIssue.isEmpty ? colors.textSecondary : colors.textError}
           isCentered
-          onPress={() => onRevealField(invalid.field)}
+          onPress={() => onRevealField(firstIssue.field)}
           style={styles.invalidFieldLine}
         />
       )}
       <Button
         label={t(saveMutation.isPending ? 'hydraulics.saving' : 'hydraulics.calculate')}
         icon={Calculator}
-        isDisabled={invalid !== null}
+        isDisabled={firstIssue !== null}
         isBusy={saveMutation.isPending}
         onPress={handleSubmit(saveDraft)}
       />

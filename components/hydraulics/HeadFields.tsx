@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { AlertBanner } from '@/components/ui/AlertBanner';
 import { Columns, FIELD_COLUMN_WIDTH } from '@/components/ui/Columns';
 import { NumberField } from '@/components/ui/NumberField';
 import { SchematicCard } from '@/components/ui/SchematicCard';
@@ -16,18 +17,25 @@ import { StaticHeadSheet } from './StaticHeadSheet';
 
 type Props = { sourceType: SourceType };
 
+function useLengthM(field: 'staticHeadM' | 'pipeLengthM'): number | null {
+  const { inputFormat } = useLocalizer();
+  const { control } = useDraftForm();
+  return getValidValue(useWatch({ control, name: `hydraulics.${field}` }), field, inputFormat);
+}
+
+/** A pipe cannot be shorter than the height that it climbs, which usually means that the two fields are swapped. */
+function ShortPipeWarning(): ReactElement | null {
+  const { t } = useLocalizer();
+  const staticHeadM = useLengthM('staticHeadM');
+  const pipeLengthM = useLengthM('pipeLengthM');
+  if (staticHeadM === null || pipeLengthM === null || pipeLengthM >= staticHeadM) return null;
+  return <AlertBanner severity="warning" message={t('hydraulics.shortPipe')} />;
+}
+
 /** Shows on the drawing what the focused field measures. */
 function LiveSchematic({ sourceType, highlight }: Props & Pick<Schematic, 'highlight'>): ReactElement {
-  const { t, inputFormat, formatQuantity } = useLocalizer();
-  const { control } = useDraftForm();
-  const [staticHead, pipeLength] = useWatch({
-    control,
-    name: ['hydraulics.staticHeadM', 'hydraulics.pipeLengthM'],
-  });
-  const lengthM =
-    highlight === 'pipe'
-      ? getValidValue(pipeLength, 'pipeLengthM', inputFormat)
-      : getValidValue(staticHead, 'staticHeadM', inputFormat);
+  const { t, formatQuantity } = useLocalizer();
+  const lengthM = useLengthM(highlight === 'pipe' ? 'pipeLengthM' : 'staticHeadM');
   const measurement = {
     value: lengthM === null ? '?' : formatQuantity(lengthM, 'length'),
     caption: t(`schematic.${highlight ?? 'staticHead'}`),
@@ -77,6 +85,7 @@ export function HeadFields({ sourceType }: Props): ReactElement {
           onFocusChange={(isFocused) => setHighlight(isFocused ? 'pipe' : undefined)}
         />
       </Columns>
+      {!highlight && <ShortPipeWarning />}
       {isSheetOpen && (
         <StaticHeadSheet
           sourceType={sourceType}

@@ -2,15 +2,17 @@ import { Redirect } from 'expo-router';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { StepScreen } from '@/components/draft/StepScreen';
 import { NumberField } from '@/components/ui/NumberField';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import type { HydraulicsField } from '@/types/draft';
 import { SOURCE_TYPES } from '@/types/project';
 import { useDraftForm } from '@/utils/hooks/useDraftForm';
-import { ADVANCED_FIELDS, AdvancedFields, type HydraulicsField } from './AdvancedFields';
+import { useFormField } from '@/utils/hooks/useFormField';
+import { ADVANCED_FIELDS, AdvancedFields } from './AdvancedFields';
 import { CalculateFooter } from './CalculateFooter';
 import { HeadFields } from './HeadFields';
 import { PipeFields } from './PipeFields';
@@ -21,7 +23,7 @@ export function HydraulicsScreen(): ReactElement {
   const { t } = useLocalizer();
   const { control, trigger } = useDraftForm();
   const region = useWatch({ control, name: 'site.region' });
-  const source = useController({ control, name: 'hydraulics.sourceType' });
+  const source = useFormField({ control, name: 'hydraulics.sourceType' });
   const [isAdvancedOpen, setIsAdvancedOpen] = useState(false);
   const [focusRequest, setFocusRequest] = useState<{ field: HydraulicsField } | null>(null);
 
@@ -47,14 +49,14 @@ export function HydraulicsScreen(): ReactElement {
           label: t(`sourceTypes.${value}`),
           icon: SOURCE_ICONS[value],
         }))}
-        value={source.field.value}
-        onChange={source.field.onChange}
+        value={source.value}
+        onChange={source.changeValue}
       />
-      <HeadFields sourceType={source.field.value} />
+      <HeadFields sourceType={source.value} />
       <PipeFields region={region} />
       <NumberField parentPath="hydraulics" field="minorLossPct" />
       <AdvancedFields
-        sourceType={source.field.value}
+        sourceType={source.value}
         isOpen={isAdvancedOpen}
         onToggle={() => setIsAdvancedOpen(!isAdvancedOpen)}
       />

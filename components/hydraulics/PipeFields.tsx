@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { Columns, FIELD_COLUMN_WIDTH } from '@/components/ui/Columns';
 import { NumberField } from '@/components/ui/NumberField';
 import { SelectField } from '@/components/ui/SelectField';
@@ -7,6 +6,7 @@ import { useLocalizer } from '@/contexts/LocalizerContext';
 import { PIPE_MATERIALS, type PipeMaterial } from '@/types/project';
 import type { Region } from '@/types/region';
 import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { useFormField } from '@/utils/hooks/useFormField';
 import { PipeSizeCard } from './PipeSizeCard';
 
 type Props = { region: Region };
@@ -14,7 +14,7 @@ type Props = { region: Region };
 export function PipeFields({ region }: Props): ReactElement {
   const { t } = useLocalizer();
   const { control, setValue } = useDraftForm();
-  const material = useController({ control, name: 'hydraulics.pipeMaterial' });
+  const material = useFormField({ control, name: 'hydraulics.pipeMaterial' });
 
   function clearPipeSize(): void {
     setValue('hydraulics.pipeSizeId', null);
@@ -22,7 +22,7 @@ export function PipeFields({ region }: Props): ReactElement {
 
   function changeMaterial(pipeMaterial: PipeMaterial): void {
     clearPipeSize();
-    material.field.onChange(pipeMaterial);
+    material.changeValue(pipeMaterial);
   }
 
   return (
@@ -32,7 +32,7 @@ export function PipeFields({ region }: Props): ReactElement {
           label={t('hydraulics.material')}
           help={t('hydraulics.materialHelp')}
           options={PIPE_MATERIALS.map((value) => ({ value, label: t(`pipeMaterials.${value}`) }))}
-          value={material.field.value}
+          value={material.value}
           onChange={changeMaterial}
         />
         <NumberField parentPath="hydraulics" field="pipeDiameterMm" onEdit={clearPipeSize} />

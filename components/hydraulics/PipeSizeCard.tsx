@@ -8,8 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { assessPipe, recommendPipeSize } from '@/domain/pipeAdvice';
-import { getPipeRatingBar } from '@/domain/pipeCatalog';
+import { assessChosenPipe, recommendPipeSize } from '@/domain/pipeAdvice';
 import type { PipeSize } from '@/types/pipe';
 import type { Region } from '@/types/region';
 import { createNumberEntry, getValidValue } from '@/utils/draft/numberEntry';
@@ -46,10 +45,7 @@ export function PipeSizeCard({ region }: Props): ReactElement {
     const pipeName = formatChosenPipe({ pipeSizeId, pipeDiameterMm }, localizer);
     if (!duty) return { description: pipeName };
 
-    const { velocityMs, pipeStatus } = assessPipe(duty, {
-      innerDiameterMm: pipeDiameterMm,
-      ratingBar: getPipeRatingBar(selection),
-    });
+    const { velocityMs, pipeStatus } = assessChosenPipe({ ...duty, ...selection }, pipeDiameterMm);
     return {
       description: joinPhrases([pipeName, formatQuantity(velocityMs, 'velocity')]),
       badge: buildPipeStatusBadge(pipeStatus, t),

@@ -50,7 +50,7 @@ export function StaticHeadSheet({ sourceType, onConfirm, onClose }: Props): Reac
   const localizer = useLocalizer();
   const { t, inputFormat } = localizer;
   const schema = useMemo(() => buildWellLevelsSchema(inputFormat), [inputFormat]);
-  const form = useForm({ defaultValues: EMPTY_VALUES, resolver: zodResolver(schema), mode: 'onChange' });
+  const form = useForm({ defaultValues: EMPTY_VALUES, resolver: zodResolver(schema), mode: 'onTouched' });
   const heads = schema.safeParse(useWatch({ control: form.control })).data;
   const error = heads && describeHeadsError(heads, localizer);
 

@@ -7,6 +7,7 @@ const TONES: Record<PipeStatus, BadgeProps['tone']> = {
   highVelocity: 'warning',
   highFriction: 'warning',
   lowSurgeMargin: 'warning',
+  unknownRating: 'warning',
   lowVelocity: 'neutral',
   suitable: 'success',
 };

@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { SearchField } from '@/components/ui/SearchField';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import { spacing } from '@/constants/theme';
+import { MOTION_DURATION_MS, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { ProjectSummary } from '@/types/project';
 import { useDeleteProject } from '@/utils/hooks/projectQueries';
+import { useKeyboardHeight } from '@/utils/hooks/useKeyboardHeight';
 import { buildProjectIndex, searchProjects } from '@/utils/projectSearch';
 import { OperationErrorBanner } from '@/components/ui/OperationErrorBanner';
 import { ProjectRow } from './ProjectRow';
@@ -23,7 +24,9 @@ export function ProjectList({ summaries, banners }: Props): ReactElement {
   const { t } = localizer;
   const [query, setQuery] = useState('');
   const projectIndex = useMemo(() => buildProjectIndex(summaries, localizer), [summaries, localizer]);
-  const deletion = useDeleteProject();
+  const paddingBottom = Math.max(FLOATING_BUTTON_CLEARANCE, useKeyboardHeight());
+  // The row collapses while the deletion is pending.
+  const deletion = useDeleteProject({ refreshDelayMs: MOTION_DURATION_MS });
   const removingId = deletion.isPending ? deletion.variables : null;
 
   return (
@@ -66,14 +69,13 @@ export function ProjectList({ summaries, banners }: Props): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ padding: spacing.gutter, paddingBottom }}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.gutter, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   header: { paddingBottom: spacing.gap },
   error: { padding: spacing.gutter, paddingBottom: 0 },
   noMatch: { paddingTop: spacing.large },

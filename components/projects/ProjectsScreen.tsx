@@ -40,7 +40,8 @@ export function ProjectsScreen(): ReactElement {
 
   return (
     <Screen header={<BrandHeader />} hasList={hasProjects} hasTabBar>
-      {hasProjects ? <ProjectList summaries={summaries} banners={banners} /> : banners}
+      {/* A newly saved project changes the key, which clears the search and scrolls to the top. */}
+      {hasProjects ? <ProjectList key={summaries[0].id} summaries={summaries} banners={banners} /> : banners}
       {hasProjects && newProjectButton}
       {listQuery.isPending && <LoadingState />}
       {listQuery.isError && (

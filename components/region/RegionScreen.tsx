@@ -35,6 +35,7 @@ function CountryRegionScreen({ countryCode }: { countryCode: CountryCode }): Rea
       {regionsQuery.isSuccess && (
         <RegionSearch
           {...regionsQuery.data}
+          countryCode={countryCode}
           selectedRegionId={getValues('site.region')?.id}
           onSelect={selectRegion}
         />

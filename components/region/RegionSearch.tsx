@@ -3,6 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AlertBanner } from '@/components/ui/AlertBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
@@ -10,6 +11,8 @@ import { SelectField } from '@/components/ui/SelectField';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import type { CountryCode } from '@/types/region';
+import { useKeyboardHeight } from '@/utils/hooks/useKeyboardHeight';
 import { searchRegions, type CountryRegions, type RegionIndexEntry } from '@/utils/regionSearch';
 import { sortByLabel } from '@/utils/text';
 import { RegionRow } from './RegionRow';
@@ -17,13 +20,20 @@ import { RegionRow } from './RegionRow';
 const ALL_DIVISIONS = 'all';
 
 type Props = CountryRegions & {
+  countryCode: CountryCode;
   selectedRegionId: string | undefined;
   onSelect: (entry: RegionIndexEntry) => void;
 };
 
-export function RegionSearch({ divisions, regionIndex, selectedRegionId, onSelect }: Props): ReactElement {
+export function RegionSearch({
+  countryCode,
+  divisions,
+  regionIndex,
+  selectedRegionId,
+  onSelect,
+}: Props): ReactElement {
   const { t, language } = useLocalizer();
-  const insets = useSafeAreaInsets();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
   const [query, setQuery] = useState('');
   const [divisionId, setDivisionId] = useState<string | null>(null);
   const matches = searchRegions(regionIndex, { query, divisionId });
@@ -53,6 +63,7 @@ export function RegionSearch({ divisions, regionIndex, selectedRegionId, onSelec
   const noMatch = (
     <View style={styles.noMatch}>
       <StatusMessage icon={MapPinOff} title={t('region.noMatch.title')} message={t('region.noMatch.message')}>
+        {countryCode === 'US' && <AlertBanner severity="info" message={t('region.latitudeLimit')} />}
         {divisionId !== null && (
           <Button label={t('region.searchCountry')} variant="accented" onPress={() => setDivisionId(null)} />
         )}
@@ -78,7 +89,7 @@ export function RegionSearch({ divisions, regionIndex, selectedRegionId, onSelec
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ padding: spacing.gutter, paddingBottom: spacing.gutter + insets.bottom }}
+      contentContainerStyle={{ padding: spacing.gutter, paddingBottom: spacing.gutter + bottomInset }}
     />
   );
 }

@@ -9,12 +9,13 @@ import { HeroNumber } from '@/components/ui/HeroNumber';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import { isOutsideRange } from '@/domain/warnings';
 import type { Project } from '@/types/project';
 import { describePanels } from '@/utils/presenters/plan';
 import { PanelPowerSheet } from './PanelPowerSheet';
 
 const ACCENT_GRADIENT = [colors.accentLight, colors.accentDark] as const;
-/** An out-of-range array is not something to buy, so it does not get the accent. */
+/** Used for a result outside the preliminary range, which is not a recommendation. */
 const PLAIN_GRADIENT = [colors.card, colors.cardField] as const;
 
 type Props = { project: Project };
@@ -28,7 +29,7 @@ export function ArrayCard({ project }: Props): ReactElement {
 
   return (
     <LinearGradient
-      colors={panels ? ACCENT_GRADIENT : PLAIN_GRADIENT}
+      colors={isOutsideRange(project.result) ? PLAIN_GRADIENT : ACCENT_GRADIENT}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={styles.card}

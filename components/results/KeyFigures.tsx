@@ -15,13 +15,17 @@ import type { SizingResult } from '@/types/sizingResult';
 import { listKeyFigures, type KeyFigure } from '@/utils/presenters/designPoint';
 
 const MIN_TILE_WIDTH = 136;
+/** Widens the tiles for a figure of more than seven characters, so that it is not broken across lines. */
+const TILE_WIDTH_PER_CHARACTER = 18;
 const ICONS = { flow: Droplets, velocity: Gauge, energy: Zap, dailyWater: Droplet };
 
 type Props = { result: SizingResult };
 
 export function KeyFigures({ result }: Props): ReactElement {
-  const { t } = useLocalizer();
+  const { t, formatMagnitude } = useLocalizer();
   const figures = listKeyFigures(result);
+  const characterCounts = figures.map(({ value, kind }) => formatMagnitude(value, kind).length);
+  const tileWidth = Math.max(MIN_TILE_WIDTH, Math.max(...characterCounts) * TILE_WIDTH_PER_CHARACTER);
 
   function renderTile({ name, value, kind }: KeyFigure): ReactElement {
     const Icon = ICONS[name];
@@ -40,8 +44,8 @@ export function KeyFigures({ result }: Props): ReactElement {
 
   return (
     <>
-      <Columns minColumnWidth={MIN_TILE_WIDTH}>{figures.slice(0, 2).map(renderTile)}</Columns>
-      <Columns minColumnWidth={MIN_TILE_WIDTH}>{figures.slice(2).map(renderTile)}</Columns>
+      <Columns minColumnWidth={tileWidth}>{figures.slice(0, 2).map(renderTile)}</Columns>
+      <Columns minColumnWidth={tileWidth}>{figures.slice(2).map(renderTile)}</Columns>
     </>
   );
 }

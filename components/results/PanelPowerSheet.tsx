@@ -9,33 +9,30 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Project } from '@/types/project';
 import { buildNumberSchema, createNumberEntry } from '@/utils/draft/numberEntry';
-import { useSaveProject } from '@/utils/hooks/projectQueries';
-import { reviseProject } from '@/utils/projects';
+import { useProjectRevision } from '@/utils/hooks/useProjectRevision';
 
 type Props = { project: Project; onClose: () => void };
 
 export function PanelPowerSheet({ project, onClose }: Props): ReactElement {
   const { t, inputFormat } = useLocalizer();
-  const saveMutation = useSaveProject(onClose);
+  const revision = useProjectRevision(project, onClose);
   const form = useForm({
     defaultValues: { panelWp: createNumberEntry(project.input.panelWp, 'panelWp', inputFormat) },
     resolver: zodResolver(z.object({ panelWp: buildNumberSchema('panelWp', inputFormat) })),
-    mode: 'onChange',
+    mode: 'onTouched',
   });
-  const savePanelPower = form.handleSubmit((changes) => saveMutation.mutate(reviseProject(project, changes)));
+  const savePanelPower = form.handleSubmit((changes) => revision.mutate(changes));
 
   return (
     <Sheet
       title={t('plan.changePanel')}
       onClose={onClose}
-      footer={
-        <Button label={t('plan.recalculate')} isBusy={saveMutation.isPending} onPress={savePanelPower} />
-      }
+      footer={<Button label={t('plan.recalculate')} isBusy={revision.isPending} onPress={savePanelPower} />}
     >
       <FormProvider {...form}>
         <NumberField field="panelWp" isOnCard />
       </FormProvider>
-      {saveMutation.isError && <OperationErrorBanner operation="reviseProject" />}
+      {revision.isError && <OperationErrorBanner operation="reviseProject" />}
     </Sheet>
   );
 }

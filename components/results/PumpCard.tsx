@@ -7,6 +7,7 @@ import { Figure } from '@/components/ui/Figure';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { colors, fonts, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import { isOutsideRange } from '@/domain/warnings';
 import type { Project } from '@/types/project';
 import { describePumpNotes, formatDutyPoint } from '@/utils/presenters/pump';
 
@@ -34,7 +35,7 @@ export function PumpCard({ project }: Props): ReactElement {
         description={t(`pumpClasses.${pumpClass}.description`)}
         trailing={power}
       />
-      {pumpClass !== 'outOfRange' && (
+      {!isOutsideRange(project.result) && (
         <View style={styles.notes}>
           <AppText variant="help" color={colors.cardTextSecondary}>
             {t('pump.request')}{' '}

@@ -6,6 +6,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { SchematicCard } from '@/components/ui/SchematicCard';
 import { colors } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import { isOutsideRange } from '@/domain/warnings';
 import type { Project } from '@/types/project';
 import { joinPhrases } from '@/utils/presenters/detail';
 import { describeSchematic } from '@/utils/presenters/schematic';
@@ -27,7 +28,7 @@ export function ResultsContent({ project }: Props): ReactElement {
   const { t, formatQuantity, formatMonthLabel } = localizer;
   const { input, region, result } = project;
   const plan = result.installationPlan;
-  const leadsWithWarnings = result.warnings.includes('outsidePreliminaryRange');
+  const leadsWithWarnings = isOutsideRange(result);
   const summary = joinPhrases([
     formatTownAndCountry(region.name, region.countryCode, localizer),
     formatQuantity(result.dailyVolumeM3, 'dailyVolume'),

@@ -5,10 +5,9 @@ import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useNotice } from '@/contexts/NoticeContext';
 import type { PipeSize } from '@/types/pipe';
 import type { Project } from '@/types/project';
-import { useSaveProject } from '@/utils/hooks/projectQueries';
-import { formatChosenPipe, formatRatedPipeSize } from '@/utils/presenters/pipe';
+import { useProjectRevision } from '@/utils/hooks/useProjectRevision';
+import { formatPipeSpecification, formatRatedPipeSize } from '@/utils/presenters/pipe';
 import { describeWarnings } from '@/utils/presenters/warnings';
-import { reviseProject } from '@/utils/projects';
 
 type Props = { project: Project };
 
@@ -16,14 +15,14 @@ export function Warnings({ project }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, formatQuantity } = localizer;
   const { showNotice } = useNotice();
-  const saveMutation = useSaveProject(reportPipeChange);
+  const revision = useProjectRevision(project, reportPipeChange);
 
   function reportPipeChange({ input, result }: Project): void {
     const message =
       result.arrayWp === project.result.arrayWp ? 'pipes.changedWithSameArray' : 'pipes.changed';
     showNotice(
       t(message, {
-        size: formatChosenPipe(input, localizer),
+        pipe: formatPipeSpecification(input, localizer),
         before: formatQuantity(project.result.arrayWp, 'arrayPower'),
         after: formatQuantity(result.arrayWp, 'arrayPower'),
       }),
@@ -33,17 +32,19 @@ export function Warnings({ project }: Props): ReactElement {
   function buildFixAction(size: PipeSize): Action {
     return {
       label: t('pipes.use', { size: formatRatedPipeSize(size, localizer) }),
-      isBusy: saveMutation.isPending,
+      isBusy: revision.isPending,
       onPress: () =>
-        saveMutation.mutate(
-          reviseProject(project, { pipeSizeId: size.id, pipeDiameterMm: size.innerDiameterMm }),
-        ),
+        revision.mutate({
+          pipeMaterial: project.input.pipeMaterial,
+          pipeSizeId: size.id,
+          pipeDiameterMm: size.innerDiameterMm,
+        }),
     };
   }
 
   return (
     <>
-      {saveMutation.isError && <OperationErrorBanner operation="reviseProject" />}
+      {revision.isError && <OperationErrorBanner operation="reviseProject" />}
       {describeWarnings(project, localizer).map(({ code, recommendedSize, ...warning }) => (
         <AlertBanner
           key={code}

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { FieldBox } from '@/components/ui/FieldBox';
 import { FieldButton } from '@/components/ui/FieldButton';
 import { FieldFrame } from '@/components/ui/FieldFrame';
@@ -9,6 +8,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { COUNTRY_CODES, type CountryCode } from '@/types/region';
 import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { useFormField } from '@/utils/hooks/useFormField';
 import { formatTownAndDivision } from '@/utils/presenters/site';
 import { sortByLabel } from '@/utils/text';
 
@@ -16,12 +16,12 @@ export function LocationFields(): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { control, setValue, trigger } = useDraftForm();
-  const country = useController({ control, name: 'site.countryCode' });
-  const region = useController({ control, name: 'site.region' });
+  const country = useFormField({ control, name: 'site.countryCode' });
+  const region = useFormField({ control, name: 'site.region' });
 
   function changeCountry(countryCode: CountryCode): void {
     setValue('site.region', null);
-    country.field.onChange(countryCode);
+    country.changeValue(countryCode);
   }
 
   async function openRegionSearch(): Promise<void> {
@@ -34,16 +34,16 @@ export function LocationFields(): ReactElement {
         label={t('site.country')}
         placeholder={t('site.countryPlaceholder')}
         options={sortByLabel(COUNTRY_CODES.map((code) => ({ value: code, label: t(`countries.${code}`) })))}
-        value={country.field.value}
+        value={country.value}
         onChange={changeCountry}
-        error={country.fieldState.error && t('validation.countryRequired')}
+        error={country.error && t('validation.countryRequired')}
       />
-      <FieldFrame label={t('site.region')} error={region.fieldState.error && t('validation.regionRequired')}>
-        <FieldBox hasError={region.fieldState.invalid}>
+      <FieldFrame label={t('site.region')} error={region.error && t('validation.regionRequired')}>
+        <FieldBox hasError={Boolean(region.error)}>
           <FieldButton
             label={t('site.region')}
             placeholder={t('region.search')}
-            valueText={region.field.value ? formatTownAndDivision(region.field.value, localizer) : undefined}
+            valueText={region.value ? formatTownAndDivision(region.value, localizer) : undefined}
             icon={Search}
             onPress={openRegionSearch}
           />

@@ -13,6 +13,7 @@ export function BareTextInput(props: BareTextInputProps): ReactElement {
     <TextInput
       mode="outlined"
       dense
+      maxFontSizeMultiplier={2}
       textColor={colors.cardText}
       placeholderTextColor={colors.cardTextSecondary}
       cursorColor={colors.water}

@@ -4,7 +4,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 
 type Props = {
   children: ReactNode;
-  /** `rows` has no padding, for `InfoRow` children that bring their own. */
+  /** `rows` has no padding, because its `InfoRow` children are padded. */
   variant?: 'white' | 'rows' | 'dark';
   style?: StyleProp<ViewStyle>;
 };

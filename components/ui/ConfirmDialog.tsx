@@ -9,6 +9,9 @@ import { Columns } from './Columns';
 import { IconDisc } from './IconDisc';
 import { Overlay } from './Overlay';
 
+const MAX_WIDTH = 400;
+const MAX_HEIGHT_FRACTION = 0.85;
+
 type Props = {
   title: string;
   message: string;
@@ -20,11 +23,11 @@ type Props = {
 
 /** Asks before something is deleted or discarded. It is open while mounted. */
 export function ConfirmDialog({ title, message, confirm, cancel, alternative }: Props): ReactElement {
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   return (
-    <Overlay onClose={cancel.onPress} style={styles.overlay} contentStyle={styles.dialog}>
+    <Overlay onClose={cancel.onPress} width={Math.min(width - 2 * spacing.gutter, MAX_WIDTH)}>
       <ScrollView
-        style={{ maxHeight: height * 0.85 }}
+        style={[styles.dialog, { maxHeight: height * MAX_HEIGHT_FRACTION }]}
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
@@ -51,8 +54,7 @@ export function ConfirmDialog({ title, message, confirm, cancel, alternative }: 
 }
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: 'center', paddingHorizontal: 20 },
-  dialog: { width: '100%', maxWidth: 400, borderRadius: radii.large, backgroundColor: colors.card },
+  dialog: { borderRadius: radii.large, backgroundColor: colors.card },
   content: { gap: spacing.gap, padding: spacing.large },
   message: { marginBottom: spacing.small },
 });

@@ -13,5 +13,6 @@ export function FlexibleCell({ children, style }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexShrink: 1 },
+  // No flexShrink: Yoga ignores the flexBasis of a row's only child that both grows and shrinks, so the row would not wrap.
+  cell: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
 
-/** The header does not scroll, so its text stops growing before it crowds out the content. */
+/** A header does not scroll, so its font scale is capped to leave space for the content. */
 export const HEADER_MAX_FONT_SCALE = 1.4;
 
 /** A longer title, such as a 60-character project name, is set smaller. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { NUMBER_FIELDS, type NumberFieldName } from '@/constants/numberFields';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import { useFormField } from '@/utils/hooks/useFormField';
 import { describeNumberError } from '@/utils/presenters/numberError';
 import { TextField } from './TextField';
 
@@ -29,13 +29,10 @@ export function NumberField({
   const { t, formatUnit } = localizer;
   const { kind } = NUMBER_FIELDS[field];
   const name = parentPath ? `${parentPath}.${field}.text` : `${field}.text`;
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController<Record<string, string>>({ name });
+  const { ref, value, error, changeValue } = useFormField({ name });
 
   function changeText(text: string): void {
-    onChange(text);
+    changeValue(text);
     onEdit?.();
   }
 
@@ -44,7 +41,7 @@ export function NumberField({
       ref={ref}
       label={t(`fields.${field}.label`)}
       help={showsHelp ? t(`fields.${field}.help`) : undefined}
-      error={fieldState.error && describeNumberError(value, field, localizer)}
+      error={error && describeNumberError(value, field, localizer)}
       unit={formatUnit(kind)}
       value={value}
       onChangeText={changeText}

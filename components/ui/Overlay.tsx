@@ -1,22 +1,32 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import { useOverlays } from '@/contexts/OverlayContext';
 
 type Props = {
   children: ReactNode;
   onClose: () => void;
-  style: StyleProp<ViewStyle>;
-  contentStyle: StyleProp<ViewStyle>;
+  /** In dp. On iOS, Paper applies `width` and `maxWidth` to different layers, so a capped percentage is off centre. */
+  width: number;
+  style?: StyleProp<ViewStyle>;
 };
 
 /**
  * Paper's modal, open while mounted. A press on the backdrop and Android Back close it.
  * Paper's Dialog wraps the same modal but cannot translate the backdrop's label.
  */
-export function Overlay({ children, onClose, style, contentStyle }: Props): ReactElement {
+export function Overlay({ children, onClose, width, style }: Props): ReactElement {
   const { t } = useLocalizer();
-  useEffect(() => Keyboard.dismiss(), []);
+  const { overlayIds, setOverlayIds } = useOverlays();
+  const id = useId();
+  const isCovered = overlayIds.slice(0, -1).includes(id);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    setOverlayIds((ids) => [...ids, id]);
+    return () => setOverlayIds((ids) => ids.filter((openId) => openId !== id));
+  }, [id, setOverlayIds]);
 
   return (
     <Portal>
@@ -24,11 +34,27 @@ export function Overlay({ children, onClose, style, contentStyle }: Props): Reac
         visible
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.close')}
-        style={style}
-        contentContainerStyle={contentStyle}
+        style={[styles.modal, style]}
+        contentContainerStyle={{ width }}
       >
-        {children}
+        <View aria-hidden={isCovered} collapsable={false}>
+          {children}
+        </View>
       </Modal>
     </Portal>
   );
 }
+
+/** A view that screen readers skip while an overlay is open. Paper's modal arranges this only on iOS. */
+export function CoverableView({ children, style }: Pick<Props, 'children' | 'style'>): ReactElement {
+  const { overlayIds } = useOverlays();
+  return (
+    <View aria-hidden={overlayIds.length > 0} collapsable={false} style={style}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { alignItems: 'center' },
+});

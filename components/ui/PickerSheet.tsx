@@ -1,4 +1,4 @@
-import { Picker } from '@react-native-picker/picker';
+import { PickerIOS } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, fonts } from '@/constants/theme';
@@ -32,16 +32,17 @@ export function PickerSheet({ title, options, initialValue, onConfirm, onClose }
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={confirmValue} />}
     >
-      <Picker
+      <PickerIOS
+        themeVariant="light"
         accessibilityLabel={title}
         selectedValue={value}
-        onValueChange={setValue}
+        onValueChange={(itemValue) => setValue(String(itemValue))}
         itemStyle={styles.item}
       >
         {options.map((option) => (
-          <Picker.Item key={option.value} {...option} color={colors.cardText} />
+          <PickerIOS.Item key={option.value} {...option} color={colors.cardText} />
         ))}
-      </Picker>
+      </PickerIOS>
     </Sheet>
   );
 }

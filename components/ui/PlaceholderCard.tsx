@@ -9,7 +9,7 @@ import { layoutStyles } from './layoutStyles';
 
 type Props = { icon: IconComponent; message: string };
 
-/** Stands where a card will be once the user has entered what it needs. */
+/** Replaces a card whose inputs are still missing. */
 export function PlaceholderCard({ icon, message }: Props): ReactElement {
   return (
     <Card variant="dark" style={styles.card}>

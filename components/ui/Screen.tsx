@@ -1,10 +1,13 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { layoutStyles } from './layoutStyles';
 import { NoticeBar } from './NoticeBar';
+import { CoverableView } from './Overlay';
 
 /** Space under the caret for the rest of its field and the field's help or error. */
 const FIELD_CLEARANCE = 72;
@@ -29,12 +32,13 @@ export function Screen({
   hasTabBar = false,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const contentBottomInset = footer ? 0 : bottomInset;
 
   return (
-    <View
+    <CoverableView
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -64,15 +68,17 @@ export function Screen({
           offset={{ opened: bottomInset }}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
-          <View
-            style={[layoutStyles.contentColumn, styles.footerContent]}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            {footer}
-          </View>
+          <DoubleTapGuard resetKey={isFocused}>
+            <View
+              style={[layoutStyles.contentColumn, styles.footerContent]}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          </DoubleTapGuard>
         </KeyboardStickyView>
       )}
-    </View>
+    </CoverableView>
   );
 }
 

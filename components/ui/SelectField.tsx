@@ -64,6 +64,7 @@ export function SelectField<Value extends string>({
         <Picker
           ref={pickerRef}
           mode="dialog"
+          numberOfLines={3}
           prompt={label}
           accessibilityLabel={label}
           selectedValue={value ?? NO_VALUE}
@@ -73,7 +74,7 @@ export function SelectField<Value extends string>({
           style={styles.invisiblePicker}
         >
           {items.map((item) => (
-            <Picker.Item key={item.value} {...item} color={colors.text} />
+            <Picker.Item key={item.value} {...item} color={colors.text} style={styles.dialogItem} />
           ))}
         </Picker>
       )}
@@ -91,7 +92,8 @@ export function SelectField<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  control: { flexGrow: 1, flexShrink: 1 },
+  control: { flexGrow: 1, maxWidth: '100%' },
+  dialogItem: { color: colors.text, backgroundColor: colors.surface },
   invisiblePicker: {
     position: 'absolute',
     width: '100%',

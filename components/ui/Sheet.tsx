@@ -1,45 +1,86 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type HostInstance } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MOTION_DURATION_MS, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { AppText } from './AppText';
+import { HEADER_MAX_FONT_SCALE } from './Header';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
 import { Overlay } from './Overlay';
+
+/** Space above a focused input for its label. */
+const LABEL_CLEARANCE = 32;
+
+/** Keeps the focused input in view when the keyboard shrinks the sheet. */
+function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const focusedInputRef = useRef<HostInstance>(null);
+
+  function scrollToFocusedInput(): void {
+    if (!contentRef.current) return;
+    focusedInputRef.current?.measureLayout(contentRef.current, (_, y) => {
+      scrollViewRef.current?.scrollTo({ y: y - LABEL_CLEARANCE, animated: false });
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      onLayout={scrollToFocusedInput}
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        onFocus={(event) => {
+          focusedInputRef.current = event.target;
+        }}
+        style={styles.content}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
 
 type Props = { title: string; children: ReactNode; footer?: ReactNode; onClose: () => void };
 
 /** A white bottom sheet, open while mounted. Its content scrolls and stays above the keyboard. */
 export function Sheet({ title, children, footer, onClose }: Props): ReactElement {
   const { t } = useLocalizer();
-  const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const bounds = {
-    maxHeight: height - insets.top - sizes.touchTarget,
-    paddingBottom: Math.max(insets.bottom, keyboardHeight),
-  };
+  const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // The offset is the keyboard's height, negated.
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const keyboardPadding = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(bottomInset, -keyboardOffset.value),
+  }));
 
   return (
-    <Overlay onClose={onClose} style={styles.overlay} contentStyle={layoutStyles.contentColumn}>
-      <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)} style={[styles.sheet, bounds]}>
+    <Overlay onClose={onClose} width={Math.min(width, sizes.maxContentWidth)} style={styles.overlay}>
+      <Animated.View
+        entering={FadeInDown.duration(MOTION_DURATION_MS)}
+        style={[styles.sheet, { maxHeight: height - topInset - sizes.touchTarget }, keyboardPadding]}
+      >
         <View style={styles.header}>
-          <AppText role="heading" variant="header" color={colors.cardText} style={layoutStyles.fill}>
+          <AppText
+            role="heading"
+            variant="header"
+            color={colors.cardText}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            style={layoutStyles.fill}
+          >
             {title}
           </AppText>
           <IconButton label={t('common.close')} icon={X} isOnCard onPress={onClose} />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <SheetScrollView>{children}</SheetScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </Overlay>

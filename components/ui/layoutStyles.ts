@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '@/constants/theme';
 
 export const layoutStyles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   /** Lets text in a row wrap instead of overflowing. */
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },

@@ -21,6 +21,7 @@ describe('compareDesignMonths', () => {
     const input = buildCropInput({ ...SUMMER_CROP, designMonthMode: 'fixed', designMonth });
 
     expect(alternatives[designMonth - 1]).toEqual({
+      changes: { designMonthMode: 'fixed', designMonth },
       input,
       result: sizeSystem(input, PERGAMINO),
       isValid: true,
@@ -43,6 +44,7 @@ describe('compareIrrigationMethods', () => {
     const input = { ...SUMMER_CROP, irrigationMethod };
 
     expect(compareIrrigationMethods(SUMMER_CROP, PERGAMINO)[index]).toEqual({
+      changes: { irrigationMethod },
       input,
       result: sizeSystem(input, PERGAMINO),
       isValid: true,

@@ -1,4 +1,4 @@
-import { assessPipe, exceedsRating, recommendPipeSize } from '@/domain/pipeAdvice';
+import { assessChosenPipe, assessPipe, exceedsRating, recommendPipeSize } from '@/domain/pipeAdvice';
 import { buildProjectInput } from '@/test/fixtures/builders';
 
 // Calculated separately for 2.5 m³/h through 50 m of PVC, with 10% minor losses:
@@ -80,5 +80,17 @@ describe('recommendPipeSize', () => {
 
   it('returns null when no series of the material has a size', () => {
     expect(recommendPipeSize({ ...DUTY, pipeMaterial: 'hdpe', staticHeadM: 140 })).toBeNull();
+  });
+});
+
+// The weakest listed PVC is rated 7.5 bar, which leaves a 20% surge margin up to 63.7 m of head.
+describe('assessChosenPipe', () => {
+  it.each([
+    { pipeSizeId: null, staticHeadM: 60, expected: 'suitable' },
+    { pipeSizeId: null, staticHeadM: 77, expected: 'unknownRating' },
+    { pipeSizeId: null, staticHeadM: 110, expected: 'overpressure' },
+    { pipeSizeId: 'pvcMetric-32', staticHeadM: 77, expected: 'overpressure' },
+  ])('returns $expected for pipeSizeId $pipeSizeId at $staticHeadM m', ({ expected, ...overrides }) => {
+    expect(assessChosenPipe({ ...DUTY, ...overrides }, 27.8).pipeStatus).toBe(expected);
   });
 });

@@ -159,3 +159,17 @@ describe('Calculate', () => {
     expect(screen.getByText('40.4 m')).toBeOnTheScreen();
   });
 });
+
+describe('input checks', () => {
+  it('lists a changed value on the collapsed Advanced section', async () => {
+    await renderDraft('hydraulics', { drawdownM: 20 });
+
+    expect(getControl('Advanced')).toHaveTextContent(/Drawdown: 20 m$/);
+  });
+
+  it('warns when the pipe is shorter than the static head', async () => {
+    await renderDraft('hydraulics', { staticHeadM: 90, pipeLengthM: 5 });
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/pipe is shorter than the height/);
+  });
+});

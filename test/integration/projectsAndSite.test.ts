@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createProjectStore } from '@/services/device/createProjectStore';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
-import { createSqlJsDatabase } from '@/test/fakes/createSqlJsDatabase';
+import { createSqlJsDatabase } from '@/scripts/createSqlJsDatabase';
 import { buildLivestockInput, buildProject, buildRegion } from '@/test/fixtures/builders';
 
 import { getControl, getField, getScreenTitle, listLabels } from './support/queries';

@@ -116,7 +116,7 @@ describe('1,500 m of 40 mm PE100 SDR 17 in Ayacucho', () => {
 
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
     expect(screen.getByText('2,930')).toBeOnTheScreen();
-    expect(screen.getByText(/now 75 mm.*from 4,870 Wp to 2,930 Wp/)).toBeOnTheScreen();
+    expect(screen.getByText(/SDR 11, 75 mm, 16 bar.*from 4,870 Wp to 2,930 Wp/)).toBeOnTheScreen();
   });
 });
 

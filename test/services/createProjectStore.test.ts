@@ -2,7 +2,7 @@ import { ZodError } from 'zod';
 
 import { createProjectStore } from '@/services/device/createProjectStore';
 import type { ProjectStore } from '@/services/ProjectStore';
-import { createSqlJsDatabase, type SqlJsDatabase } from '@/test/fakes/createSqlJsDatabase';
+import { createSqlJsDatabase, type SqlJsDatabase } from '@/scripts/createSqlJsDatabase';
 import { buildLivestockInput, buildProject } from '@/test/fixtures/builders';
 
 let database: SqlJsDatabase;

@@ -1,7 +1,7 @@
 import { createProjectStore } from '@/services/device/createProjectStore';
 import type { ProjectStore } from '@/services/ProjectStore';
 import { createFakeProjectStore } from '@/test/fakes/createFakeProjectStore';
-import { createSqlJsDatabase } from '@/test/fakes/createSqlJsDatabase';
+import { createSqlJsDatabase } from '@/scripts/createSqlJsDatabase';
 import { buildCropInput, buildLivestockInput, buildProject, buildRegion } from '@/test/fixtures/builders';
 import type { LivestockLine } from '@/types/project';
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createProjectStore } from '@/services/device/createProjectStore';
 import { MIGRATIONS } from '@/services/device/sqlite/migrations';
 import { NewerSchemaError, type ProjectStore } from '@/services/ProjectStore';
-import { createSqlJsDatabase, type SqlJsDatabase } from '@/test/fakes/createSqlJsDatabase';
+import { createSqlJsDatabase, type SqlJsDatabase } from '@/scripts/createSqlJsDatabase';
 import {
   buildCropInput,
   buildLivestockInput,

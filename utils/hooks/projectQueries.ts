@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { MOTION_DURATION_MS } from '@/constants/theme';
+import { useDraftStore } from '@/contexts/DraftContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { ProjectList } from '@/services/ProjectStore';
 import type { Project } from '@/types/project';
@@ -39,14 +39,21 @@ export function useSaveProject(onSaved: (project: Project) => void): UseMutation
   });
 }
 
-export function useDeleteProject(): UseMutationResult<void, Error, string> {
+/** The mutation stays pending, and the project listed, for `refreshDelayMs` after the delete. */
+export function useDeleteProject({ refreshDelayMs = 0 }: { refreshDelayMs?: number } = {}): UseMutationResult<
+  void,
+  Error,
+  string
+> {
   const { projectStore } = useServices();
   const queryClient = useQueryClient();
+  const draftStore = useDraftStore();
   return useMutation({
     mutationFn: (id) => projectStore.deleteProject(id),
     onSuccess: async (_, id) => {
-      // The list collapses the row while this mutation is pending.
-      await new Promise((resolve) => setTimeout(resolve, MOTION_DURATION_MS));
+      const { draft, discardDraft } = draftStore.getState();
+      if (draft?.projectId === id) discardDraft();
+      await new Promise((resolve) => setTimeout(resolve, refreshDelayMs));
       await queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
       await queryClient.invalidateQueries({ queryKey: buildProjectKey(id), refetchType: 'none' });
     },

@@ -10,7 +10,7 @@ import type { Project, ProjectSummary } from '@/types/project';
 import { COUNTRY_CODES } from '@/types/region';
 import { createEditDraft, createNewDraft } from '@/utils/draft/createDraft';
 
-export type DraftReplacement = { onConfirm: () => void; onCancel: () => void };
+type DraftReplacement = { onConfirm: () => void; onCancel: () => void; onContinue: () => void };
 
 type DraftStarter = {
   startNewDraft: (latestProject: ProjectSummary | undefined) => void;
@@ -25,10 +25,14 @@ export function useStartDraft(): DraftStarter {
   const draftStore = useDraftStore();
   const [pendingDraft, setPendingDraft] = useState<Draft | null>(null);
 
-  function openDraft(draft: Draft): void {
+  function openSteps(): void {
     setPendingDraft(null);
-    draftStore.getState().openDraft(draft);
     router.navigate('/draft/site');
+  }
+
+  function openDraft(draft: Draft): void {
+    draftStore.getState().openDraft(draft);
+    openSteps();
   }
 
   function requestDraft(draft: Draft): void {
@@ -51,6 +55,7 @@ export function useStartDraft(): DraftStarter {
     replacement: pendingDraft && {
       onConfirm: () => openDraft(pendingDraft),
       onCancel: () => setPendingDraft(null),
+      onContinue: openSteps,
     },
   };
 }

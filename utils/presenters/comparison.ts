@@ -1,8 +1,15 @@
 import { MONTHS } from '@/constants/months';
-import { compareDesignMonths, compareIrrigationMethods, type Alternative } from '@/domain/compare';
+import {
+  compareDesignMonths,
+  compareIrrigationMethods,
+  sizeAlternative,
+  type Alternative,
+} from '@/domain/compare';
 import { listDeficitMonths } from '@/domain/coverage';
+import { isOutsideRange } from '@/domain/warnings';
 import type { Localizer } from '@/i18n/localizer';
-import { IRRIGATION_METHODS, type Project } from '@/types/project';
+import { IRRIGATION_METHODS, type Project, type ProjectInput } from '@/types/project';
+import type { Region } from '@/types/region';
 import type { InstallationPlan } from '@/types/sizingResult';
 import { joinPhrases } from './detail';
 import { describeVolumeError } from './numberError';
@@ -26,14 +33,18 @@ function describeAlternative(
   const plan = result.installationPlan;
   const volumeError = describeVolumeError(result, localizer);
   if (volumeError) return volumeError;
-  if (!plan) return t('warnings.outsidePreliminaryRange.title');
+  if (!plan || isOutsideRange(result)) return t('warnings.outsidePreliminaryRange.title');
   return joinPhrases([t('plan.panelCount', { count: plan.panelCount }), describePlan(plan)]);
 }
 
-export function describeMonthComparison(
-  { input, region, result }: Project,
-  localizer: Localizer,
-): Comparison {
+/** An automatic mode sizes the panels for more months than the same month fixed, so it is a separate row. */
+function sizeAutomaticMode(input: ProjectInput, region: Region): Alternative {
+  const recommendedMode = input.demandMethod === 'crop' ? 'critical' : 'lowest';
+  const designMonthMode = input.designMonthMode === 'fixed' ? recommendedMode : input.designMonthMode;
+  return sizeAlternative(input, { designMonthMode, designMonth: null }, region);
+}
+
+export function describeMonthComparison({ input, region }: Project, localizer: Localizer): Comparison {
   const { t, formatMonth, formatMonthLabel } = localizer;
 
   function describeSuppliedMonths(plan: InstallationPlan): string {
@@ -55,11 +66,9 @@ export function describeMonthComparison(
     };
   }
 
-  // An automatic mode sizes the panels for more months than the same month fixed, so it is a row of its own.
-  const automaticRows = input.designMonthMode === 'fixed' ? [] : [{ input, result, isValid: true }];
   return {
     introduction: t('compare.monthIntroduction'),
-    rows: [...automaticRows, ...compareDesignMonths(input, region)].map(describeRow),
+    rows: [sizeAutomaticMode(input, region), ...compareDesignMonths(input, region)].map(describeRow),
   };
 }
 

@@ -38,3 +38,11 @@ export function formatChosenPipe(
   const size = findPipeSize(pipe.pipeSizeId);
   return size ? formatPipeSize(size, localizer) : formatInnerDiameter(pipe.pipeDiameterMm, localizer);
 }
+
+/** What to ask a seller for: the chosen size with its series and rating, or else the material and the typed bore. */
+export function formatPipeSpecification(input: HydraulicsInput, localizer: Localizer): string {
+  const size = findPipeSize(input.pipeSizeId);
+  return size
+    ? `${localizer.t(`pipeSeries.${size.seriesId}`)}, ${formatRatedPipeSize(size, localizer)}`
+    : `${localizer.t(`pipeMaterials.${input.pipeMaterial}`)}, ${formatInnerDiameter(input.pipeDiameterMm, localizer)}`;
+}

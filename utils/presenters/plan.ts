@@ -1,10 +1,12 @@
 import { MONTHS } from '@/constants/months';
+import { UNITS } from '@/constants/units';
 import { listDeficitMonths, listDemandMonths } from '@/domain/coverage';
+import { roundUpToTwoSignificantDigits } from '@/domain/rounding';
 import type { Localizer } from '@/i18n/localizer';
 import type { Project, ProjectInput } from '@/types/project';
 import type { InstallationPlan } from '@/types/sizingResult';
 import { joinPhrases } from './detail';
-import { formatChosenPipe } from './pipe';
+import { formatPipeSpecification } from './pipe';
 
 export type Instruction = { title: string; description: string };
 
@@ -14,6 +16,15 @@ type Coverage = { hasDeficit: boolean; phrase: string; sentence: string };
 
 export function getFacing({ azimuthDeg }: InstallationPlan): 'north' | 'south' {
   return azimuthDeg === 0 ? 'north' : 'south';
+}
+
+/** Rounded up again in the shown unit, so that gallons are a round figure too. */
+export function formatTankVolume(
+  { tankVolumeM3 }: InstallationPlan,
+  { inputFormat, formatQuantity }: Localizer,
+): string {
+  const { factor } = UNITS.volume[inputFormat.unitSystem];
+  return formatQuantity(roundUpToTwoSignificantDigits(tankVolumeM3 * factor) / factor, 'volume');
 }
 
 export function describeCoverage(
@@ -75,7 +86,7 @@ export function describeInstallation(
       description: t('plan.shade'),
     },
     tank: {
-      title: t('plan.tank', { volume: formatQuantity(plan.tankVolumeM3, 'volume') }),
+      title: t('plan.tank', { volume: formatTankVolume(plan, localizer) }),
       description: t('plan.storage', {
         count: input.storageDays,
         days: formatMagnitude(input.storageDays, 'days'),
@@ -85,8 +96,7 @@ export function describeInstallation(
       title: t('plan.pipeRating', { pressure: formatQuantity(plan.pipePressureBar, 'workingPressure') }),
       description: t('plan.pipe', {
         length: formatQuantity(input.pipeLengthM, 'length'),
-        material: t(`pipeMaterials.${input.pipeMaterial}`),
-        size: formatChosenPipe(input, localizer),
+        pipe: formatPipeSpecification(input, localizer),
       }),
     },
   };

@@ -1,14 +1,15 @@
 import type { Schematic } from '@/graphics/buildSchematicSvg';
 import type { Localizer } from '@/i18n/localizer';
 import type { Project } from '@/types/project';
-import { getFacing } from './plan';
+import { formatTankVolume, getFacing } from './plan';
 
 function selectLayout({ input, result }: Project): Schematic['layout'] {
   if (input.sourceType === 'borehole') return 'borehole';
   return result.pumpClass === 'surfaceCentrifugal' ? 'surfacePump' : 'submergedInPond';
 }
 
-export function describeSchematic(project: Project, { t, formatQuantity }: Localizer): Schematic {
+export function describeSchematic(project: Project, localizer: Localizer): Schematic {
+  const { t, formatQuantity } = localizer;
   const { input, result } = project;
   const schematic = {
     layout: selectLayout(project),
@@ -27,6 +28,6 @@ export function describeSchematic(project: Project, { t, formatQuantity }: Local
       value: t('plan.panelCount', { count: plan.panelCount }),
       caption: t(`schematic.${getFacing(plan)}`),
     },
-    tankLabel: formatQuantity(plan.tankVolumeM3, 'volume'),
+    tankLabel: formatTankVolume(plan, localizer),
   };
 }

@@ -1,4 +1,4 @@
-import { Picker } from '@react-native-picker/picker';
+import { Picker, PickerIOS } from '@react-native-picker/picker';
 import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
 import { Children, type ReactElement } from 'react';
 
@@ -27,7 +27,7 @@ export function listOverlays(): Element[] {
 }
 
 /** Queries over what a touch can reach: the topmost sheet or dialog, or else the screen. */
-export function getActiveLayer(): ReturnType<typeof within> {
+function getActiveLayer(): ReturnType<typeof within> {
   return within(listOverlays().at(-1) ?? screen.root);
 }
 
@@ -40,7 +40,8 @@ export function getField(label: string, rowIndex = 0): Element {
 }
 
 export function getPicker(label: string): Element {
-  const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.accessibilityLabel === label);
+  const pickers = [...screen.UNSAFE_queryAllByType(Picker), ...screen.UNSAFE_queryAllByType(PickerIOS)];
+  const picker = pickers.find(({ props }) => props.accessibilityLabel === label);
   if (!picker) throw new Error(`No Picker has the accessibilityLabel "${label}"`);
   return picker;
 }

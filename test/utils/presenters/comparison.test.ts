@@ -17,10 +17,10 @@ function listCurrentTitles({ rows }: Comparison): string[] {
 }
 
 describe('describeMonthComparison', () => {
-  it('lists the twelve months for a project in fixed mode', () => {
+  it('lists an automatic mode before the twelve months for a project in fixed mode', () => {
     const { rows } = describeMonthComparison(buildProject(FIXED_JANUARY), localizer);
 
-    expect(rows.map(({ input }) => input.designMonth)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
+    expect(rows.map(({ input }) => input.designMonth)).toEqual([null, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
   });
 
   it('marks the fixed month as current', () => {
@@ -48,7 +48,7 @@ describe('describeMonthComparison', () => {
     // No pump sized for 6 sun hours delivers the same volume in 1.
     const region = buildRegion({ lat: 0, psh: buildMonthlyValues(7, { 1: 6, 6: 1, 7: 1 }) });
 
-    const [january] = describeMonthComparison(
+    const [, january] = describeMonthComparison(
       buildProject({ ...FIXED_JANUARY, panelWp: 800, region }),
       localizer,
     ).rows;

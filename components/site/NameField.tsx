@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { TextField } from '@/components/ui/TextField';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { useLocalizer } from '@/contexts/LocalizerContext';
+import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { useFormField } from '@/utils/hooks/useFormField';
+
+export function NameField(): ReactElement {
+  const { t } = useLocalizer();
+  const { control } = useDraftForm();
+  const { ref, value, error, changeValue } = useFormField({ control, name: 'site.name' });
+  const errorKey = error?.message === 'tooLong' ? 'validation.nameTooLong' : 'validation.nameRequired';
+
+  return (
+    <TextField
+      ref={ref}
+      label={t('site.name')}
+      placeholder={t('site.namePlaceholder')}
+      value={value}
+      onChangeText={changeValue}
+      error={error && t(errorKey, { max: MAX_NAME_LENGTH })}
+      autoCorrect={false}
+    />
+  );
+}
