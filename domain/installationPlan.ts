@@ -39,17 +39,14 @@ function transposeTargets(targets: Target<SkySamples>[], tiltDeg: number): Targe
   }));
 }
 
-/** The lowest supply ÷ demand. Infinity when `targets` is empty, so that any system is sufficient. */
-function computeWorstSupplyRatio(targets: Target<PlaneSamples>[], system: PumpSystem): number {
-  return Math.min(
-    ...targets.map(({ samples, demandM3Day }) => computeSupplyM3Day(samples, system) / demandM3Day),
-  );
+function computeSupplyRatio({ samples, demandM3Day }: Target<PlaneSamples>, system: PumpSystem): number {
+  return computeSupplyM3Day(samples, system) / demandM3Day;
 }
 
-/** Ties go to the lower tilt. */
+/** Maximizes the worst month's supply ÷ demand. Ties go to the lower tilt. */
 function selectTiltDeg(targets: Target<SkySamples>[], system: PumpSystem): number {
   const ratios = CANDIDATE_TILTS_DEG.map((tiltDeg) =>
-    computeWorstSupplyRatio(transposeTargets(targets, tiltDeg), system),
+    Math.min(...transposeTargets(targets, tiltDeg).map((target) => computeSupplyRatio(target, system))),
   );
   return CANDIDATE_TILTS_DEG[ratios.indexOf(Math.max(...ratios))];
 }
@@ -83,11 +80,15 @@ export function planInstallation(input: ProjectInput, region: Region, sizing: Si
   const tiltDeg = selectTiltDeg(targets, system);
   const tiltedTargets = transposeTargets(targets, tiltDeg);
   const minimumPanelCount = Math.ceil(arrayWp / panelWp);
-  const panelCount = findPanelCount(
-    minimumPanelCount,
-    (count) =>
-      computeWorstSupplyRatio(tiltedTargets, { ...system, arrayWp: count * panelWp }) >=
-      REQUIRED_SUPPLY_RATIO,
+
+  function meetsDemand(target: Target<PlaneSamples>, count: number): boolean {
+    return computeSupplyRatio(target, { ...system, arrayWp: count * panelWp }) >= REQUIRED_SUPPLY_RATIO;
+  }
+
+  // Supply never falls as panels are added, so the search can leave out the months that the minimum already meets.
+  const unmetTargets = tiltedTargets.filter((target) => !meetsDemand(target, minimumPanelCount));
+  const panelCount = findPanelCount(minimumPanelCount, (count) =>
+    unmetTargets.every((target) => meetsDemand(target, count)),
   );
 
   const installedSystem = { ...system, arrayWp: panelCount * panelWp };

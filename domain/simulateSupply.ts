@@ -4,7 +4,6 @@ import { listDailyIrradiationsKwhM2 } from './clearness';
 import { computeDailyProfile, computeDaySteps, type SkyState } from './dailyProfile';
 import { computePumpFlowM3h, type PumpRating } from './pumpCurve';
 import { computeMeanSolarDay } from './solarGeometry';
-import { computeSum } from './statistics';
 import { buildPlane, computePlaneIrradianceKwM2 } from './transposition';
 
 type SolarResource = { latitudeDeg: number; monthlyPsh: number[] };
@@ -49,10 +48,11 @@ export function computeSupplyM3Day(
 ): number {
   // arrayWp is rated at 1 kW/m².
   const deratedArrayKw = (system.arrayWp / W_PER_KW) * system.derate;
-  const flowsM3h = irradiancesKwM2.map((irradianceKwM2) =>
-    computePumpFlowM3h(system, deratedArrayKw * irradianceKwM2),
-  );
-  return computeSum(flowsM3h) * sampleDurationH;
+  let flowSumM3h = 0;
+  for (const irradianceKwM2 of irradiancesKwM2) {
+    flowSumM3h += computePumpFlowM3h(system, deratedArrayKw * irradianceKwM2);
+  }
+  return flowSumM3h * sampleDurationH;
 }
 
 /** The water pumped on the average day of each month, in m³/day, by an array that faces the equator. */

@@ -19,5 +19,13 @@ export type Translate = (key: MessagePath<typeof en>, values?: Record<string, st
 export const i18n = new I18n({ en, es, pt });
 
 export function createTranslate(language: Language): Translate {
-  return (key, values) => i18n.t(key, { ...values, locale: language });
+  // A screen or a report looks up the same labels and units many times.
+  const textsByKey = new Map<string, string>();
+
+  return (key, values) => {
+    if (values) return i18n.t(key, { ...values, locale: language });
+    const text = textsByKey.get(key) ?? i18n.t<string>(key, { locale: language });
+    textsByKey.set(key, text);
+    return text;
+  };
 }

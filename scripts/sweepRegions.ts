@@ -1,51 +1,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { CROP_KC } from '@/constants/crops';
-import { DEFAULT_HYDRAULICS, DEFAULT_STORAGE_DAYS } from '@/constants/defaults';
-import { MONTHS } from '@/constants/months';
 import { listDeficitMonths } from '@/domain/coverage';
 import { sizeSystem } from '@/domain/sizeSystem';
-import type { ProjectInput } from '@/types/project';
 import { COUNTRY_CODES, type CountryCode, type Region } from '@/types/region';
+import { CROP_SCENARIO, HERD_SCENARIO, type Scenario } from './sizingScenarios';
 
 const REGION_DIRECTORY = path.join(__dirname, '../assets/regions');
-
-export type Scenario = Omit<ProjectInput, 'countryCode' | 'regionId'>;
-
-const HERD_SCENARIO: Scenario = {
-  ...DEFAULT_HYDRAULICS,
-  name: 'herd',
-  designMonthMode: 'critical',
-  designMonth: null,
-  demandMethod: 'livestock',
-  directVolumeM3: null,
-  livestockLines: [
-    { id: 'dairy', animalType: 'dairy', headCount: 50, litresPerHead: 100 },
-    { id: 'sheep', animalType: 'sheepGoat', headCount: 200, litresPerHead: 8 },
-  ],
-  cropType: null,
-  cropKc: null,
-  cropAreaHa: null,
-  irrigationMethod: null,
-  irrigationMonths: [],
-  staticHeadM: 45,
-  pipeLengthM: 120,
-  pipeDiameterMm: 75,
-  storageDays: DEFAULT_STORAGE_DAYS.livestock,
-};
-
-const CROP_SCENARIO: Scenario = {
-  ...HERD_SCENARIO,
-  name: 'crop',
-  demandMethod: 'crop',
-  livestockLines: [],
-  cropType: 'maize',
-  cropKc: CROP_KC.maize,
-  cropAreaHa: 1,
-  irrigationMethod: 'drip',
-  irrigationMonths: [...MONTHS],
-  storageDays: DEFAULT_STORAGE_DAYS.crop,
-};
 
 export const SCENARIOS = [HERD_SCENARIO, CROP_SCENARIO];
 

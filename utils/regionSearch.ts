@@ -76,12 +76,15 @@ function rankMatches(entries: RegionIndexEntry[], searchKey: string): RegionInde
   const expandedKey = words.join(' ');
   // The last word may be unfinished: "st" also starts "Stockton".
   const unfinishedKey = [...words.slice(0, -1), ...typedWords.slice(-1)].join(' ');
+  // Every match holds the first word, unless that is an abbreviation. This one test rejects most entries.
+  const requiredText = words[0] === typedWords[0] ? words[0] : '';
 
   const prefixMatches: RegionIndexEntry[] = [];
   const substringMatches: RegionIndexEntry[] = [];
   const wordMatches: RegionIndexEntry[] = [];
   for (const entry of entries) {
     const { nameKey, fullKey } = entry;
+    if (!fullKey.includes(requiredText)) continue;
     if (nameKey.startsWith(unfinishedKey) || nameKey.startsWith(expandedKey)) prefixMatches.push(entry);
     else if (nameKey.includes(unfinishedKey)) substringMatches.push(entry);
     else if (words.every((word) => fullKey.includes(word))) wordMatches.push(entry);

@@ -1,23 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertBanner } from '@/components/ui/AlertBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
-import { SelectField } from '@/components/ui/SelectField';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { CountryCode } from '@/types/region';
 import { useKeyboardHeight } from '@/utils/hooks/useKeyboardHeight';
 import { searchRegions, type CountryRegions, type RegionIndexEntry } from '@/utils/regionSearch';
-import { sortByLabel } from '@/utils/text';
+import { DivisionField } from './DivisionField';
 import { RegionRow } from './RegionRow';
-
-const ALL_DIVISIONS = 'all';
 
 type Props = CountryRegions & {
   countryCode: CountryCode;
@@ -32,24 +29,15 @@ export function RegionSearch({
   selectedRegionId,
   onSelect,
 }: Props): ReactElement {
-  const { t, language } = useLocalizer();
+  const { t } = useLocalizer();
   const bottomInset = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
   const [query, setQuery] = useState('');
   const [divisionId, setDivisionId] = useState<string | null>(null);
   const matches = searchRegions(regionIndex, { query, divisionId });
-  const divisionOptions = useMemo(
-    () => sortByLabel(divisions.map(({ id, name }) => ({ value: id, label: name[language] }))),
-    [divisions, language],
-  );
 
   const header = (
     <View style={styles.header}>
-      <SelectField
-        label={t('region.division')}
-        options={[{ value: ALL_DIVISIONS, label: t('region.allDivisions') }, ...divisionOptions]}
-        value={divisionId ?? ALL_DIVISIONS}
-        onChange={(value) => setDivisionId(value === ALL_DIVISIONS ? null : value)}
-      />
+      <DivisionField divisions={divisions} divisionId={divisionId} onChange={setDivisionId} />
       <SearchField label={t('region.search')} query={query} onChange={setQuery} autoFocus />
       {/* While the user types, the keyboard leaves little room, and the matches need it. */}
       {query === '' && (

@@ -38,25 +38,28 @@ export class AppPage {
     return this.page.getByRole(role, { name: new RegExp(`^${pattern}(,|$)`) }).last();
   }
 
-  press(name: string, role?: Parameters<Page['getByRole']>[0]): Promise<void> {
+  pressControl(name: string, role?: Parameters<Page['getByRole']>[0]): Promise<void> {
     return this.getControl(name, role).tap();
   }
 
-  type(label: string, text: string): Promise<void> {
+  getInput(label: string): Locator {
     return this.page
       .locator('input:visible')
       .and(this.page.getByLabel(label, { exact: true }))
-      .last()
-      .fill(text);
+      .last();
+  }
+
+  typeText(label: string, text: string): Promise<void> {
+    return this.getInput(label).fill(text);
   }
 
   async fillFields(texts: Partial<Record<NumberFieldName, string>>): Promise<void> {
     for (const [field, text] of Object.entries(texts)) {
-      await this.type(this.t(`fields.${field as NumberFieldName}.label`), text);
+      await this.typeText(this.t(`fields.${field as NumberFieldName}.label`), text);
     }
   }
 
-  async select(label: string, value: string): Promise<void> {
+  async selectOption(label: string, value: string): Promise<void> {
     await this.getControl(label, 'combobox').selectOption(value);
   }
 
@@ -83,22 +86,22 @@ export class AppPage {
 
   /** From Projects to the Region screen. */
   async openRegionSearch(countryCode: CountryCode, projectName = 'Well A'): Promise<void> {
-    await this.press(this.t('projects.new'));
-    await this.type(this.t('site.name'), projectName);
-    await this.select(this.t('site.country'), countryCode);
-    await this.press(this.t('site.region'));
+    await this.pressControl(this.t('projects.new'));
+    await this.typeText(this.t('site.name'), projectName);
+    await this.selectOption(this.t('site.country'), countryCode);
+    await this.pressControl(this.t('site.region'));
   }
 
   /** From Projects to a complete Site step in Petrolina, Brazil. */
   async fillSite(projectName?: string): Promise<void> {
     await this.openRegionSearch('BR', projectName);
-    await this.type(this.t('region.search'), 'petro');
-    await this.press('Petrolina');
+    await this.typeText(this.t('region.search'), 'petro');
+    await this.pressControl('Petrolina');
   }
 
   async openDemand(projectName?: string): Promise<void> {
     await this.fillSite(projectName);
-    await this.press(this.t('common.next'));
+    await this.pressControl(this.t('common.next'));
     await this.waitForText(this.t('demand.title'));
   }
 
@@ -106,6 +109,6 @@ export class AppPage {
   async openHydraulics(projectName?: string): Promise<void> {
     await this.openDemand(projectName);
     await this.fillFields({ directVolumeM3: '6.6' });
-    await this.press(this.t('common.next'));
+    await this.pressControl(this.t('common.next'));
   }
 }

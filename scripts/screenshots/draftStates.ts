@@ -10,26 +10,26 @@ function chainSteps(...steps: Step[]): Step {
   };
 }
 
-const openSite: Step = (app) => app.press(app.t('projects.new'));
+const openSite: Step = (app) => app.pressControl(app.t('projects.new'));
 const fillSite: Step = (app) => app.fillSite();
 const openRegionSearch: Step = (app) => app.openRegionSearch('BR');
 const openDemand: Step = (app) => app.openDemand();
 const openHydraulics: Step = (app) => app.openHydraulics();
-const pressNext: Step = (app) => app.press(app.t('common.next'));
-const pressCalculate: Step = (app) => app.press(app.t('hydraulics.calculate'));
-const openPipeSizes: Step = (app) => app.press(app.t('pipes.title'));
-const openLivestock = chainSteps(openDemand, (app) => app.press(app.t('demandMethods.livestock')));
+const pressNext: Step = (app) => app.pressControl(app.t('common.next'));
+const pressCalculate: Step = (app) => app.pressControl(app.t('hydraulics.calculate'));
+const openPipeSizes: Step = (app) => app.pressControl(app.t('pipes.title'));
+const openLivestock = chainSteps(openDemand, (app) => app.pressControl(app.t('demandMethods.livestock')));
 const fillHeads = chainSteps(openHydraulics, (app) =>
   app.fillFields({ pipeLengthM: '120', staticHeadM: '42' }),
 );
 const fillHydraulics = chainSteps(fillHeads, (app) =>
-  app.press(app.t('pipes.useRecommended', { size: '32 mm' })),
+  app.pressControl(app.t('pipes.useRecommended', { size: '32 mm' })),
 );
 
 function addAnimal(animalType: string, headCount: string): Step {
   return async (app) => {
-    await app.press(app.t('demand.livestock.add'));
-    await app.select(app.t('demand.livestock.animal'), animalType);
+    await app.pressControl(app.t('demand.livestock.add'));
+    await app.selectOption(app.t('demand.livestock.animal'), animalType);
     await app.fillFields({ headCount });
   };
 }
@@ -37,8 +37,8 @@ function addAnimal(animalType: string, headCount: string): Step {
 function fillCrop(cropType: CropType, cropAreaHa: string): Step {
   return async (app) => {
     await app.openDemand();
-    await app.press(app.t('demandMethods.crop'));
-    await app.select(app.t('demand.crop.type'), cropType);
+    await app.pressControl(app.t('demandMethods.crop'));
+    await app.selectOption(app.t('demand.crop.type'), cropType);
     await app.fillFields({ cropAreaHa });
   };
 }
@@ -49,17 +49,17 @@ export const DRAFT_STATES: Record<string, ScreenState> = {
   'site-errors': { prepare: chainSteps(openSite, pressNext) },
   'site-filled': { prepare: fillSite, hasFullCapture: true },
   'site-fixed-month': {
-    prepare: chainSteps(fillSite, (app) => app.select(app.t('designMonth.label'), '10')),
+    prepare: chainSteps(fillSite, (app) => app.selectOption(app.t('designMonth.label'), '10')),
   },
-  'site-discard-dialog': { prepare: chainSteps(fillSite, (app) => app.press(app.t('common.close'))) },
+  'site-discard-dialog': { prepare: chainSteps(fillSite, (app) => app.pressControl(app.t('common.close'))) },
   'site-draft-save-failed': { url: '/?fail=saveDraft', prepare: fillSite },
 
   'region-empty-query': { prepare: openRegionSearch },
   'region-matches': {
-    prepare: chainSteps(openRegionSearch, (app) => app.type(app.t('region.search'), 'petro')),
+    prepare: chainSteps(openRegionSearch, (app) => app.typeText(app.t('region.search'), 'petro')),
   },
   'region-no-match': {
-    prepare: chainSteps(openRegionSearch, (app) => app.type(app.t('region.search'), 'xyz')),
+    prepare: chainSteps(openRegionSearch, (app) => app.typeText(app.t('region.search'), 'xyz')),
   },
   'region-loading': { url: '/?pending=listRegions', prepare: openRegionSearch },
   'region-failed': { url: '/?fail=listRegions', prepare: openRegionSearch },
@@ -79,7 +79,9 @@ export const DRAFT_STATES: Record<string, ScreenState> = {
 
   'hydraulics-empty': { prepare: openHydraulics },
   'hydraulics-recommendation': { prepare: fillHeads, hasFullCapture: true },
-  'hydraulics-surface': { prepare: chainSteps(fillHeads, (app) => app.press(app.t('sourceTypes.surface'))) },
+  'hydraulics-surface': {
+    prepare: chainSteps(fillHeads, (app) => app.pressControl(app.t('sourceTypes.surface'))),
+  },
   'hydraulics-pipe-sizes': { prepare: chainSteps(fillHydraulics, openPipeSizes) },
   'hydraulics-no-pipe-size': {
     prepare: chainSteps(
@@ -91,14 +93,14 @@ export const DRAFT_STATES: Record<string, ScreenState> = {
   'hydraulics-static-head-sheet': {
     prepare: chainSteps(
       openHydraulics,
-      (app) => app.press(app.t('staticHead.open')),
+      (app) => app.pressControl(app.t('staticHead.open')),
       (app) => app.fillFields({ waterDepthM: '36', tankHeightM: '6', pumpingDepthM: '39' }),
     ),
   },
   'hydraulics-advanced-error': {
     prepare: chainSteps(
       fillHydraulics,
-      (app) => app.press(app.t('hydraulics.advanced')),
+      (app) => app.pressControl(app.t('hydraulics.advanced')),
       (app) => app.fillFields({ derate: '1.2', drawdownM: '3' }),
     ),
     hasFullCapture: true,

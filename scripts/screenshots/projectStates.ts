@@ -6,7 +6,7 @@ const LIVESTOCK_RESULTS = `/projects/livestock${SAMPLES}`;
 
 async function openDeleteDialog(app: AppPage): Promise<void> {
   await app.swipeLeft('North maize field');
-  await app.press(app.t('common.delete'));
+  await app.pressControl(app.t('common.delete'));
 }
 
 /** The states of launch, Projects, Results, Compare and Settings. */
@@ -24,7 +24,7 @@ export const PROJECT_STATES: Record<string, ScreenState> = {
   'projects-unreadable': { url: `/${SAMPLES}&scenario=unreadableRow&fail=loadDraft` },
   'projects-no-match': {
     url: `/${SAMPLES}`,
-    prepare: (app) => app.type(app.t('projects.search'), 'orchard'),
+    prepare: (app) => app.typeText(app.t('projects.search'), 'orchard'),
   },
   'projects-swiped': { url: `/${SAMPLES}`, prepare: (app) => app.swipeLeft('North maize field') },
   'projects-delete-dialog': { url: `/${SAMPLES}`, prepare: openDeleteDialog },
@@ -33,15 +33,15 @@ export const PROJECT_STATES: Record<string, ScreenState> = {
     async prepare(app) {
       await openDeleteDialog(app);
       await app.waitForText(app.t('projects.delete.message'));
-      await app.press(app.t('common.delete'));
+      await app.pressControl(app.t('common.delete'));
     },
   },
   'projects-unfinished-draft': {
     url: `/${SAMPLES}`,
     async prepare(app) {
       await app.fillSite('East trough');
-      await app.press(app.t('common.close'));
-      await app.press(app.t('draft.exit.finishLater'));
+      await app.pressControl(app.t('common.close'));
+      await app.pressControl(app.t('draft.exit.finishLater'));
     },
   },
 
@@ -58,30 +58,33 @@ export const PROJECT_STATES: Record<string, ScreenState> = {
     url: LIVESTOCK_RESULTS,
     prepare: (app) => app.getControl(app.t('results.duplicate')).scrollIntoViewIfNeeded(),
   },
-  'results-delete-dialog': { url: LIVESTOCK_RESULTS, prepare: (app) => app.press(app.t('results.delete')) },
+  'results-delete-dialog': {
+    url: LIVESTOCK_RESULTS,
+    prepare: (app) => app.pressControl(app.t('results.delete')),
+  },
   'results-panel-sheet': {
     url: LIVESTOCK_RESULTS,
-    prepare: (app) => app.press(app.t('plan.install', { count: 2, power: '400 W' })),
+    prepare: (app) => app.pressControl(app.t('plan.install', { count: 2, power: '400 W' })),
   },
   'results-exporting': {
     url: `${LIVESTOCK_RESULTS}&pending=exportReport`,
-    prepare: (app) => app.press(app.t('results.export')),
+    prepare: (app) => app.pressControl(app.t('results.export')),
   },
   'results-export-failed': {
     url: `${LIVESTOCK_RESULTS}&fail=exportReport`,
-    prepare: (app) => app.press(app.t('results.export')),
+    prepare: (app) => app.pressControl(app.t('results.export')),
   },
   'results-pipe-fixed': {
     url: `/projects/overpressure${SAMPLES}`,
-    prepare: (app) => app.press(app.t('pipes.use', { size: '75 mm' })),
+    prepare: (app) => app.pressControl(app.t('pipes.use', { size: '75 mm' })),
   },
   'results-us-units': {
     url: `/settings${SAMPLES}`,
     hasFullCapture: true,
     async prepare(app) {
-      await app.press(app.t('unitSystems.us.name'));
-      await app.press(app.t('projects.title'), 'tab');
-      await app.press('North maize field');
+      await app.pressControl(app.t('unitSystems.us.name'));
+      await app.pressControl(app.t('projects.title'), 'tab');
+      await app.pressControl('North maize field');
     },
   },
 
@@ -89,8 +92,8 @@ export const PROJECT_STATES: Record<string, ScreenState> = {
   'compare-irrigation': {
     url: `/projects/crop/compare${SAMPLES}`,
     async prepare(app) {
-      await app.press(app.t('compare.tabs.irrigation'));
-      await app.press(app.t('irrigationMethods.drip.name'), 'radio');
+      await app.pressControl(app.t('compare.tabs.irrigation'));
+      await app.pressControl(app.t('irrigationMethods.drip.name'), 'radio');
     },
   },
 
@@ -98,14 +101,14 @@ export const PROJECT_STATES: Record<string, ScreenState> = {
   'settings-load-failed': { url: '/settings?fail=loadSettings' },
   'settings-save-failed': {
     url: '/settings?fail=saveSettings',
-    prepare: (app) => app.press(app.t('unitSystems.us.name')),
+    prepare: (app) => app.pressControl(app.t('unitSystems.us.name')),
   },
   'settings-data-sources': { url: '/data-sources' },
   'settings-report-author': {
     url: '/report-author',
     async prepare(app) {
-      await app.type(app.t('reportAuthor.businessName'), 'Example Pumps');
-      await app.type(app.t('reportAuthor.phone'), '+1 555 0100');
+      await app.typeText(app.t('reportAuthor.businessName'), 'Example Pumps');
+      await app.typeText(app.t('reportAuthor.phone'), '+1 555 0100');
     },
   },
 };

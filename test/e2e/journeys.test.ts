@@ -41,7 +41,7 @@ afterEach(async () => {
 async function createProject() {
   await app.openHydraulics('Well A');
   await app.fillFields({ staticHeadM: '45', pipeLengthM: '120', pipeDiameterMm: '27.8' });
-  await app.press('Calculate');
+  await app.pressControl('Calculate');
   await app.waitForText('Solar array, minimum');
 }
 
@@ -68,12 +68,12 @@ it('lists a saved project after a reload', async () => {
 it('overwrites the stored result after an edit', async () => {
   await createProject();
 
-  await app.press('Edit');
-  await app.press('Next');
+  await app.pressControl('Edit');
+  await app.pressControl('Next');
   await app.waitForText('Water demand');
-  await app.press('Next');
+  await app.pressControl('Next');
   await app.fillFields({ staticHeadM: '90' });
-  await app.press('Calculate');
+  await app.pressControl('Calculate');
   await app.waitForText('92.4');
   await app.page.goto('/');
 
@@ -83,12 +83,12 @@ it('overwrites the stored result after an edit', async () => {
 
 it('keeps a project deleted by a touch swipe out of the list after a reload', async () => {
   await createProject();
-  await app.press('Back');
+  await app.pressControl('Back');
 
   await app.swipeLeft('Well A');
-  await app.press('Delete');
+  await app.pressControl('Delete');
   await app.waitForText('Delete “Well A”?');
-  await app.press('Delete');
+  await app.pressControl('Delete');
   await app.waitForText('No projects yet');
   await app.page.reload();
 
@@ -99,7 +99,7 @@ it('restores a draft after a reload', async () => {
   await app.fillSite('East trough');
 
   await app.page.goto('/');
-  await app.press('Continue');
+  await app.pressControl('Continue');
 
   expect(await readPageText('Step 1 of 3')).toContain('Petrolina, Pernambuco');
 });
@@ -107,15 +107,15 @@ it('restores a draft after a reload', async () => {
 it('opens the report under its file name', async () => {
   await createProject();
 
-  const [reportPage] = await Promise.all([app.page.waitForEvent('popup'), app.press('Export PDF')]);
+  const [reportPage] = await Promise.all([app.page.waitForEvent('popup'), app.pressControl('Export PDF')]);
   await reportPage.getByText('June (lowest sun)').waitFor();
 
   expect(await reportPage.title()).toMatch(/^SolarPump_Well-A_\d{4}-\d{2}-\d{2}$/);
 });
 
 it('keeps the chosen language after a reload', async () => {
-  await app.press('Settings', 'tab');
-  await app.press('Português');
+  await app.pressControl('Settings', 'tab');
+  await app.pressControl('Português');
   await app.waitForText('Idioma');
 
   await app.page.goto('/');
