@@ -27,6 +27,11 @@ function useFirstIssue(): { field: HydraulicsField; isEmpty: boolean } | null {
   return { field: path[0] as HydraulicsField, isEmpty: message === 'empty' };
 }
 
+/** An earlier step can be invalid only when a link opened this one directly. */
+function returnToSite(): void {
+  router.dismissTo('/draft/site');
+}
+
 export function CalculateFooter({ onRevealField }: Props): ReactElement {
   const { t } = useLocalizer();
   const { handleSubmit } = useDraftForm();
@@ -71,7 +76,7 @@ export function CalculateFooter({ onRevealField }: Props): ReactElement {
         icon={Calculator}
         isDisabled={firstIssue !== null}
         isBusy={saveMutation.isPending}
-        onPress={handleSubmit(saveDraft)}
+        onPress={handleSubmit(saveDraft, returnToSite)}
       />
     </>
   );

@@ -11,6 +11,9 @@ import { PickerSheet, type Option } from './PickerSheet';
 /** The value of the placeholder item. Without that item, a picker shows its first option while the state stays empty. */
 const NO_VALUE = '';
 
+/** By default the Android dialog truncates each option to one line. */
+const DIALOG_PROPS = Platform.select({ android: { numberOfLines: 3 } });
+
 type Props<Value extends string> = FieldProps & {
   options: Option<Value>[];
   value: Value | null;
@@ -64,7 +67,7 @@ export function SelectField<Value extends string>({
         <Picker
           ref={pickerRef}
           mode="dialog"
-          numberOfLines={3}
+          {...DIALOG_PROPS}
           prompt={label}
           accessibilityLabel={label}
           selectedValue={value ?? NO_VALUE}

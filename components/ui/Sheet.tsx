@@ -98,5 +98,10 @@ const styles = StyleSheet.create({
     paddingRight: spacing.tiny,
   },
   content: { gap: spacing.gap, padding: spacing.gutter, paddingTop: spacing.tiny },
-  footer: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
+  footer: {
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.tiny,
+    paddingBottom: spacing.gap,
+  },
 });

@@ -82,6 +82,12 @@ export const DRAFT_STATES: Record<string, ScreenState> = {
   'hydraulics-surface': {
     prepare: chainSteps(fillHeads, (app) => app.pressControl(app.t('sourceTypes.surface'))),
   },
+  'hydraulics-short-pipe': {
+    prepare: chainSteps(openHydraulics, (app) =>
+      app.fillFields({ staticHeadM: '90', pipeLengthM: '5', pipeDiameterMm: '27.8' }),
+    ),
+    hasFullCapture: true,
+  },
   'hydraulics-pipe-sizes': { prepare: chainSteps(fillHydraulics, openPipeSizes) },
   'hydraulics-no-pipe-size': {
     prepare: chainSteps(

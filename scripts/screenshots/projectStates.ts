@@ -9,6 +9,12 @@ async function openDeleteDialog(app: AppPage): Promise<void> {
   await app.pressControl(app.t('common.delete'));
 }
 
+async function leaveUnfinishedDraft(app: AppPage): Promise<void> {
+  await app.fillSite('East trough');
+  await app.pressControl(app.t('common.close'));
+  await app.pressControl(app.t('draft.exit.finishLater'));
+}
+
 /** The states of launch, Projects, Results, Compare and Settings. */
 export const PROJECT_STATES: Record<string, ScreenState> = {
   'launch-database-failed': { url: '/?fail=open' },
@@ -36,12 +42,11 @@ export const PROJECT_STATES: Record<string, ScreenState> = {
       await app.pressControl(app.t('common.delete'));
     },
   },
-  'projects-unfinished-draft': {
-    url: `/${SAMPLES}`,
+  'projects-unfinished-draft': { url: `/${SAMPLES}`, prepare: leaveUnfinishedDraft },
+  'projects-replace-draft-dialog': {
     async prepare(app) {
-      await app.fillSite('East trough');
-      await app.pressControl(app.t('common.close'));
-      await app.pressControl(app.t('draft.exit.finishLater'));
+      await leaveUnfinishedDraft(app);
+      await app.pressControl(app.t('projects.new'));
     },
   },
 
