@@ -173,3 +173,23 @@ describe('input checks', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/pipe is shorter than the height/);
   });
 });
+
+describe('an open sheet', () => {
+  it('hides the step behind it from screen readers', async () => {
+    await renderDraft('hydraulics');
+
+    await pressControl('Work it out');
+
+    expect(screen.queryByRole('button', { name: 'Calculate' })).not.toBeOnTheScreen();
+  });
+});
+
+describe('a link to Hydraulics', () => {
+  it('returns to Site on Calculate when an earlier step is invalid', async () => {
+    await renderDraft('hydraulics', { name: '' });
+
+    await pressControl('Calculate');
+
+    expect(getScreenTitle()).toBe('Site');
+  });
+});
