@@ -462,7 +462,7 @@ export const en = {
     install: { one: 'Install 1 panel of %{power}', other: 'Install %{count} panels of %{power}' },
     panelCount: { one: '1 panel', other: '%{count} panels' },
     total: { one: '1 panel, %{power}', other: '%{count} panels, %{power} in all' },
-    addedPhrase: 'with %{count} extra for weak sun',
+    addedPhrase: 'includes %{count} extra for weak sun',
     addedReason: {
       one: 'A pump stalls in weak sun, so the month-by-month check added 1 panel to the minimum.',
       other: 'A pump stalls in weak sun, so the month-by-month check added %{count} panels to the minimum.',

@@ -18,13 +18,7 @@ type Props = {
 };
 
 /** A numeric field of the enclosing `FormProvider`. It keeps the text as typed. */
-export function NumberField({
-  field,
-  parentPath,
-  showsHelp = true,
-  onEdit,
-  ...textFieldProps
-}: Props): ReactElement {
+export function NumberField({ field, parentPath, onEdit, ...textFieldProps }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, formatUnit } = localizer;
   const { kind } = NUMBER_FIELDS[field];
@@ -40,7 +34,7 @@ export function NumberField({
     <TextField
       ref={ref}
       label={t(`fields.${field}.label`)}
-      help={showsHelp ? t(`fields.${field}.help`) : undefined}
+      help={t(`fields.${field}.help`)}
       error={error && describeNumberError(value, field, localizer)}
       unit={formatUnit(kind)}
       value={value}

@@ -10,6 +10,8 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 type Props = FieldProps &
   Omit<BareTextInputProps, 'onFocus' | 'onBlur'> & {
     unit?: string;
+    /** When false, `help` is only the screen reader's hint. */
+    showsHelp?: boolean;
     onFocusChange?: (isFocused: boolean) => void;
   };
 
@@ -19,6 +21,7 @@ export function TextField({
   error,
   isOnCard,
   unit,
+  showsHelp = true,
   onFocusChange,
   ...inputProps
 }: Props): ReactElement {
@@ -31,7 +34,7 @@ export function TextField({
   }
 
   return (
-    <FieldFrame label={label} help={help} error={error} isOnCard={isOnCard}>
+    <FieldFrame label={label} help={showsHelp ? help : undefined} error={error} isOnCard={isOnCard}>
       <FieldBox isOnCard={isOnCard} isFocused={isFocused} hasError={Boolean(error)}>
         <BareTextInput
           accessibilityLabel={label}
