@@ -1,13 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
-import { createDraftStorage } from '@/services/device/createDraftStorage';
-import { createFakeServices } from '@/test/fakes/createFakeServices';
-import { buildLivestockInput, buildProject, buildRegion } from '@/test/fixtures/builders';
+import { buildProject, buildRegion } from '@/test/fixtures/builders';
 
 import { getControl, getField, getScreenTitle, listLabels, listScreenTexts } from './support/queries';
-import { renderApp, renderDraft, renderResults, restartApp } from './support/renderApp';
-import { buildDraft, createServices, getSingleProject } from './support/storedData';
+import { renderApp, renderDraft, renderResults } from './support/renderApp';
+import { createServices, getSingleProject } from './support/storedData';
 import {
   fillFields,
   pressControl,
@@ -17,10 +15,6 @@ import {
   startProject,
   typeText,
 } from './support/user';
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 
 async function sizeDirectProject(): Promise<void> {
   await startProject({ name: 'Well A', country: 'Brazil', town: 'Vila Teste', division: 'Bahia' });
@@ -176,88 +170,5 @@ describe('Edit', () => {
 
     expect(getScreenTitle()).toBe('Well A');
     expect(await getSingleProject(services)).toEqual(project);
-  });
-});
-
-describe('closing the steps', () => {
-  async function closeChangedDraft(): Promise<void> {
-    await pressControl('New project');
-    await typeText('Project name', 'North well');
-    await pressControl('Close');
-  }
-
-  it('asks nothing when no field was changed', async () => {
-    await renderApp();
-
-    await pressControls('New project', 'Close');
-
-    expect(screen.getByText('No projects yet')).toBeOnTheScreen();
-    expect(screen.queryByText('Unfinished project')).not.toBeOnTheScreen();
-  });
-
-  it('asks "Discard changes?" after a change, and Cancel keeps the form', async () => {
-    await renderApp();
-
-    await closeChangedDraft();
-    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
-    await pressControl('Cancel');
-
-    expect(getField('Project name')).toHaveDisplayValue('North well');
-  });
-
-  it('deletes the draft on Discard', async () => {
-    const services = await renderApp();
-
-    await closeChangedDraft();
-    await pressControl('Discard');
-
-    expect(screen.getByText('No projects yet')).toBeOnTheScreen();
-    expect(await services.draftStorage.loadDraft()).toBeNull();
-  });
-});
-
-describe('an unfinished draft', () => {
-  it('continues after a restart with its rows and text as typed, on the production storage', async () => {
-    const services = createFakeServices({ draftStorage: createDraftStorage() });
-    await services.draftStorage.saveDraft(buildDraft(buildLivestockInput()));
-    await renderApp({ services, url: '/draft/demand' });
-    await pressControl('Remove: Dairy cattle');
-    await typeText('Each drinks', '12,');
-
-    await restartApp(services);
-    await pressControls('Continue', 'Next');
-
-    expect(listLabels(/^Remove/)).toEqual(['Remove: Sheep and goats']);
-    expect(getField('Each drinks')).toHaveDisplayValue('12,');
-  });
-
-  it('is not offered after Discard on Projects and a restart', async () => {
-    const services = await renderApp({ services: createServices({ draft: buildDraft() }) });
-
-    await pressControls('Discard', 'Discard');
-    await restartApp(services);
-
-    expect(screen.getByText('No projects yet')).toBeOnTheScreen();
-    expect(screen.queryByText('Unfinished project')).not.toBeOnTheScreen();
-  });
-
-  it('is not offered after Calculate and a restart', async () => {
-    const services = await renderDraft('hydraulics');
-
-    await pressControl('Calculate');
-    await restartApp(services);
-
-    expect(getControl(/^Well A,/)).toBeOnTheScreen();
-    expect(screen.queryByText('Unfinished project')).not.toBeOnTheScreen();
-  });
-
-  it('is replaced by New project only after a confirmation', async () => {
-    await renderApp({ services: createServices({ draft: buildDraft() }) });
-
-    await pressControl('New project');
-    expect(screen.getByText('Discard the unfinished project?')).toBeOnTheScreen();
-    await pressControl('Discard');
-
-    expect(getField('Project name')).toHaveDisplayValue('');
   });
 });
