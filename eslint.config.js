@@ -42,6 +42,24 @@ const DEVICE_SERVICE_IMPORTS = {
   message: 'Reach storage, files, printing and sharing through useServices.',
 };
 
+/** Each layer imports only from itself and the layers before it. */
+const LAYERS = [
+  ['./types', './constants'],
+  ['./domain'],
+  ['./utils', './services'],
+  ['./i18n'],
+  ['./presenters', './graphics'],
+  ['./report'],
+  ['./contexts', './hooks', './draft'],
+  ['./components'],
+  ['./app'],
+];
+
+const IMPORT_ZONES = [
+  { target: '.', from: ['./dev', './test'] },
+  ...LAYERS.slice(0, -1).map((target, index) => ({ target, from: LAYERS.slice(index + 1).flat() })),
+];
+
 module.exports = defineConfig([
   globalIgnores(['build/', 'dev/dist/', '**/.expo/', 'android/', 'ios/']),
   expoConfig,
@@ -65,7 +83,7 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     ignores: ['dev/**', 'test/**'],
     rules: {
-      'import/no-restricted-paths': ['error', { zones: [{ target: '.', from: ['./dev', './test'] }] }],
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
     },
   },
   {
@@ -97,7 +115,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(?!\\./|\\.\\./types/|\\.\\./constants/(?!theme))',
+              regex: '^[^.]|constants/theme',
               message:
                 'Import only types/ and the tables in constants/, by relative path, so that plain Node can load the calculation.',
             },

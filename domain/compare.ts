@@ -3,7 +3,7 @@ import { MONTHS } from '../constants/months';
 import { IRRIGATION_METHODS, type ProjectInput } from '../types/project';
 import type { Region } from '../types/region';
 import type { SizingResult } from '../types/sizingResult';
-import { isWithinRange } from './ranges';
+import { isWithinRange } from './math/ranges';
 import { sizeSystem } from './sizeSystem';
 
 /** The project with one choice changed. */

@@ -1,11 +1,11 @@
 import type { ProjectInput } from '../types/project';
 import type { Region } from '../types/region';
 import type { SizingResult } from '../types/sizingResult';
-import { computeDesignDemand } from './demand';
-import { computePipeHydraulics } from './hydraulics';
-import { planInstallation } from './installationPlan';
-import { computePower } from './power';
-import { selectPumpClass } from './pumpClass';
+import { computeDesignDemand } from './demand/designDemand';
+import { computePipeHydraulics } from './hydraulics/pipeHydraulics';
+import { planInstallation } from './plan/installationPlan';
+import { computePower } from './hydraulics/power';
+import { selectPumpClass } from './hydraulics/pumpClass';
 import { listWarnings } from './warnings';
 
 /** Sizes the array and the pump for `input`, whose values must be within `INPUT_RANGES`. */

@@ -1,10 +1,10 @@
 import { MAX_PUMP_KW, MAX_VELOCITY_MS, MIN_VELOCITY_MS } from '../constants/limits';
 import type { HydraulicsInput } from '../types/project';
 import { WARNING_CODES, type SizingResult, type WarningCode } from '../types/sizingResult';
-import type { PipeHydraulics } from './hydraulics';
-import { exceedsRating } from './pipeAdvice';
-import { getPipeRatingBar } from './pipeCatalog';
-import { removeFloatingPointError } from './rounding';
+import type { PipeHydraulics } from './hydraulics/pipeHydraulics';
+import { exceedsRating } from './hydraulics/pipeAdvice';
+import { getPipeRatingBar } from './hydraulics/pipeCatalog';
+import { removeFloatingPointError } from './math/rounding';
 
 const HIGH_LOSS_FRACTION = 0.2;
 const HIGH_LOSS_MIN_M = 2;

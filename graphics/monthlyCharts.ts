@@ -1,8 +1,8 @@
 import { MONTHS } from '@/constants/months';
 import { colors } from '@/constants/theme';
 import { UNITS, type QuantityKind } from '@/constants/units';
-import { listDeficitMonths } from '@/domain/coverage';
-import { findLowestSunMonth } from '@/domain/designMonth';
+import { listDeficitMonths } from '@/domain/plan/coverage';
+import { findLowestSunMonth } from '@/domain/demand/designMonth';
 import type { Localizer } from '@/i18n/localizer';
 import type { Region } from '@/types/region';
 import type { InstallationPlan } from '@/types/sizingResult';

@@ -1,8 +1,6 @@
 import { I18n } from 'i18n-js';
 import type { Language } from '@/types/settings';
-import { en } from './en';
-import { es } from './es';
-import { pt } from './pt';
+import { en, es, pt } from './messages';
 
 type PluralForms = { one: string; other: string };
 
@@ -16,7 +14,7 @@ type MessagePath<Messages> = {
 /** A message with plural forms takes a numeric `count` among its `values`. */
 export type Translate = (key: MessagePath<typeof en>, values?: Record<string, string | number>) => string;
 
-export const i18n = new I18n({ en, es, pt });
+const i18n = new I18n({ en, es, pt });
 
 export function createTranslate(language: Language): Translate {
   // A screen or a report looks up the same labels and units many times.

@@ -1,4 +1,4 @@
-import type { Detail } from '@/utils/presenters/detail';
+import type { Detail } from '@/presenters/detail';
 import { markup, type Markup } from './markup';
 
 export function buildSection(title: string, content: Markup): Markup {

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { listDeficitMonths } from '@/domain/coverage';
+import { listDeficitMonths } from '@/domain/plan/coverage';
 import { sizeSystem } from '@/domain/sizeSystem';
 import { COUNTRY_CODES, type CountryCode, type Region } from '@/types/region';
 import { CROP_SCENARIO, HERD_SCENARIO, type Scenario } from './sizingScenarios';

@@ -1,7 +1,9 @@
-import { i18n } from '@/i18n/translate';
+import { I18n } from 'i18n-js';
 import type { DecimalSeparator, Language } from '@/types/settings';
 
 export const NO_BREAK_SPACE = '\u00A0';
+
+const numberFormatter = new I18n();
 
 export type Separators = { decimalSeparator: DecimalSeparator; groupSeparator: string };
 
@@ -20,7 +22,7 @@ export function selectSeparators(language: Language, deviceDecimalSeparator: str
 }
 
 export function formatNumber(value: number, format: NumberFormat): string {
-  return i18n.formatNumber(value, {
+  return numberFormatter.formatNumber(value, {
     precision: format.decimals,
     separator: format.decimalSeparator,
     delimiter: format.groupSeparator,

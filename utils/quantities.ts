@@ -1,5 +1,5 @@
 import { UNITS, type QuantityKind } from '@/constants/units';
-import { removeFloatingPointError } from '@/domain/rounding';
+import { removeFloatingPointError } from '@/domain/math/rounding';
 import type { InputFormat } from '@/types/settings';
 import { countInputDecimals, formatNumber } from './formatNumber';
 import { parseDecimal, type ParseResult } from './parseDecimal';

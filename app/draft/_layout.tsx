@@ -5,8 +5,8 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { Portal } from 'react-native-paper';
 import { useDraftStore } from '@/contexts/DraftContext';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { convertDraft } from '@/utils/draft/convertDraft';
-import { useDraftSchemas } from '@/utils/hooks/useDraftForm';
+import { convertDraft } from '@/draft/convertDraft';
+import { useDraftSchemas } from '@/draft/useDraftForm';
 
 export const unstable_settings = { anchor: 'site' };
 

@@ -8,7 +8,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { colors, radii } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { formatArrayChange, type ComparisonRow } from '@/utils/presenters/comparison';
+import { formatArrayChange, type ComparisonRow } from '@/presenters/comparison';
 
 type Props = {
   row: ComparisonRow;

@@ -12,12 +12,12 @@ import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Project } from '@/types/project';
-import { useProjectRevision } from '@/utils/hooks/useProjectRevision';
+import { useProjectRevision } from '@/hooks/useProjectRevision';
 import {
   describeIrrigationComparison,
   describeMonthComparison,
   type ComparisonRow,
-} from '@/utils/presenters/comparison';
+} from '@/presenters/comparison';
 import { CompareRow } from './CompareRow';
 
 const TABS = ['month', 'irrigation'] as const;

@@ -11,7 +11,11 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { colors, sizes } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { computeCriticalMonthCoverage, findCriticalMonth, findLowestSunMonth } from '@/domain/designMonth';
+import {
+  computeCriticalMonthCoverage,
+  findCriticalMonth,
+  findLowestSunMonth,
+} from '@/domain/demand/designMonth';
 import type { DemandInput, DesignMonthMode } from '@/types/project';
 import type { Region } from '@/types/region';
 

@@ -9,8 +9,8 @@ import { PlaceholderCard } from '@/components/ui/PlaceholderCard';
 import { colors } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Region } from '@/types/region';
-import { useDemandPreview } from '@/utils/hooks/useDraftForm';
-import { describeCropWaterUse } from '@/utils/presenters/designPoint';
+import { useDemandPreview } from '@/draft/useDraftForm';
+import { describeCropWaterUse } from '@/presenters/designPoint';
 
 type Props = { region: Region };
 

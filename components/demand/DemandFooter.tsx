@@ -11,13 +11,13 @@ import { INPUT_RANGES } from '@/constants/limits';
 import { colors } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useNotice } from '@/contexts/NoticeContext';
-import { computeDesignDemand } from '@/domain/demand';
-import { findCriticalMonth, findLowestSunMonth, resolveDesignMonthMode } from '@/domain/designMonth';
-import { isWithinRange } from '@/domain/ranges';
+import { computeDesignDemand } from '@/domain/demand/designDemand';
+import { findCriticalMonth, findLowestSunMonth, resolveDesignMonthMode } from '@/domain/demand/designMonth';
+import { isWithinRange } from '@/domain/math/ranges';
 import type { DesignMonthMode } from '@/types/project';
 import type { Region } from '@/types/region';
-import { useDemandPreview, useDraftForm, type DemandPreview } from '@/utils/hooks/useDraftForm';
-import { describeVolumeError } from '@/utils/presenters/numberError';
+import { useDemandPreview, useDraftForm, type DemandPreview } from '@/draft/useDraftForm';
+import { describeVolumeError } from '@/presenters/numberError';
 import { CriticalMonthSheet } from './CriticalMonthSheet';
 
 type Props = { region: Region };

@@ -10,8 +10,8 @@ import { NumberField } from '@/components/ui/NumberField';
 import { PlaceholderCard } from '@/components/ui/PlaceholderCard';
 import { colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { getValidValue } from '@/utils/draft/numberEntry';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { getValidValue } from '@/utils/numberEntry';
+import { useDraftForm } from '@/draft/useDraftForm';
 
 export function DirectFields(): ReactElement {
   const { t, inputFormat, formatMagnitude } = useLocalizer();

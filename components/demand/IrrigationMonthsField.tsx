@@ -6,9 +6,9 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { MONTHS } from '@/constants/months';
 import { colors, radii, sizes } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { useContentWidth } from '@/utils/hooks/useContentWidth';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
-import { useFormField } from '@/utils/hooks/useFormField';
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { useDraftForm } from '@/draft/useDraftForm';
+import { useFormField } from '@/hooks/useFormField';
 
 const TOGGLE_GAP = 6;
 /** Divisors of twelve, so that every row is full. */

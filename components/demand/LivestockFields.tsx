@@ -15,8 +15,8 @@ import { DEFAULT_LITRES_PER_HEAD } from '@/constants/livestock';
 import { colors, sizes } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { ANIMAL_TYPES } from '@/types/project';
-import { createNumberEntry } from '@/utils/draft/numberEntry';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { createNumberEntry } from '@/utils/numberEntry';
+import { useDraftForm } from '@/draft/useDraftForm';
 import { LivestockRow } from './LivestockRow';
 
 const LINES_PATH = 'demand.livestockLines';

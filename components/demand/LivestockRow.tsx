@@ -15,10 +15,10 @@ import { SelectField } from '@/components/ui/SelectField';
 import { DEFAULT_LITRES_PER_HEAD } from '@/constants/livestock';
 import { colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { computeLivestockVolumeM3 } from '@/domain/demand';
+import { computeLivestockVolumeM3 } from '@/domain/demand/designDemand';
 import { ANIMAL_TYPES, type AnimalType } from '@/types/project';
-import { createNumberEntry, getValidValue } from '@/utils/draft/numberEntry';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { createNumberEntry, getValidValue } from '@/utils/numberEntry';
+import { useDraftForm } from '@/draft/useDraftForm';
 
 type Props = { index: number; onRemove: (index: number) => void };
 

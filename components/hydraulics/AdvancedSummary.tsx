@@ -7,8 +7,8 @@ import { colors } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { HydraulicsField } from '@/types/draft';
 import type { HydraulicsInput } from '@/types/project';
-import { getValidValue } from '@/utils/draft/numberEntry';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { getValidValue } from '@/utils/numberEntry';
+import { useDraftForm } from '@/draft/useDraftForm';
 
 type Props = { fields: HydraulicsField[] };
 

@@ -11,10 +11,10 @@ import { useDraftStore } from '@/contexts/DraftContext';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { HydraulicsField } from '@/types/draft';
 import type { Project } from '@/types/project';
-import type { ValidDraft } from '@/utils/draft/draftSchema';
+import type { ValidDraft } from '@/draft/draftSchema';
 import { playLightHaptic } from '@/utils/haptics';
-import { useSaveProject } from '@/utils/hooks/projectQueries';
-import { useDraftForm, useDraftSchemas } from '@/utils/hooks/useDraftForm';
+import { useSaveProject } from '@/hooks/projectQueries';
+import { useDraftForm, useDraftSchemas } from '@/draft/useDraftForm';
 import { sizeProject } from '@/utils/projects';
 
 type Props = { onRevealField: (field: HydraulicsField) => void };

@@ -8,11 +8,11 @@ import { SchematicCard } from '@/components/ui/SchematicCard';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import type { WellHeads } from '@/domain/wellLevels';
+import type { WellHeads } from '@/domain/hydraulics/wellLevels';
 import type { Schematic } from '@/graphics/buildSchematicSvg';
 import type { SourceType } from '@/types/project';
-import { createNumberEntry, getValidValue } from '@/utils/draft/numberEntry';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { createNumberEntry, getValidValue } from '@/utils/numberEntry';
+import { useDraftForm } from '@/draft/useDraftForm';
 import { StaticHeadSheet } from './StaticHeadSheet';
 
 type Props = { sourceType: SourceType };

@@ -5,8 +5,8 @@ import { SelectField } from '@/components/ui/SelectField';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { PIPE_MATERIALS, type PipeMaterial } from '@/types/project';
 import type { Region } from '@/types/region';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
-import { useFormField } from '@/utils/hooks/useFormField';
+import { useDraftForm } from '@/draft/useDraftForm';
+import { useFormField } from '@/hooks/useFormField';
 import { PipeSizeCard } from './PipeSizeCard';
 
 type Props = { region: Region };

@@ -9,17 +9,17 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { colors } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import type { PipeDuty } from '@/domain/hydraulics';
-import { assessPipe } from '@/domain/pipeAdvice';
-import { listPipeSeries, type PipeSelection } from '@/domain/pipeCatalog';
+import type { PipeDuty } from '@/domain/hydraulics/pipeHydraulics';
+import { assessPipe } from '@/domain/hydraulics/pipeAdvice';
+import { listPipeSeries, type PipeSelection } from '@/domain/hydraulics/pipeCatalog';
 import type { PipeSize } from '@/types/pipe';
-import { joinPhrases } from '@/utils/presenters/detail';
+import { joinPhrases } from '@/presenters/detail';
 import {
   formatInnerDiameter,
   formatPipeSeries,
   formatPipeSize,
   formatRatedPipeSize,
-} from '@/utils/presenters/pipe';
+} from '@/presenters/pipe';
 import { buildPipeStatusBadge } from './pipeStatusBadge';
 
 type Props = {

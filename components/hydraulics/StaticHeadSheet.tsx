@@ -9,12 +9,12 @@ import { NumberField } from '@/components/ui/NumberField';
 import { Sheet } from '@/components/ui/Sheet';
 import { INPUT_RANGES } from '@/constants/limits';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { isWithinRange } from '@/domain/ranges';
-import type { WellHeads } from '@/domain/wellLevels';
+import { isWithinRange } from '@/domain/math/ranges';
+import type { WellHeads } from '@/domain/hydraulics/wellLevels';
 import type { Localizer } from '@/i18n/localizer';
 import type { SourceType } from '@/types/project';
-import { buildWellLevelsSchema, type WellLevelsValues } from '@/utils/draft/wellLevelsSchema';
-import type { Detail } from '@/utils/presenters/detail';
+import { buildWellLevelsSchema, type WellLevelsValues } from '@/draft/wellLevelsSchema';
+import type { Detail } from '@/presenters/detail';
 
 const EMPTY_ENTRY = { text: '', originalValue: null };
 const EMPTY_VALUES: WellLevelsValues = {

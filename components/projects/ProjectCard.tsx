@@ -10,7 +10,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { ProjectSummary } from '@/types/project';
-import { formatTownAndCountry } from '@/utils/presenters/site';
+import { formatTownAndCountry } from '@/presenters/site';
 
 type Props = {
   summary: ProjectSummary;

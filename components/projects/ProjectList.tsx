@@ -8,9 +8,9 @@ import { StatusMessage } from '@/components/ui/StatusMessage';
 import { MOTION_DURATION_MS, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { ProjectSummary } from '@/types/project';
-import { useDeleteProject } from '@/utils/hooks/projectQueries';
-import { useKeyboardHeight } from '@/utils/hooks/useKeyboardHeight';
-import { buildProjectIndex, searchProjects } from '@/utils/projectSearch';
+import { useDeleteProject } from '@/hooks/projectQueries';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { buildProjectIndex, searchProjects } from '@/presenters/projectSearch';
 import { OperationErrorBanner } from '@/components/ui/OperationErrorBanner';
 import { ProjectRow } from './ProjectRow';
 

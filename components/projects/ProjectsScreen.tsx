@@ -11,9 +11,9 @@ import { Screen } from '@/components/ui/Screen';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { useProjectList } from '@/utils/hooks/projectQueries';
-import { useCountries } from '@/utils/hooks/regionQueries';
-import { useStartDraft } from '@/utils/hooks/useStartDraft';
+import { useProjectList } from '@/hooks/projectQueries';
+import { useCountries } from '@/hooks/regionQueries';
+import { useStartDraft } from '@/draft/useStartDraft';
 import { ProjectList } from './ProjectList';
 import { ProjectsBanners } from './ProjectsBanners';
 

@@ -6,8 +6,8 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { CountryCode } from '@/types/region';
-import { useCountryRegions } from '@/utils/hooks/regionQueries';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { useCountryRegions } from '@/hooks/regionQueries';
+import { useDraftForm } from '@/draft/useDraftForm';
 import { createRegionSnapshot, type RegionIndexEntry } from '@/utils/regionSearch';
 import { RegionSearch } from './RegionSearch';
 

@@ -11,7 +11,7 @@ import { StatusMessage } from '@/components/ui/StatusMessage';
 import { colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { CountryCode } from '@/types/region';
-import { useKeyboardHeight } from '@/utils/hooks/useKeyboardHeight';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { searchRegions, type CountryRegions, type RegionIndexEntry } from '@/utils/regionSearch';
 import { DivisionField } from './DivisionField';
 import { RegionRow } from './RegionRow';

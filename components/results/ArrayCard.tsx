@@ -11,7 +11,7 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { isOutsideRange } from '@/domain/warnings';
 import type { Project } from '@/types/project';
-import { describePanels } from '@/utils/presenters/plan';
+import { describePanels } from '@/presenters/plan';
 import { PanelPowerSheet } from './PanelPowerSheet';
 
 const ACCENT_GRADIENT = [colors.accentLight, colors.accentDark] as const;

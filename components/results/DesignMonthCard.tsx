@@ -8,7 +8,7 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Project } from '@/types/project';
-import { describeClimate } from '@/utils/presenters/designPoint';
+import { describeClimate } from '@/presenters/designPoint';
 
 type Props = { project: Project };
 

@@ -7,8 +7,8 @@ import { Figure } from '@/components/ui/Figure';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { buildHeadBarSvg, HEAD_BAR_HEIGHT } from '@/graphics/buildHeadBarSvg';
 import type { Project } from '@/types/project';
-import { useCardContentWidth } from '@/utils/hooks/useContentWidth';
-import { describeHeadComponents } from '@/utils/presenters/head';
+import { useCardContentWidth } from '@/hooks/useContentWidth';
+import { describeHeadComponents } from '@/presenters/head';
 
 type Props = { project: Project };
 

@@ -8,7 +8,7 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { ProjectInput } from '@/types/project';
 import type { InstallationPlan } from '@/types/sizingResult';
-import { describeInstallation } from '@/utils/presenters/plan';
+import { describeInstallation } from '@/presenters/plan';
 
 type Props = { input: ProjectInput; plan: InstallationPlan };
 

@@ -12,7 +12,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { SizingResult } from '@/types/sizingResult';
-import { listKeyFigures, type KeyFigure } from '@/utils/presenters/designPoint';
+import { listKeyFigures, type KeyFigure } from '@/presenters/designPoint';
 
 const MIN_TILE_WIDTH = 136;
 /** Widens the tiles for a figure of more than seven characters, so that it is not broken across lines. */

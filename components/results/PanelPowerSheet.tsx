@@ -8,8 +8,8 @@ import { OperationErrorBanner } from '@/components/ui/OperationErrorBanner';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Project } from '@/types/project';
-import { buildNumberSchema, createNumberEntry } from '@/utils/draft/numberEntry';
-import { useProjectRevision } from '@/utils/hooks/useProjectRevision';
+import { buildNumberSchema, createNumberEntry } from '@/utils/numberEntry';
+import { useProjectRevision } from '@/hooks/useProjectRevision';
 
 type Props = { project: Project; onClose: () => void };
 

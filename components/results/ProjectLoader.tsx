@@ -7,7 +7,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Project } from '@/types/project';
-import { useProject } from '@/utils/hooks/projectQueries';
+import { useProject } from '@/hooks/projectQueries';
 
 type Props = { renderProject: (project: Project) => ReactElement };
 

@@ -9,7 +9,7 @@ import { colors, fonts, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { isOutsideRange } from '@/domain/warnings';
 import type { Project } from '@/types/project';
-import { describePumpNotes, formatDutyPoint } from '@/utils/presenters/pump';
+import { describePumpNotes, formatDutyPoint } from '@/presenters/pump';
 
 type Props = { project: Project };
 

@@ -7,8 +7,8 @@ import { Columns } from '@/components/ui/Columns';
 import { OperationErrorBanner } from '@/components/ui/OperationErrorBanner';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Project } from '@/types/project';
-import { useExportReport } from '@/utils/hooks/useExportReport';
-import { useStartDraft } from '@/utils/hooks/useStartDraft';
+import { useExportReport } from '@/hooks/useExportReport';
+import { useStartDraft } from '@/draft/useStartDraft';
 
 type Props = { project: Project };
 

@@ -8,7 +8,7 @@ import { OperationErrorBanner } from '@/components/ui/OperationErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Project } from '@/types/project';
-import { useDeleteProject } from '@/utils/hooks/projectQueries';
+import { useDeleteProject } from '@/hooks/projectQueries';
 import { ProjectLoader } from './ProjectLoader';
 import { ResultsContent } from './ResultsContent';
 import { ResultsFooter } from './ResultsFooter';

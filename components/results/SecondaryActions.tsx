@@ -9,7 +9,7 @@ import { OperationErrorBanner } from '@/components/ui/OperationErrorBanner';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useNotice } from '@/contexts/NoticeContext';
 import type { Project } from '@/types/project';
-import { useSaveProject } from '@/utils/hooks/projectQueries';
+import { useSaveProject } from '@/hooks/projectQueries';
 import { duplicateProject } from '@/utils/projects';
 
 type Props = { project: Project };

@@ -9,7 +9,7 @@ import { useLocalizer } from '@/contexts/LocalizerContext';
 import { buildSupplyChart } from '@/graphics/monthlyCharts';
 import type { Project } from '@/types/project';
 import type { InstallationPlan } from '@/types/sizingResult';
-import { describeCoverage } from '@/utils/presenters/plan';
+import { describeCoverage } from '@/presenters/plan';
 
 type Props = { project: Project; plan: InstallationPlan };
 

@@ -5,9 +5,9 @@ import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useNotice } from '@/contexts/NoticeContext';
 import type { PipeSize } from '@/types/pipe';
 import type { Project } from '@/types/project';
-import { useProjectRevision } from '@/utils/hooks/useProjectRevision';
-import { formatPipeSpecification, formatRatedPipeSize } from '@/utils/presenters/pipe';
-import { describeWarnings } from '@/utils/presenters/warnings';
+import { useProjectRevision } from '@/hooks/useProjectRevision';
+import { formatPipeSpecification, formatRatedPipeSize } from '@/presenters/pipe';
+import { describeWarnings } from '@/presenters/warnings';
 
 type Props = { project: Project };
 

@@ -17,7 +17,7 @@ import { colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { LANGUAGES, UNIT_SYSTEMS, type Language } from '@/types/settings';
-import { joinPhrases } from '@/utils/presenters/detail';
+import { joinPhrases } from '@/presenters/detail';
 import { SettingsErrorBanner } from './SettingsErrorBanner';
 
 /** Each language is named in itself, so that it can be found whatever language is shown. */

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { SelectField } from '@/components/ui/SelectField';
 import { MONTHS } from '@/constants/months';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { useDraftForm } from '@/draft/useDraftForm';
 
 export function DesignMonthField(): ReactElement {
   const { t, formatMonthLabel } = useLocalizer();

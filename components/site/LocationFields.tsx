@@ -7,9 +7,9 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SelectField } from '@/components/ui/SelectField';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { COUNTRY_CODES, type CountryCode } from '@/types/region';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
-import { useFormField } from '@/utils/hooks/useFormField';
-import { formatTownAndDivision } from '@/utils/presenters/site';
+import { useDraftForm } from '@/draft/useDraftForm';
+import { useFormField } from '@/hooks/useFormField';
+import { formatTownAndDivision } from '@/presenters/site';
 import { sortByLabel } from '@/utils/text';
 
 export function LocationFields(): ReactElement {

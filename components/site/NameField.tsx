@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
-import { useFormField } from '@/utils/hooks/useFormField';
+import { useDraftForm } from '@/draft/useDraftForm';
+import { useFormField } from '@/hooks/useFormField';
 
 export function NameField(): ReactElement {
   const { t } = useLocalizer();

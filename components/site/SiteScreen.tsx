@@ -6,7 +6,7 @@ import { ExitGuard } from '@/components/draft/ExitGuard';
 import { StepScreen } from '@/components/draft/StepScreen';
 import { Button } from '@/components/ui/Button';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { useDraftForm } from '@/draft/useDraftForm';
 import { DesignMonthField } from './DesignMonthField';
 import { LocationFields } from './LocationFields';
 import { NameField } from './NameField';

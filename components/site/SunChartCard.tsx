@@ -5,9 +5,9 @@ import { Badge } from '@/components/ui/Badge';
 import { ChartCard } from '@/components/ui/ChartCard';
 import { PlaceholderCard } from '@/components/ui/PlaceholderCard';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { findLowestSunMonth } from '@/domain/designMonth';
+import { findLowestSunMonth } from '@/domain/demand/designMonth';
 import { buildSunChart } from '@/graphics/monthlyCharts';
-import { useDraftForm } from '@/utils/hooks/useDraftForm';
+import { useDraftForm } from '@/draft/useDraftForm';
 
 export function SunChartCard(): ReactElement {
   const localizer = useLocalizer();

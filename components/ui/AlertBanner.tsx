@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { alertColors, radii, sizes, spacing, type AlertSeverity } from '@/constants/theme';
-import { useAnnouncement } from '@/utils/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Button } from './Button';
 

@@ -4,7 +4,7 @@ import { SvgXml } from 'react-native-svg';
 import { colors, spacing } from '@/constants/theme';
 import type { ChartFrame } from '@/graphics/buildBarChartSvg';
 import type { Chart } from '@/graphics/monthlyCharts';
-import { useCardContentWidth } from '@/utils/hooks/useContentWidth';
+import { useCardContentWidth } from '@/hooks/useContentWidth';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { CardHeader } from './CardHeader';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
-import type { Detail } from '@/utils/presenters/detail';
+import type { Detail } from '@/presenters/detail';
 import { AppText } from './AppText';
 import { FlexibleCell } from './FlexibleCell';
 import { layoutStyles } from './layoutStyles';

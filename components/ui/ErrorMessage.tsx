@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
-import { useAnnouncement } from '@/utils/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 

@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { useAnnouncement } from '@/utils/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Button } from './Button';
 import { StatusMessage } from './StatusMessage';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { colors, typography } from '@/constants/theme';
 import { fitFontSize } from '@/graphics/svg';
-import { useCardContentWidth } from '@/utils/hooks/useContentWidth';
+import { useCardContentWidth } from '@/hooks/useContentWidth';
 import { AppText } from './AppText';
 
 type Props = { text: string };

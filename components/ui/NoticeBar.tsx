@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useNotice } from '@/contexts/NoticeContext';
-import { useAnnouncement } from '@/utils/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 

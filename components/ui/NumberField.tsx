@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { NUMBER_FIELDS, type NumberFieldName } from '@/constants/numberFields';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { useFormField } from '@/utils/hooks/useFormField';
-import { describeNumberError } from '@/utils/presenters/numberError';
+import { useFormField } from '@/hooks/useFormField';
+import { describeNumberError } from '@/presenters/numberError';
 import { TextField } from './TextField';
 
 type Props = {

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { buildSchematicSvg, SCHEMATIC_SIZE, type Schematic } from '@/graphics/buildSchematicSvg';
-import { useCardContentWidth } from '@/utils/hooks/useContentWidth';
+import { useCardContentWidth } from '@/hooks/useContentWidth';
 import { Card } from './Card';
 
 const ASPECT_RATIO = SCHEMATIC_SIZE.width / SCHEMATIC_SIZE.height;

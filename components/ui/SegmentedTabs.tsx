@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 import { colors, fonts, radii, sizes, spacing } from '@/constants/theme';
-import { useContentWidth } from '@/utils/hooks/useContentWidth';
+import { useContentWidth } from '@/hooks/useContentWidth';
 import type { IconComponent } from './icons';
 
 /** Segment widths at the default font size. Paper truncates labels, so narrower segments drop the icon, then stack. */

@@ -1,5 +1,5 @@
 import { MONTHS } from '@/constants/months';
-import { computeSolarDay } from '@/domain/solarGeometry';
+import { computeSolarDay } from '@/domain/solar/solarGeometry';
 
 import {
   computeActualVaporPressureKpa,

@@ -1,6 +1,6 @@
 import { CROP_KC, CROP_TYPES } from '@/constants/crops';
 import { INPUT_RANGES } from '@/constants/limits';
-import { isWithinRange } from '@/domain/ranges';
+import { isWithinRange } from '@/domain/math/ranges';
 
 describe('CROP_KC', () => {
   it.each([

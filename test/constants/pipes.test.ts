@@ -1,6 +1,6 @@
 import { INPUT_RANGES } from '@/constants/limits';
 import { PIPE_SERIES } from '@/constants/pipes';
-import { isWithinRange } from '@/domain/ranges';
+import { isWithinRange } from '@/domain/math/ranges';
 
 const PIPE_SIZES = PIPE_SERIES.flatMap((series) => series.sizes);
 

@@ -1,4 +1,4 @@
-import { recommendPipeSize } from '@/domain/pipeAdvice';
+import { recommendPipeSize } from '@/domain/hydraulics/pipeAdvice';
 import { sizeSystem } from '@/domain/sizeSystem';
 import {
   buildCropInput,

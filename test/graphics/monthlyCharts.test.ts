@@ -1,9 +1,9 @@
 import { colors } from '@/constants/theme';
 import { buildSunChart, buildSupplyChart, type Chart } from '@/graphics/monthlyCharts';
-import { en } from '@/i18n/en';
+import { en } from '@/i18n/messages';
 import { KIPNUK, PETROLINA } from '@/test/fixtures/bundledRegions';
 import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
-import { buildMonthlyValues, buildPlan } from '@/test/utils/presenters/buildPlan';
+import { buildMonthlyValues, buildPlan } from '@/test/presenters/buildPlan';
 import type { InstallationPlan } from '@/types/sizingResult';
 import { INVALID_VALUE_PATTERN, listElements, listNumericAttributes, listTexts } from './svgElements';
 

@@ -1,6 +1,4 @@
-import { en } from '@/i18n/en';
-import { es } from '@/i18n/es';
-import { pt } from '@/i18n/pt';
+import { en, es, pt } from '@/i18n/messages';
 
 type MessageTree = { [key: string]: string | MessageTree };
 type Message = { key: string; text: string };

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { en } from '@/i18n/en';
-import { pt } from '@/i18n/pt';
+import { en, pt } from '@/i18n/messages';
 import { buildLivestockInput, buildProject } from '@/test/fixtures/builders';
 
 import {

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { en } from '@/i18n/en';
+import { en } from '@/i18n/messages';
 import { selectPaperSize } from '@/report/buildReportHtml';
 import { projectInputArbitrary, regionArbitrary } from '@/test/fixtures/arbitraries';
 import {

@@ -1,9 +1,7 @@
-import { en } from '@/i18n/en';
-import { es } from '@/i18n/es';
-import { pt } from '@/i18n/pt';
+import { en, es, pt } from '@/i18n/messages';
 import { buildCropInput, buildLivestockInput, buildProject, buildRegion } from '@/test/fixtures/builders';
 import { buildLocalizer } from '@/test/i18n/buildLocalizer';
-import { buildMonthlyValues, buildPlan } from '@/test/utils/presenters/buildPlan';
+import { buildMonthlyValues, buildPlan } from '@/test/presenters/buildPlan';
 import { LANGUAGES } from '@/types/settings';
 import { PETROLINA_PROJECT, renderPages } from './fixtures';
 

@@ -1,6 +1,4 @@
-import { en } from '@/i18n/en';
-import { es } from '@/i18n/es';
-import { pt } from '@/i18n/pt';
+import { en, es, pt } from '@/i18n/messages';
 import { buildCropInput, buildProject, buildRegion } from '@/test/fixtures/builders';
 import { listTexts } from '@/test/graphics/svgElements';
 import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';

@@ -10,7 +10,7 @@ import type { Draft } from '@/types/draft';
 import type { Project, ProjectInput } from '@/types/project';
 import type { CountryCode, RegionSnapshot } from '@/types/region';
 import type { AppSettings } from '@/types/settings';
-import { createNewDraft } from '@/utils/draft/createDraft';
+import { createNewDraft } from '@/draft/createDraft';
 
 const DEFAULT_SETTINGS: AppSettings = {
   language: 'en',

@@ -1,7 +1,7 @@
 // Inputs and expected values are the worked examples of FAO Irrigation and Drainage Paper 56, as transcribed in
 // github.com/woodcrafty/PyETo (tests/test_fao.py) and github.com/pyet-org/pyet (tests/testfao56.py).
 // Unless a test states otherwise, the tolerance is the published rounding: half a unit of the last digit.
-import { computeSolarDay } from '@/domain/solarGeometry';
+import { computeSolarDay } from '@/domain/solar/solarGeometry';
 import {
   computeActualVaporPressureKpa,
   computeAtmosphericPressureKpa,

@@ -1,0 +1,86 @@
+const en = {
+  dataSources: {
+    title: 'Data sources',
+    introduction: 'All of this data is inside the app, so it works with no signal.',
+    power: {
+      name: 'NASA POWER',
+      subject: 'Sun and weather',
+      credit: 'Monthly averages for 2001 to 2020, from the NASA Langley Research Center POWER project.',
+    },
+    fao: {
+      name: 'FAO-56',
+      subject: 'Crop water use',
+      credit: 'Evapotranspiration method and crop factors from FAO Irrigation and Drainage Paper 56.',
+    },
+    geoNames: {
+      name: 'GeoNames',
+      subject: 'Towns',
+      credit: 'A selection of names, positions and altitudes from GeoNames, under the CC BY 4.0 licence.',
+    },
+    pipes: {
+      name: 'Pipe standards',
+      subject: 'Diameters and pressure ratings',
+      credit:
+        'ASTM D1785, ASTM D2239, ASME B36.10M, ISO 4427 and NBR 5648. Check the rating printed on the pipe you buy.',
+    },
+  },
+};
+
+const es: typeof en = {
+  dataSources: {
+    title: 'Fuentes de datos',
+    introduction: 'Todos estos datos vienen dentro de la app, por eso funciona sin señal.',
+    power: {
+      name: 'NASA POWER',
+      subject: 'Sol y clima',
+      credit: 'Promedios mensuales de 2001 a 2020, del proyecto POWER del NASA Langley Research Center.',
+    },
+    fao: {
+      name: 'FAO-56',
+      subject: 'Consumo de agua de los cultivos',
+      credit: 'Método de evapotranspiración y coeficientes de cultivo del Estudio FAO Riego y Drenaje 56.',
+    },
+    geoNames: {
+      name: 'GeoNames',
+      subject: 'Localidades',
+      credit: 'Selección de nombres, ubicaciones y altitudes de GeoNames, con licencia CC BY 4.0.',
+    },
+    pipes: {
+      name: 'Normas de tubería',
+      subject: 'Diámetros y presiones nominales',
+      credit:
+        'ASTM D1785, ASTM D2239, ASME B36.10M, ISO 4427 y NBR 5648. Revise la presión impresa en el tubo que compre.',
+    },
+  },
+};
+
+const pt: typeof en = {
+  dataSources: {
+    title: 'Fontes de dados',
+    introduction: 'Todos estes dados vêm dentro do app, por isso ele funciona sem sinal.',
+    power: {
+      name: 'NASA POWER',
+      subject: 'Sol e clima',
+      credit: 'Médias mensais de 2001 a 2020, do projeto POWER do NASA Langley Research Center.',
+    },
+    fao: {
+      name: 'FAO-56',
+      subject: 'Consumo de água das culturas',
+      credit:
+        'Método de evapotranspiração e coeficientes de cultura do Boletim FAO 56 de Irrigação e Drenagem.',
+    },
+    geoNames: {
+      name: 'GeoNames',
+      subject: 'Cidades',
+      credit: 'Seleção de nomes, posições e altitudes do GeoNames, sob a licença CC BY 4.0.',
+    },
+    pipes: {
+      name: 'Normas de tubos',
+      subject: 'Diâmetros e pressões nominais',
+      credit:
+        'ASTM D1785, ASTM D2239, ASME B36.10M, ISO 4427 e NBR 5648. Confira a pressão impressa no tubo que comprar.',
+    },
+  },
+};
+
+export const dataSourcesMessages = { en, es, pt };

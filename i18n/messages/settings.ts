@@ -1,0 +1,67 @@
+const en = {
+  settings: {
+    title: 'Settings',
+    language: 'Language',
+    units: 'Units',
+    reports: 'Reports',
+    about: 'About',
+    privacy: { title: 'Privacy', description: 'No account. Noria collects nothing.' },
+  },
+  unitSystems: {
+    metric: { name: 'Metric', note: 'Metres, millimetres, cubic metres, hectares and bar.' },
+    us: { name: 'US', note: 'Feet, inches, US gallons, acres and psi.' },
+  },
+  reportAuthor: {
+    title: 'Your details',
+    description: 'Name and phone printed on each PDF',
+    help: 'Both are optional. They are printed at the top of each PDF, so your client knows who to call.',
+    businessName: 'Business name',
+    phone: 'Phone',
+  },
+};
+
+const es: typeof en = {
+  settings: {
+    title: 'Ajustes',
+    language: 'Idioma',
+    units: 'Unidades',
+    reports: 'Informes',
+    about: 'Acerca de',
+    privacy: { title: 'Privacidad', description: 'Sin cuenta. Noria no recopila ningún dato.' },
+  },
+  unitSystems: {
+    metric: { name: 'Métricas', note: 'Metros, milímetros, metros cúbicos, hectáreas y bar.' },
+    us: { name: 'EE. UU.', note: 'Pies, pulgadas, galones de EE. UU., acres y psi.' },
+  },
+  reportAuthor: {
+    title: 'Sus datos',
+    description: 'Nombre y teléfono que salen en cada PDF',
+    help: 'Ambos son opcionales. Salen en la parte superior de cada PDF, para que su cliente sepa a quién llamar.',
+    businessName: 'Nombre de la empresa',
+    phone: 'Teléfono',
+  },
+};
+
+const pt: typeof en = {
+  settings: {
+    title: 'Ajustes',
+    language: 'Idioma',
+    units: 'Unidades',
+    reports: 'Relatórios',
+    about: 'Sobre',
+    privacy: { title: 'Privacidade', description: 'Sem conta. O Noria não coleta nenhum dado.' },
+  },
+  unitSystems: {
+    metric: { name: 'Métricas', note: 'Metros, milímetros, metros cúbicos, hectares e bar.' },
+    us: { name: 'EUA', note: 'Pés, polegadas, galões americanos, acres e psi.' },
+  },
+  reportAuthor: {
+    title: 'Seus dados',
+    description: 'Nome e telefone impressos em cada PDF',
+    help: 'Os dois são opcionais. Eles saem no topo de cada PDF, para o cliente saber para quem ligar.',
+    businessName: 'Nome da empresa',
+    phone: 'Telefone',
+  },
+};
+
+export const settingsMessages = { en, es, pt };

@@ -1,0 +1,47 @@
+import { buildCropInput, buildProject, buildRegion } from '@/test/fixtures/builders';
+import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
+import { describeClimate, describeCropWaterUse } from '@/presenters/designPoint';
+import type { Detail } from '@/presenters/detail';
+
+const localizer = buildLocalizer();
+
+function listValues(details: Detail[]): string[] {
+  return details.map(({ value }) => normalizeSpaces(value));
+}
+
+describe('describeClimate', () => {
+  it('states PSH and ET0 for a demand that is not a crop', () => {
+    expect(listValues(describeClimate(buildProject().result, localizer))).toEqual(['4.00 h', '5.00 mm/day']);
+  });
+
+  it('says "No data" when the region has no ET0', () => {
+    const { result } = buildProject({ region: buildRegion({ et0: [] }) });
+
+    expect(listValues(describeClimate(result, localizer))).toContain('No data');
+  });
+
+  it('shows an ET0 of 0 as a number', () => {
+    const { result } = buildProject({ region: buildRegion({ et0MmDay: 0 }) });
+
+    expect(listValues(describeClimate(result, localizer))).toContain('0.00 mm/day');
+  });
+});
+
+describe('describeCropWaterUse', () => {
+  it('lists ET0, Kc, ETc and the irrigation efficiency', () => {
+    const { input, result } = buildProject(buildCropInput({ cropKc: 1.2, irrigationMethod: 'sprinkler' }));
+
+    expect(listValues(describeCropWaterUse(input, result, localizer))).toEqual([
+      '5.00 mm/day',
+      '× 1.2',
+      '6.00 mm/day',
+      '75%',
+    ]);
+  });
+
+  it('is empty for a direct demand', () => {
+    const { input, result } = buildProject();
+
+    expect(describeCropWaterUse(input, result, localizer)).toEqual([]);
+  });
+});

@@ -1,0 +1,111 @@
+import { en, pt } from '@/i18n/messages';
+import { buildProject } from '@/test/fixtures/builders';
+import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
+import type { ProjectInput } from '@/types/project';
+import type { WarningCode } from '@/types/sizingResult';
+import { describeWarnings, type WarningDescription } from '@/presenters/warnings';
+
+/** 5 m³/h through 20 mm: 4.42 m/s, with 52.6 m of friction and minor losses. */
+const NARROW_PIPE = { directVolumeM3: 20, pipeDiameterMm: 20 };
+/** Above 19 bar, which no polyethylene size is rated for. */
+const DEEP_POLY_WELL = { staticHeadM: 200, pipeMaterial: 'hdpe' } as const;
+
+function getWarning(
+  code: WarningCode,
+  input: Partial<ProjectInput>,
+  localizer = buildLocalizer(),
+): WarningDescription {
+  const warning = describeWarnings(buildProject(input), localizer).find((item) => item.code === code);
+  if (!warning) throw new Error(`The project has no ${code} warning`);
+  return { ...warning, message: normalizeSpaces(warning.message) };
+}
+
+describe('describeWarnings', () => {
+  it('returns nothing for a project without warnings', () => {
+    expect(describeWarnings(buildProject({ pipeDiameterMm: 35 }), buildLocalizer())).toEqual([]);
+  });
+
+  it('translates a stored code into the current language', () => {
+    const { title } = getWarning('highVelocity', NARROW_PIPE, buildLocalizer({ language: 'pt' }));
+
+    expect(title).toBe(pt.warnings.highVelocity.title);
+  });
+
+  it.each([
+    ['lowVelocity', 'info', {}],
+    ['highVelocity', 'warning', NARROW_PIPE],
+    ['highFriction', 'warning', NARROW_PIPE],
+    ['exceedsWellYield', 'warning', { wellYieldM3h: 2 }],
+    ['pipeOverpressure', 'error', DEEP_POLY_WELL],
+    ['outsidePreliminaryRange', 'error', { directVolumeM3: 40, staticHeadM: 250 }],
+  ] as const)('gives %s the severity %s', (code, severity, input) => {
+    expect(getWarning(code, input).severity).toBe(severity);
+  });
+
+  it('states the velocity and its limit', () => {
+    expect(getWarning('highVelocity', NARROW_PIPE).message).toMatch(/4\.42 m\/s.*1\.50? m\/s/);
+  });
+
+  it('includes the minor losses in the friction figure', () => {
+    const project = buildProject(NARROW_PIPE);
+    project.result = { ...project.result, frictionM: 40, minorLossM: 4, warnings: ['highFriction'] };
+
+    expect(describeWarnings(project, buildLocalizer())[0].message).toMatch(/44\.0\sm/);
+  });
+
+  it.each([
+    ['metric', /2\.50 m³\/h.*2\.00 m³\/h/],
+    ['us', /11\.0 gpm.*8\.8 gpm/],
+  ] as const)('states the design flow and the well yield in %s units', (unitSystem, expected) => {
+    const { message } = getWarning('exceedsWellYield', { wellYieldM3h: 2 }, buildLocalizer({ unitSystem }));
+
+    expect(message).toMatch(expected);
+  });
+
+  it('states the rating of a standard size and the pressure', () => {
+    // 100.3 m × 0.0981 bar/m
+    const input = { staticHeadM: 100, pipeSizeId: 'pvcMetric-50', pipeDiameterMm: 44 };
+
+    // 100.3 m × 0.0981 = 9.84 bar, rounded up.
+    expect(getWarning('pipeOverpressure', input).message).toMatch(/7\.5 bar.*9\.9 bar/);
+  });
+
+  it('states a pressure above the rating when it barely exceeds it', () => {
+    // 76.8 m × 0.0981 bar/m = 7.53 bar
+    const input = { staticHeadM: 76.5, pipeSizeId: 'pvcMetric-50', pipeDiameterMm: 44 };
+
+    const { message } = getWarning('pipeOverpressure', input);
+
+    const [ratingBar, pressureBar] = (message.match(/[\d.]+(?= bar)/g) ?? []).map(Number);
+    expect(pressureBar).toBeGreaterThan(ratingBar);
+  });
+
+  it('states only the required rating for a typed diameter', () => {
+    // 120.2 m × 0.0981 bar/m
+    const { message } = getWarning('pipeOverpressure', { staticHeadM: 120 });
+
+    expect(message.match(/[\d.]+ bar/g)).toEqual(['11.8 bar']);
+  });
+
+  it('offers the recommended size on the first pipe warning only', () => {
+    // The 40 mm size loses 3.3 m, over 10% of the 30 m static head.
+    const warnings = describeWarnings(buildProject({ ...NARROW_PIPE, wellYieldM3h: 2 }), buildLocalizer());
+
+    expect(warnings).toMatchObject([
+      { code: 'exceedsWellYield', recommendedSize: null },
+      { code: 'highVelocity', recommendedSize: { id: 'pvcMetric-50' } },
+      { code: 'highFriction', recommendedSize: null },
+    ]);
+  });
+
+  it('offers no size for lowVelocity', () => {
+    expect(getWarning('lowVelocity', {}).recommendedSize).toBeNull();
+  });
+
+  it('says so when no size of the material is suitable', () => {
+    expect(getWarning('pipeOverpressure', DEEP_POLY_WELL)).toMatchObject({
+      recommendedSize: null,
+      message: expect.stringContaining(en.pipes.noRecommendation),
+    });
+  });
+});
