@@ -1,18 +1,18 @@
 import type { Localizer } from '@/i18n/localizer';
 import type { ProjectSummary } from '@/types/project';
-import { formatTownAndCountry } from './site';
+import { formatLocationWithCountry } from './site';
 import { buildSearchKey } from '@/utils/text';
 
 type ProjectIndexEntry = { summary: ProjectSummary; searchKey: string };
 
 export function buildProjectIndex(summaries: ProjectSummary[], localizer: Localizer): ProjectIndexEntry[] {
   return summaries.map((summary) => {
-    const location = formatTownAndCountry(summary.regionName, summary.countryCode, localizer);
+    const location = formatLocationWithCountry(summary.location, localizer);
     return { summary, searchKey: buildSearchKey(`${summary.name} ${location}`) };
   });
 }
 
-/** The projects whose name, town or country holds every word of `query`. */
+/** The projects whose name, town, division or country holds every word of `query`. */
 export function searchProjects(projectIndex: ProjectIndexEntry[], query: string): ProjectSummary[] {
   const words = buildSearchKey(query).split(' ');
   return projectIndex

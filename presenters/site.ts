@@ -1,14 +1,10 @@
 import type { Localizer } from '@/i18n/localizer';
-import type { CountryCode, LocalizedName, RegionSnapshot } from '@/types/region';
+import type { RegionLocation } from '@/types/region';
 
-export function formatTownAndCountry(
-  name: LocalizedName,
-  countryCode: CountryCode,
-  { t, language }: Localizer,
-): string {
-  return `${name[language]}, ${t(`countries.${countryCode}`)}`;
+export function formatLocation(location: RegionLocation, { language }: Localizer): string {
+  return `${location.name[language]}, ${location.divisionName[language]}`;
 }
 
-export function formatTownAndDivision(region: RegionSnapshot, { language }: Localizer): string {
-  return `${region.name[language]}, ${region.divisionName[language]}`;
+export function formatLocationWithCountry(location: RegionLocation, localizer: Localizer): string {
+  return `${formatLocation(location, localizer)}, ${localizer.t(`countries.${location.countryCode}`)}`;
 }

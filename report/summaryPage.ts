@@ -14,7 +14,7 @@ import { formatRatedPipeSize } from '@/presenters/pipe';
 import { describeCoverage, describeInstallation } from '@/presenters/plan';
 import { describePumpNotes, formatDutyPoint } from '@/presenters/pump';
 import { describeSchematic } from '@/presenters/schematic';
-import { formatTownAndDivision } from '@/presenters/site';
+import { formatLocationWithCountry } from '@/presenters/site';
 import { describeWarnings } from '@/presenters/warnings';
 import { buildColumns, buildDetailTable, buildSection } from './layout';
 import { markup, trustMarkup, type Markup } from './markup';
@@ -38,7 +38,7 @@ function buildHeader(
   localizer: Localizer,
 ): Markup {
   const { t, formatDate } = localizer;
-  const location = `${formatTownAndDivision(region, localizer)}, ${t(`countries.${region.countryCode}`)}`;
+  const location = formatLocationWithCountry(region, localizer);
   const subtitle = joinPhrases([t('report.title'), location, formatDate(date, 'long')]);
   return markup`<header>
     <div class="logo">${trustMarkup(buildLogoSvg())}</div>

@@ -11,6 +11,9 @@ import type {
 import type { CountryCode, RegionSnapshot } from './region';
 import type { InputFormat } from './settings';
 
+export const DRAFT_STEPS = ['site', 'demand', 'hydraulics'] as const;
+export type DraftStep = (typeof DRAFT_STEPS)[number];
+
 /** The form state of one numeric field. */
 export type NumberEntry = {
   text: string;

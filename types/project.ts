@@ -1,5 +1,5 @@
 import type { CropType } from '../constants/crops';
-import type { CountryCode, LocalizedName, RegionSnapshot } from './region';
+import type { CountryCode, RegionLocation, RegionSnapshot } from './region';
 import type { SizingResult } from './sizingResult';
 
 export const DESIGN_MONTH_MODES = ['lowest', 'critical', 'fixed'] as const;
@@ -81,7 +81,7 @@ export type ProjectSummary = {
   id: string;
   name: string;
   countryCode: CountryCode;
-  regionName: LocalizedName;
+  location: RegionLocation;
   demandMethod: DemandMethod;
   firstAnimalType: AnimalType | null;
   arrayWp: number;

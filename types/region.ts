@@ -21,10 +21,15 @@ export type Region = {
   psh: number[];
   /** FAO-56 reference evapotranspiration in mm/day. Missing or empty when there is no data. */
   et0?: number[];
+  /** Mean air temperature. Missing from the snapshots of schema 1. */
+  monthlyTemperatureC?: number[];
 };
 
 /** The copy of a region that a project stores, so that showing the project loads no region asset. */
 export type RegionSnapshot = Region & { divisionName: LocalizedName };
+
+/** A snapshot without its climate. */
+export type RegionLocation = Omit<RegionSnapshot, 'psh' | 'et0' | 'monthlyTemperatureC'>;
 
 /** A first-level administrative division: a state, province or department. */
 export type Division = { id: string; name: LocalizedName };

@@ -10,7 +10,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { ProjectSummary } from '@/types/project';
-import { formatTownAndCountry } from '@/presenters/site';
+import { formatLocation } from '@/presenters/site';
 
 type Props = {
   summary: ProjectSummary;
@@ -23,7 +23,7 @@ export function ProjectCard({ summary, onPress, onDeleteAction }: Props): ReactE
   const localizer = useLocalizer();
   const { t, formatDate, formatMagnitude, formatQuantity, formatUnit } = localizer;
   const { name, arrayWp, firstAnimalType } = summary;
-  const location = formatTownAndCountry(summary.regionName, summary.countryCode, localizer);
+  const location = formatLocation(summary.location, localizer);
   const date = formatDate(new Date(summary.updatedAt), 'medium');
   const icon = firstAnimalType ? ANIMAL_ICONS[firstAnimalType] : DEMAND_METHOD_ICONS[summary.demandMethod];
 

@@ -10,7 +10,7 @@ import { isOutsideRange } from '@/domain/warnings';
 import type { Project } from '@/types/project';
 import { joinPhrases } from '@/presenters/detail';
 import { describeSchematic } from '@/presenters/schematic';
-import { formatTownAndCountry } from '@/presenters/site';
+import { formatLocation } from '@/presenters/site';
 import { ArrayCard } from './ArrayCard';
 import { DesignMonthCard } from './DesignMonthCard';
 import { HeadCard } from './HeadCard';
@@ -30,7 +30,7 @@ export function ResultsContent({ project }: Props): ReactElement {
   const plan = result.installationPlan;
   const leadsWithWarnings = isOutsideRange(result);
   const summary = joinPhrases([
-    formatTownAndCountry(region.name, region.countryCode, localizer),
+    formatLocation(region, localizer),
     formatQuantity(result.dailyVolumeM3, 'dailyVolume'),
     formatMonthLabel(result.usedMonth),
   ]);

@@ -9,7 +9,7 @@ import { useLocalizer } from '@/contexts/LocalizerContext';
 import { COUNTRY_CODES, type CountryCode } from '@/types/region';
 import { useDraftForm } from '@/draft/useDraftForm';
 import { useFormField } from '@/hooks/useFormField';
-import { formatTownAndDivision } from '@/presenters/site';
+import { formatLocation } from '@/presenters/site';
 import { sortByLabel } from '@/utils/text';
 
 export function LocationFields(): ReactElement {
@@ -43,7 +43,7 @@ export function LocationFields(): ReactElement {
           <FieldButton
             label={t('site.region')}
             placeholder={t('region.search')}
-            valueText={region.value ? formatTownAndDivision(region.value, localizer) : undefined}
+            valueText={region.value ? formatLocation(region.value, localizer) : undefined}
             icon={Search}
             onPress={openRegionSearch}
           />

@@ -62,7 +62,7 @@ it('lists a saved project after a reload', async () => {
 
   await app.page.goto('/');
 
-  expect(await readPageText('Well A')).toMatch(/Well A Petrolina, Brazil .* 0\.51 kWp/);
+  expect(await readPageText('Well A')).toMatch(/Well A Petrolina, Pernambuco .* 0\.51 kWp/);
 });
 
 it('overwrites the stored result after an edit', async () => {

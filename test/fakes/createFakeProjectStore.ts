@@ -4,11 +4,12 @@ import type { Project, ProjectSummary } from '@/types/project';
 import { cloneAsJson } from './cloneAsJson';
 
 function buildSummary({ id, input, region, result, updatedAt }: Project): ProjectSummary {
+  const { psh, et0, monthlyTemperatureC, ...location } = region;
   return {
     id,
     name: input.name,
     countryCode: input.countryCode,
-    regionName: region.name,
+    location,
     demandMethod: input.demandMethod,
     firstAnimalType: input.livestockLines.at(0)?.animalType ?? null,
     arrayWp: result.arrayWp,

@@ -59,7 +59,7 @@ describe('a new project', () => {
 
     expect(listScreenTexts()).toEqual(
       expect.arrayContaining([
-        'Petrolina, Brazil · 6.6 m³/day · June',
+        'Petrolina, Pernambuco · 6.6 m³/day · June',
         '1.41 m³/h',
         '47.4 m',
         '0.40 kW',
@@ -83,7 +83,7 @@ describe('a new project', () => {
 
     await pressControls('Calculate', 'Back');
 
-    expect(getControl('Well A, Vila Teste, Brazil, 20 May 2026, 0.58 kWp')).toBeOnTheScreen();
+    expect(getControl('Well A, Vila Teste, Bahia, 20 May 2026, 0.58 kWp')).toBeOnTheScreen();
   });
 });
 

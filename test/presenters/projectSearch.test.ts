@@ -1,3 +1,4 @@
+import { buildRegion } from '@/test/fixtures/builders';
 import { buildLocalizer } from '@/test/i18n/buildLocalizer';
 import type { ProjectSummary } from '@/types/project';
 import type { CountryCode } from '@/types/region';
@@ -9,7 +10,7 @@ function buildSummary(name: string, town: string, countryCode: CountryCode): Pro
     id: name,
     name,
     countryCode,
-    regionName: { en: town, es: town, pt: town },
+    location: buildRegion({ countryCode, name: { en: town, es: town, pt: town } }),
     demandMethod: 'direct',
     firstAnimalType: null,
     arrayWp: 580,

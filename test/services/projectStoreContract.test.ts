@@ -128,7 +128,10 @@ describe.each([
           id: project.id,
           name: 'Well A',
           countryCode: 'BR',
-          regionName: project.region.name,
+          location: expect.objectContaining({
+            name: project.region.name,
+            divisionName: project.region.divisionName,
+          }),
           demandMethod: 'direct',
           firstAnimalType: null,
           arrayWp: project.result.arrayWp,

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { COUNTRY_CODES, type LocalizedName, type RegionSnapshot } from '@/types/region';
+import { COUNTRY_CODES, type LocalizedName, type RegionLocation, type RegionSnapshot } from '@/types/region';
 import { LANGUAGES } from '@/types/settings';
 
 import { monthlyValuesSchema } from './months';
 
-export const localizedNameSchema: z.ZodType<LocalizedName> = z.record(z.enum(LANGUAGES), z.string());
+const localizedNameSchema: z.ZodType<LocalizedName> = z.record(z.enum(LANGUAGES), z.string());
 
-export const regionSnapshotSchema: z.ZodType<RegionSnapshot> = z.object({
+export const regionLocationSchema = z.object({
   id: z.string(),
   countryCode: z.enum(COUNTRY_CODES),
   divisionId: z.string(),
@@ -15,6 +15,10 @@ export const regionSnapshotSchema: z.ZodType<RegionSnapshot> = z.object({
   name: localizedNameSchema,
   lat: z.number(),
   lon: z.number(),
+}) satisfies z.ZodType<RegionLocation>;
+
+export const regionSnapshotSchema: z.ZodType<RegionSnapshot> = regionLocationSchema.extend({
   psh: monthlyValuesSchema,
   et0: z.array(z.number()).optional(),
+  monthlyTemperatureC: monthlyValuesSchema.optional(),
 });

@@ -8,7 +8,7 @@ const SELECT_SUMMARIES = `
   SELECT
     projects.id, name, countryCode, demandMethod, panelWp, updatedAt,
     animalType AS firstAnimalType,
-    CASE WHEN json_valid(region) THEN json_extract(region, '$.name') END AS regionName,
+    CASE WHEN json_valid(region) THEN json_remove(region, '$.psh', '$.et0', '$.monthlyTemperatureC') END AS location,
     CASE WHEN json_valid(result) THEN json_extract(result, '$.arrayWp') END AS arrayWp
   FROM projects
   LEFT JOIN results ON results.projectId = projects.id

@@ -15,7 +15,7 @@ import { COUNTRY_CODES } from '@/types/region';
 
 import { jsonTextSchema } from '../schemas/jsonText';
 import { monthSchema } from '../schemas/months';
-import { localizedNameSchema, regionSnapshotSchema } from '../schemas/region';
+import { regionLocationSchema, regionSnapshotSchema } from '../schemas/region';
 import { sizingResultSchema } from '../schemas/sizingResult';
 
 const projectRowSchema = z.object({
@@ -67,7 +67,7 @@ export const livestockLineRowSchema: z.ZodType<LivestockLine> = z.object({
 export const summaryRowSchema: z.ZodType<ProjectSummary> = projectRowSchema
   .pick({ id: true, name: true, countryCode: true, demandMethod: true, panelWp: true, updatedAt: true })
   .extend({
-    regionName: jsonTextSchema.pipe(localizedNameSchema),
+    location: jsonTextSchema.pipe(regionLocationSchema),
     firstAnimalType: z.enum(ANIMAL_TYPES).nullable(),
     arrayWp: z.number(),
   });
