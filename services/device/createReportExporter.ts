@@ -6,15 +6,18 @@ import { PAGE_MARGIN_PT, PAPER_SIZES, type PaperSize } from '@/constants/paperSi
 import type { ReportExporter } from '@/services/ReportExporter';
 
 function ensureReportDirectory(): Directory {
-  const directory = new Directory(Paths.document, 'reports');
-  directory.create({ idempotent: true });
+  // In `Paths.document`, reports would use up the Android backup quota that the database needs.
+  const directory = new Directory(Paths.cache, 'reports');
+  directory.create({ idempotent: true, intermediates: true });
   return directory;
 }
 
-async function printToCacheFile(html: string, paperSize: PaperSize): Promise<File> {
+/** Returns the PDF's content, because Expo Go on Android denies access to the file that expo-print writes. */
+async function printToBase64(html: string, paperSize: PaperSize): Promise<string> {
   const { widthPt, heightPt } = PAPER_SIZES[paperSize];
-  const { uri } = await printToFileAsync({
+  const { base64 } = await printToFileAsync({
     html,
+    base64: true,
     width: widthPt,
     height: heightPt,
     // Read by iOS only. Android takes its margins from the HTML's @page rule.
@@ -22,7 +25,8 @@ async function printToCacheFile(html: string, paperSize: PaperSize): Promise<Fil
     // Read by Android only, which would otherwise scale the text with the system font size.
     textZoom: 100,
   });
-  return new File(uri);
+  if (!base64) throw new Error('printToFileAsync returned no base64 content');
+  return base64;
 }
 
 export function createReportExporter(): ReportExporter {
@@ -32,9 +36,9 @@ export function createReportExporter(): ReportExporter {
       return entries.map((entry) => entry.name);
     },
     async exportReport({ fileName, html, paperSize }) {
+      const base64 = await printToBase64(html, paperSize);
       const reportFile = new File(ensureReportDirectory(), fileName);
-      const cacheFile = await printToCacheFile(html, paperSize);
-      await cacheFile.move(reportFile);
+      reportFile.write(base64, { encoding: 'base64' });
       await shareAsync(reportFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
     },
   };
