@@ -69,6 +69,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    // Without the scene life cycle, a build made with Xcode 27 closes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: SUPPORTED_LOCALES }],
     [
       'expo-splash-screen',
