@@ -106,6 +106,7 @@ module.exports = defineConfig([
     files: ['index.tsx', 'services/device/**'],
     rules: { 'no-restricted-imports': ['error', { paths: PACKAGE_INDEX_IMPORTS }] },
   },
+  { files: ['services/device/createErrorLog.ts'], rules: { 'no-console': 'off' } },
   {
     files: ['domain/**', 'constants/**', 'types/**'],
     rules: {

@@ -9,6 +9,7 @@ type SettingsState = {
   settings: AppSettings;
   /** True once the stored settings have loaded or failed to. */
   isReady: boolean;
+  isLoaded: boolean;
   failedOperation: 'load' | 'save' | null;
   /** Applies `changes` at once, and then stores them. */
   updateSettings: (changes: Partial<AppSettings>) => void;
@@ -28,6 +29,7 @@ export const [SettingsProvider, useSettings] = createContextHook((): SettingsSta
   const [changedSettings, setChangedSettings] = useState<AppSettings | null>(null);
   const loadQuery = useQuery({ queryKey: ['settings'], queryFn: () => settingsStore.loadSettings() });
   const saveMutation = useMutation({
+    mutationKey: ['saveSettings'],
     mutationFn: (nextSettings: AppSettings) => settingsStore.saveSettings(nextSettings),
     scope: { id: 'settings' },
   });
@@ -54,6 +56,7 @@ export const [SettingsProvider, useSettings] = createContextHook((): SettingsSta
   return {
     settings,
     isReady: loadQuery.isFetched,
+    isLoaded: loadQuery.isSuccess,
     failedOperation: getFailedOperation(),
     updateSettings,
     retryFailedOperation,

@@ -1,4 +1,5 @@
 import type { DraftStorage } from './DraftStorage';
+import type { ErrorLog } from './ErrorLog';
 import type { ProjectStore } from './ProjectStore';
 import type { RegionRepository } from './RegionRepository';
 import type { ReportExporter } from './ReportExporter';
@@ -11,4 +12,5 @@ export type Services = {
   settingsStore: SettingsStore;
   draftStorage: DraftStorage;
   reportExporter: ReportExporter;
+  errorLog: ErrorLog;
 };

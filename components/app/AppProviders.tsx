@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,22 +13,13 @@ import { OverlayProvider } from '@/contexts/OverlayContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { SettingsProvider } from '@/contexts/SettingsContext';
 import type { Services } from '@/services/Services';
+import { createQueryClient } from './createQueryClient';
 import { paperTheme } from './paperTheme';
-
-/** All data is local: it never waits for a network, and it changes only through the app's own mutations. */
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
-      mutations: { networkMode: 'always', retry: false },
-    },
-  });
-}
 
 type Props = { services: Services; children: ReactNode };
 
 export function AppProviders({ services, children }: Props): ReactElement {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(services.errorLog));
 
   return (
     <GestureHandlerRootView style={styles.root}>

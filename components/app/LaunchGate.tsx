@@ -6,21 +6,19 @@ import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { Screen } from '@/components/ui/Screen';
 import { useDraftStore } from '@/contexts/DraftContext';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { NewerSchemaError } from '@/services/ProjectStore';
-import { BrandHeader } from './BrandHeader';
+import { FatalErrorScreen } from './FatalErrorScreen';
 
 type Props = { children: ReactNode };
 
 /** Holds the splash screen until the fonts, the settings, the database and the draft are ready. */
 export function LaunchGate({ children }: Props): ReactNode {
   const { t } = useLocalizer();
-  const { projectStore } = useServices();
+  const { projectStore, errorLog } = useServices();
   const draftStore = useDraftStore();
   const { isReady: areSettingsReady } = useSettings();
   const [areFontsLoaded, fontError] = useFonts({
@@ -39,17 +37,19 @@ export function LaunchGate({ children }: Props): ReactNode {
     if (isSettled) hideSplashScreen();
   }, [isSettled]);
 
+  useEffect(() => {
+    if (fontError) errorLog.logError('loadFonts', fontError);
+  }, [errorLog, fontError]);
+
   if (!isSettled) return null;
   if (storageQuery.isSuccess) return children;
 
   const failure = storageQuery.error instanceof NewerSchemaError ? 'newerDatabase' : 'openDatabase';
   return (
-    <Screen header={<BrandHeader />}>
-      <ErrorState
-        title={t(`errors.${failure}.title`)}
-        message={t(`errors.${failure}.message`)}
-        onRetry={storageQuery.refetch}
-      />
-    </Screen>
+    <FatalErrorScreen
+      title={t(`errors.${failure}.title`)}
+      message={t(`errors.${failure}.message`)}
+      onRetry={storageQuery.refetch}
+    />
   );
 }

@@ -1,9 +1,10 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import Satellite from 'lucide-react-native/icons/satellite';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SquareUser from 'lucide-react-native/icons/square-user';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AlertBanner } from '@/components/ui/AlertBanner';
 import { AppText } from '@/components/ui/AppText';
@@ -18,6 +19,7 @@ import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { LANGUAGES, UNIT_SYSTEMS, type Language } from '@/types/settings';
 import { joinPhrases } from '@/presenters/detail';
+import { ErrorLogSheet } from './ErrorLogSheet';
 import { SettingsErrorBanner } from './SettingsErrorBanner';
 
 /** Each language is named in itself, so that it can be found whatever language is shown. */
@@ -38,6 +40,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useLocalizer();
   const { settings, updateSettings } = useSettings();
   const { businessName, phone } = settings.reportAuthor;
+  const [isErrorLogOpen, setIsErrorLogOpen] = useState(false);
 
   return (
     <Screen header={<Header title={t('settings.title')} />} hasTabBar>
@@ -83,12 +86,20 @@ export function SettingsScreen(): ReactElement {
             title={t('settings.privacy.title')}
             description={t('settings.privacy.description')}
           />
+          <Divider isInset />
+          <InfoRow
+            icon={ScrollText}
+            title={t('errorLog.title')}
+            description={t('errorLog.description')}
+            onPress={() => setIsErrorLogOpen(true)}
+          />
         </Card>
       </Section>
       <AlertBanner severity="info" title={t('disclaimer.title')} message={t('disclaimer.message')} />
       <AppText variant="caption" color={colors.textSecondary} style={layoutStyles.centeredText}>
         Noria {Constants.expoConfig?.version}
       </AppText>
+      {isErrorLogOpen && <ErrorLogSheet onClose={() => setIsErrorLogOpen(false)} />}
     </Screen>
   );
 }

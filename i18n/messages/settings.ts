@@ -17,6 +17,14 @@ const en = {
     help: 'Both are optional. They are printed at the top of each PDF, so your client knows who to call.',
     businessName: 'Business name',
     phone: 'Phone',
+    tooLong: 'This is too long to save. Use %{max} characters or fewer.',
+  },
+  errorLog: {
+    title: 'Error log',
+    description: 'Technical details of recent failures',
+    help: 'If you ask for help, include a screenshot of this. Noria does not send it to anyone.',
+    empty: 'No errors have been recorded on this phone.',
+    unreadable: 'Could not read the error log.',
   },
 };
 
@@ -39,6 +47,14 @@ const es: typeof en = {
     help: 'Ambos son opcionales. Salen en la parte superior de cada PDF, para que su cliente sepa a quién llamar.',
     businessName: 'Nombre de la empresa',
     phone: 'Teléfono',
+    tooLong: 'Es demasiado largo para guardarlo. Use %{max} caracteres o menos.',
+  },
+  errorLog: {
+    title: 'Registro de errores',
+    description: 'Detalles técnicos de las fallas recientes',
+    help: 'Si pide ayuda, incluya una captura de esta pantalla. Noria no envía el registro a nadie.',
+    empty: 'No se han registrado errores en este teléfono.',
+    unreadable: 'No se pudo leer el registro de errores.',
   },
 };
 
@@ -61,6 +77,14 @@ const pt: typeof en = {
     help: 'Os dois são opcionais. Eles saem no topo de cada PDF, para o cliente saber para quem ligar.',
     businessName: 'Nome da empresa',
     phone: 'Telefone',
+    tooLong: 'Está longo demais para salvar. Use no máximo %{max} caracteres.',
+  },
+  errorLog: {
+    title: 'Registro de erros',
+    description: 'Detalhes técnicos das falhas recentes',
+    help: 'Se pedir ajuda, inclua uma captura desta tela. O Noria não envia o registro a ninguém.',
+    empty: 'Nenhum erro foi registrado neste celular.',
+    unreadable: 'Não foi possível ler o registro de erros.',
   },
 };
 

@@ -2,12 +2,13 @@ import type { Services } from '@/services/Services';
 import { buildRegion } from '@/test/fixtures/builders';
 
 import { createFakeDraftStorage } from './createFakeDraftStorage';
+import { createFakeErrorLog, type FakeErrorLog } from './createFakeErrorLog';
 import { createFakeProjectStore } from './createFakeProjectStore';
 import { createFakeRegionRepository } from './createFakeRegionRepository';
 import { createFakeReportExporter, type FakeReportExporter } from './createFakeReportExporter';
 import { createFakeSettingsStore } from './createFakeSettingsStore';
 
-export type FakeServices = Services & { reportExporter: FakeReportExporter };
+export type FakeServices = Services & { reportExporter: FakeReportExporter; errorLog: FakeErrorLog };
 
 /** The services of a fresh install whose only region is `buildRegion()`. */
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
@@ -17,6 +18,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     settingsStore: createFakeSettingsStore(),
     draftStorage: createFakeDraftStorage(),
     reportExporter: createFakeReportExporter(),
+    errorLog: createFakeErrorLog(),
     ...overrides,
   };
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createSettingsStore } from '@/services/device/createSettingsStore';
+import { createFakeErrorLog } from '@/test/fakes/createFakeErrorLog';
 import type { AppSettings } from '@/types/settings';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -13,7 +14,7 @@ const SETTINGS: AppSettings = {
   reportAuthor: { businessName: 'Poços do Sertão', phone: '+55 87 5555-0100' },
 };
 
-const store = createSettingsStore();
+const store = createSettingsStore(createFakeErrorLog());
 
 beforeEach(() => AsyncStorage.clear());
 
@@ -22,7 +23,7 @@ it('returns null before the first save', async () => {
 });
 
 it('returns the settings that another instance saved', async () => {
-  await createSettingsStore().saveSettings(SETTINGS);
+  await createSettingsStore(createFakeErrorLog()).saveSettings(SETTINGS);
 
   expect(await store.loadSettings()).toEqual(SETTINGS);
 });
@@ -34,6 +35,15 @@ it.each([
   await AsyncStorage.setItem('settings', storedText);
 
   expect(await store.loadSettings()).toBeNull();
+});
+
+it('logs the cause when the stored settings are invalid', async () => {
+  const errorLog = createFakeErrorLog();
+  await AsyncStorage.setItem('settings', '{');
+
+  await createSettingsStore(errorLog).loadSettings();
+
+  expect(await errorLog.readErrorLog()).toContain('Malformed JSON');
 });
 
 it('rejects when the read fails', async () => {
