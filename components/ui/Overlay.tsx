@@ -3,6 +3,8 @@ import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'reac
 import { Modal, Portal } from 'react-native-paper';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useOverlays } from '@/contexts/OverlayContext';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 type Props = {
   children: ReactNode;
@@ -14,6 +16,7 @@ type Props = {
 
 /**
  * Paper's modal, open while mounted. A press on the backdrop and Android Back close it.
+ * The second tap of a double tap that opened it reaches neither its content nor its backdrop.
  * Paper's Dialog wraps the same modal but cannot translate the backdrop's label.
  */
 export function Overlay({ children, onClose, width, style }: Props): ReactElement {
@@ -21,6 +24,7 @@ export function Overlay({ children, onClose, width, style }: Props): ReactElemen
   const { overlayIds, setOverlayIds } = useOverlays();
   const id = useId();
   const isCovered = overlayIds.slice(0, -1).includes(id);
+  const isOpening = useDoubleTapGuard();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -32,13 +36,15 @@ export function Overlay({ children, onClose, width, style }: Props): ReactElemen
     <Portal>
       <Modal
         visible
+        dismissable={!isOpening}
+        dismissableBackButton
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.close')}
         style={[styles.modal, style]}
         contentContainerStyle={{ width }}
       >
         <View aria-hidden={isCovered} collapsable={false}>
-          {children}
+          <DoubleTapGuard>{children}</DoubleTapGuard>
         </View>
       </Modal>
     </Portal>
