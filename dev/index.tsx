@@ -5,11 +5,12 @@ import { Platform } from 'react-native';
 import { Root } from '@/Root';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 import { createBrowserServices } from './createBrowserServices';
+import { emulateFontScale } from './emulateFontScale';
 
-const services =
-  Platform.OS === 'web'
-    ? createBrowserServices(new URLSearchParams(window.location.search))
-    : createDeviceServices();
+const urlParameters = Platform.OS === 'web' ? new URLSearchParams(window.location.search) : null;
+const services = urlParameters ? createBrowserServices(urlParameters) : createDeviceServices();
+
+if (urlParameters?.has('fontScale')) emulateFontScale(Number(urlParameters.get('fontScale')));
 
 function DevApp(): ReactElement {
   return <Root services={services} />;

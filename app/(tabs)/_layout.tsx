@@ -4,6 +4,8 @@ import SolarPanel from 'lucide-react-native/icons/solar-panel';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/ui/AppText';
+import { FONT_SCALE_LIMIT } from '@/components/ui/FontScaleLimit';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { CoverableView } from '@/components/ui/Overlay';
 import { colors, sizes, spacing, typography } from '@/constants/theme';
@@ -11,9 +13,21 @@ import { useLocalizer } from '@/contexts/LocalizerContext';
 
 const TAB_BAR_HEIGHT_WITHOUT_LABEL = 48;
 
+function renderTabLabel({ focused, children }: { focused: boolean; children: string }): ReactElement {
+  return (
+    <AppText
+      variant="badge"
+      color={focused ? colors.accent : colors.textSecondary}
+      maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+    >
+      {children}
+    </AppText>
+  );
+}
+
 export default function TabsLayout(): ReactElement {
   const { t } = useLocalizer();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, FONT_SCALE_LIMIT);
   const insets = useSafeAreaInsets();
   const height = TAB_BAR_HEIGHT_WITHOUT_LABEL + typography.badge.lineHeight * fontScale + insets.bottom;
 
@@ -25,7 +39,7 @@ export default function TabsLayout(): ReactElement {
           tabBarActiveTintColor: colors.accent,
           tabBarInactiveTintColor: colors.textSecondary,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: styles.label,
+          tabBarLabel: renderTabLabel,
           tabBarStyle: [styles.tabBar, { height }],
         }}
       >
@@ -57,6 +71,4 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     backgroundColor: colors.background,
   },
-  // The navigator's own fontWeight would make Android replace the loaded family.
-  label: { ...typography.badge, fontWeight: 'normal' },
 });

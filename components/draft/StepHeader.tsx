@@ -3,7 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { BackButton, Header, HEADER_MAX_FONT_SCALE } from '@/components/ui/Header';
+import { useHasLargeText } from '@/components/ui/FontScaleLimit';
+import { BackButton, Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
@@ -14,6 +15,8 @@ type Props = { step: DraftStep };
 export function StepHeader({ step }: Props): ReactElement {
   const { t } = useLocalizer();
   const stepIndex = DRAFT_STEPS.indexOf(step);
+  const stepLabel = t('draft.step', { step: stepIndex + 1, total: DRAFT_STEPS.length });
+  const hasLargeText = useHasLargeText();
 
   return (
     <Header
@@ -29,10 +32,10 @@ export function StepHeader({ step }: Props): ReactElement {
         <AppText
           variant="help"
           color={colors.textSecondary}
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          accessibilityLabel={stepLabel}
           style={styles.stepCount}
         >
-          {t('draft.step', { step: stepIndex + 1, total: DRAFT_STEPS.length })}
+          {hasLargeText ? `${stepIndex + 1}/${DRAFT_STEPS.length}` : stepLabel}
         </AppText>
       }
       rule={

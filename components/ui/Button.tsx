@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 import { TouchableRipple } from 'react-native-paper';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { AppText } from './AppText';
+import { useHasLargeText } from './FontScaleLimit';
 import type { IconComponent } from './icons';
 
 const VARIANTS = {
@@ -68,6 +69,7 @@ export function Button({
   style,
 }: Props): ReactElement {
   const { background, border, text, ripple } = VARIANTS[isDisabled ? 'disabled' : variant];
+  const showsIcons = !useHasLargeText();
   return (
     <TouchableRipple
       borderless
@@ -81,11 +83,11 @@ export function Button({
     >
       <View style={styles.content}>
         {isBusy && <ActivityIndicator color={text} />}
-        {Icon && !isBusy && <Icon size={sizes.icon} color={text} />}
+        {showsIcons && Icon && !isBusy && <Icon size={sizes.icon} color={text} />}
         <AppText variant="title" color={text} style={styles.label}>
           {label}
         </AppText>
-        {TrailingIcon && <TrailingIcon size={sizes.icon} color={text} />}
+        {showsIcons && TrailingIcon && <TrailingIcon size={sizes.icon} color={text} />}
       </View>
     </TouchableRipple>
   );

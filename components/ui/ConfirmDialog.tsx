@@ -1,11 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Action } from './AlertBanner';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Columns } from './Columns';
+import { FontScaleLimit, useHasLargeText } from './FontScaleLimit';
 import { IconDisc } from './IconDisc';
 import { Overlay } from './Overlay';
 
@@ -21,40 +22,50 @@ type Props = {
   alternative?: Action;
 };
 
-/** Asks before something is deleted or discarded. It is open while mounted. */
+/** Asks before something is deleted or discarded. It is open while mounted. Its text scrolls; its buttons stay in view. */
 export function ConfirmDialog({ title, message, confirm, cancel, alternative }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return (
     <Overlay onClose={cancel.onPress} width={Math.min(width - 2 * spacing.gutter, MAX_WIDTH)}>
-      <ScrollView
-        style={[styles.dialog, { maxHeight: height * MAX_HEIGHT_FRACTION }]}
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
-        <IconDisc
-          icon={Trash}
-          diameter={sizes.touchTarget}
-          color={colors.destructive}
-          backgroundColor={colors.destructiveLight}
-        />
-        <AppText role="heading" variant="header" color={colors.cardText}>
-          {title}
-        </AppText>
-        <AppText color={colors.cardTextSecondary} style={styles.message}>
-          {message}
-        </AppText>
-        {alternative && <Button {...alternative} />}
-        <Columns minColumnWidth={110}>
-          <Button {...cancel} variant="light" />
-          <Button {...confirm} variant="destructive" />
-        </Columns>
-      </ScrollView>
+      <View style={[styles.dialog, { maxHeight: height * MAX_HEIGHT_FRACTION }]}>
+        <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.content}>
+          {!hasLargeText && (
+            <IconDisc
+              icon={Trash}
+              diameter={sizes.touchTarget}
+              color={colors.destructive}
+              backgroundColor={colors.destructiveLight}
+            />
+          )}
+          <FontScaleLimit>
+            <AppText role="heading" variant="header" color={colors.cardText}>
+              {title}
+            </AppText>
+          </FontScaleLimit>
+          <AppText color={colors.cardTextSecondary}>{message}</AppText>
+        </ScrollView>
+        <FontScaleLimit>
+          <View style={styles.content}>
+            {alternative && <Button {...alternative} />}
+            <Columns>
+              <Button {...cancel} variant="light" style={styles.button} />
+              <Button {...confirm} variant="destructive" style={styles.button} />
+            </Columns>
+          </View>
+        </FontScaleLimit>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: radii.large, backgroundColor: colors.card },
-  content: { gap: spacing.gap, padding: spacing.large },
-  message: { marginBottom: spacing.small },
+  dialog: {
+    gap: 20,
+    paddingVertical: spacing.large,
+    borderRadius: radii.large,
+    backgroundColor: colors.card,
+  },
+  content: { gap: spacing.gap, paddingHorizontal: spacing.large },
+  button: { minWidth: 110 },
 });

@@ -5,13 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { AppText } from './AppText';
+import { FONT_SCALE_LIMIT, FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
 
-/** A header does not scroll, so its font scale is capped to leave space for the content. */
-export const HEADER_MAX_FONT_SCALE = 1.4;
-
-/** A longer title, such as a 60-character project name, is set smaller. */
+/** A longer title, such as a 60-character project name, is set smaller and ignores the font scale. */
 const MAX_LARGE_TITLE_LENGTH = 24;
 
 type Props = {
@@ -23,19 +21,20 @@ type Props = {
 };
 
 export function Header({ title, leading, trailing, rule }: Props): ReactElement {
+  const isLongTitle = title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View>
       <View style={[layoutStyles.contentColumn, styles.bar]}>
         {leading}
         <AppText
           role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'header'}
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          variant={isLongTitle ? 'title' : 'header'}
+          maxFontSizeMultiplier={isLongTitle ? 1 : FONT_SCALE_LIMIT}
           style={[layoutStyles.fill, !leading && styles.titleWithoutLeading]}
         >
           {title}
         </AppText>
-        {trailing}
+        <FontScaleLimit>{trailing}</FontScaleLimit>
       </View>
       {rule ?? <View style={styles.rule} />}
     </View>

@@ -6,11 +6,12 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { useNotice } from '@/contexts/NoticeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 import { layoutStyles } from './layoutStyles';
 
 type Props = { bottomInset: number };
 
-/** Shows the current notice on the focused screen, above its footer. */
+/** Shows the notice addressed to the focused screen, above its footer. */
 export function NoticeBar({ bottomInset }: Props): ReactElement | null {
   const { notice, dismissNotice } = useNotice();
   const visibleNotice = useIsFocused() ? notice : null;
@@ -25,7 +26,9 @@ export function NoticeBar({ bottomInset }: Props): ReactElement | null {
       wrapperStyle={[layoutStyles.contentColumn, { paddingBottom: bottomInset }]}
       style={styles.snackbar}
     >
-      <AppText>{visibleNotice}</AppText>
+      <FontScaleLimit>
+        <AppText>{visibleNotice}</AppText>
+      </FontScaleLimit>
     </Snackbar>
   );
 }

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { FontScaleLimit } from './FontScaleLimit';
 import { layoutStyles } from './layoutStyles';
 import { NoticeBar } from './NoticeBar';
 import { CoverableView } from './Overlay';
@@ -73,7 +74,7 @@ export function Screen({
               style={[layoutStyles.contentColumn, styles.footerContent]}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
-              {footer}
+              <FontScaleLimit>{footer}</FontScaleLimit>
             </View>
           </DoubleTapGuard>
         </KeyboardStickyView>

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MOTION_DURATION_MS, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { AppText } from './AppText';
-import { HEADER_MAX_FONT_SCALE } from './Header';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
 import { Overlay } from './Overlay';
@@ -68,20 +68,20 @@ export function Sheet({ title, children, footer, onClose }: Props): ReactElement
         entering={FadeInDown.duration(MOTION_DURATION_MS)}
         style={[styles.sheet, { maxHeight: height - topInset - sizes.touchTarget }, keyboardPadding]}
       >
-        <View style={styles.header}>
-          <AppText
-            role="heading"
-            variant="header"
-            color={colors.cardText}
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-            style={layoutStyles.fill}
-          >
-            {title}
-          </AppText>
-          <IconButton label={t('common.close')} icon={X} isOnCard onPress={onClose} />
-        </View>
+        <FontScaleLimit>
+          <View style={styles.header}>
+            <AppText role="heading" variant="header" color={colors.cardText} style={layoutStyles.fill}>
+              {title}
+            </AppText>
+            <IconButton label={t('common.close')} icon={X} isOnCard onPress={onClose} />
+          </View>
+        </FontScaleLimit>
         <SheetScrollView>{children}</SheetScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <FontScaleLimit>
+            <View style={styles.footer}>{footer}</View>
+          </FontScaleLimit>
+        )}
       </Animated.View>
     </Overlay>
   );

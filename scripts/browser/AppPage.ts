@@ -10,7 +10,9 @@ const SWIPE_STEP_PX = 14;
 const SWIPE_HOLD_MS = 200;
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
 
+type BoundingBox = { x: number; y: number; width: number; height: number };
 type Options = { origin: string; language: Language; viewport: ViewportSize };
 
 /** Operates the dev entry's web build as a user would, for the end-to-end tests and the screenshots. */
@@ -67,11 +69,16 @@ export class AppPage {
     return this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }
 
-  /** Sends real touch events; a mouse drag would also press the row. */
-  async swipeLeft(name: string): Promise<void> {
+  async measureControl(name: string): Promise<BoundingBox> {
     const box = await this.getControl(name).boundingBox();
     if (!box) throw new Error(`The control named "${name}" is not visible`);
+    return box;
+  }
 
+  /** Sends real touch events; a mouse drag would also press the row. */
+  async swipeLeft(name: string): Promise<void> {
+    await this.getControl(name).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+    const box = await this.measureControl(name);
     const session = await this.page.context().newCDPSession(this.page);
     const start = { x: box.x + box.width - 30, y: box.y + box.height / 2 };
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });

@@ -1,6 +1,7 @@
 import path from 'node:path';
-import type { Browser, Page } from 'playwright-core';
-import { AppPage, PHONE_VIEWPORT } from '../browser/AppPage';
+import type { Browser, Page, ViewportSize } from 'playwright-core';
+import type { Language } from '@/types/settings';
+import { AppPage, PHONE_VIEWPORT, SMALL_VIEWPORT } from '../browser/AppPage';
 import { launchChromium } from '../browser/launchChromium';
 import { serveWebBuild } from '../browser/serveWebBuild';
 import { DRAFT_STATES } from './draftStates';
@@ -9,14 +10,22 @@ import type { ScreenState } from './ScreenState';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_DELAY_MS = 700;
-const SMALL_VIEWPORT = { width: 320, height: 568 };
 
-const DEVICES = [
+type Device = { name: string; language: Language; viewport: ViewportSize; fontScale?: number };
+
+const DEVICES: Device[] = [
   { name: 'phone-en', language: 'en', viewport: PHONE_VIEWPORT },
   { name: 'small-es', language: 'es', viewport: SMALL_VIEWPORT },
   { name: 'small-pt', language: 'pt', viewport: SMALL_VIEWPORT },
+  { name: 'large-text-pt', language: 'pt', viewport: SMALL_VIEWPORT, fontScale: 2 },
   { name: 'tablet-en', language: 'en', viewport: { width: 820, height: 1180 } },
-] as const;
+];
+
+function buildStateUrl(origin: string, state: ScreenState, { fontScale }: Device): string {
+  const url = new URL(state.url ?? '/', origin);
+  if (fontScale) url.searchParams.set('fontScale', String(fontScale));
+  return url.href;
+}
 
 /** The height of the content that the page's scroll views hide. */
 function measureOverflowHeight(page: Page): Promise<number> {
@@ -28,7 +37,6 @@ function measureOverflowHeight(page: Page): Promise<number> {
 
 async function captureState(app: AppPage, state: ScreenState, pathWithoutExtension: string): Promise<void> {
   const { page } = app;
-  await page.goto(state.url ?? '/');
   await page.getByRole('heading').first().waitFor();
   await state.prepare?.(app);
   await page.waitForTimeout(ANIMATION_DELAY_MS);
@@ -44,7 +52,7 @@ async function captureState(app: AppPage, state: ScreenState, pathWithoutExtensi
 async function captureDevice(
   browser: Browser,
   origin: string,
-  device: (typeof DEVICES)[number],
+  device: Device,
   filter: RegExp,
 ): Promise<void> {
   for (const [stateName, state] of Object.entries({ ...PROJECT_STATES, ...DRAFT_STATES })) {
@@ -53,6 +61,7 @@ async function captureDevice(
 
     console.log(name);
     const app = await AppPage.create(browser, { origin, ...device });
+    await app.page.goto(buildStateUrl(origin, state, device));
     await captureState(app, state, path.join(OUTPUT_DIRECTORY, name));
     await app.page.context().close();
   }
