@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -9,13 +9,21 @@ import { BackButton, Header } from '@/components/ui/Header';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
-import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from '@/constants/limits';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { colors } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { buildLogoSvg } from '@/graphics/buildLogoSvg';
 import type { ReportAuthor } from '@/types/settings';
+import { cleanName, isNameTooLong } from '@/utils/names';
 import { SettingsErrorBanner } from './SettingsErrorBanner';
+
+/** The iOS phone pad has no space, hyphen or slash with which to separate two numbers. */
+const PHONE_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
+
+function isTooLong(text: string): boolean {
+  return isNameTooLong(text, MAX_NAME_LENGTH);
+}
 
 function AuthorPreview({ businessName, phone }: ReportAuthor): ReactElement | null {
   const { t } = useLocalizer();
@@ -42,42 +50,60 @@ function AuthorPreview({ businessName, phone }: ReportAuthor): ReactElement | nu
   );
 }
 
-/** Saves on each change, so that leaving the screen loses nothing. */
-export function ReportAuthorScreen(): ReactElement {
+/** Saves each valid change, so that leaving the screen does not lose it. */
+function ReportAuthorForm(): ReactElement {
   const { t } = useLocalizer();
   const { settings, updateSettings } = useSettings();
-  const { businessName, phone } = settings.reportAuthor;
+  const [texts, setTexts] = useState(settings.reportAuthor);
 
-  function updateAuthor(changes: Partial<ReportAuthor>): void {
-    updateSettings({ reportAuthor: { businessName, phone, ...changes } });
+  function changeText(field: keyof ReportAuthor, text: string): void {
+    setTexts({ ...texts, [field]: text });
+    if (isTooLong(text)) return;
+    updateSettings({ reportAuthor: { ...settings.reportAuthor, [field]: cleanName(text) } });
+  }
+
+  function describeError(text: string): string | undefined {
+    return isTooLong(text) ? t('reportAuthor.tooLong', { max: MAX_NAME_LENGTH }) : undefined;
   }
 
   return (
     <Screen
       header={<Header title={t('reportAuthor.title')} leading={<BackButton />} />}
-      footer={<Button label={t('common.done')} onPress={router.back} />}
+      footer={
+        <Button
+          label={t('common.done')}
+          isDisabled={Object.values(texts).some(isTooLong)}
+          onPress={router.back}
+        />
+      }
     >
       <SettingsErrorBanner />
       <AppText color={colors.textSecondary}>{t('reportAuthor.help')}</AppText>
       <TextField
         label={t('reportAuthor.businessName')}
-        value={businessName}
-        onChangeText={(text) => updateAuthor({ businessName: text })}
-        maxLength={MAX_NAME_LENGTH}
+        value={texts.businessName}
+        error={describeError(texts.businessName)}
+        onChangeText={(text) => changeText('businessName', text)}
         autoCapitalize="words"
         autoCorrect={false}
       />
       <TextField
         label={t('reportAuthor.phone')}
-        value={phone}
-        onChangeText={(text) => updateAuthor({ phone: text })}
-        maxLength={MAX_PHONE_LENGTH}
-        keyboardType="phone-pad"
+        value={texts.phone}
+        error={describeError(texts.phone)}
+        onChangeText={(text) => changeText('phone', text)}
+        keyboardType={PHONE_KEYBOARD_TYPE}
         autoComplete="tel"
       />
-      <AuthorPreview businessName={businessName.trim()} phone={phone.trim()} />
+      <AuthorPreview {...settings.reportAuthor} />
     </Screen>
   );
+}
+
+export function ReportAuthorScreen(): ReactElement {
+  const { isLoaded } = useSettings();
+  // When Retry loads the stored settings, the key restarts the form from them.
+  return <ReportAuthorForm key={String(isLoaded)} />;
 }
 
 const styles = StyleSheet.create({

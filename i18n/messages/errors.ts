@@ -34,6 +34,8 @@ const en = {
     },
     deleteProject: { title: 'Could not delete the project', message: 'It is still on this phone.' },
     exportReport: { title: 'Could not export the PDF', message: 'The project is still saved.' },
+    exportInProgress: 'Another project’s PDF is still being exported. Try again when it finishes.',
+    inputTruncated: 'This text is too long, so its end was cut off. Shorten it.',
     loadRegions: {
       title: 'Could not load the sun data',
       message: 'A new project needs it. Saved projects still open.',
@@ -93,6 +95,8 @@ const es: typeof en = {
     },
     deleteProject: { title: 'No se pudo eliminar el proyecto', message: 'Sigue en este teléfono.' },
     exportReport: { title: 'No se pudo exportar el PDF', message: 'El proyecto sigue guardado.' },
+    exportInProgress: 'Aún se está exportando el PDF de otro proyecto. Reintente cuando termine.',
+    inputTruncated: 'El texto es demasiado largo y se cortó el final. Acórtelo.',
     loadRegions: {
       title: 'No se pudieron cargar los datos solares',
       message: 'Hacen falta para un proyecto nuevo. Los proyectos guardados se abren igual.',
@@ -152,6 +156,8 @@ const pt: typeof en = {
     },
     deleteProject: { title: 'Não foi possível excluir o projeto', message: 'Ele continua neste celular.' },
     exportReport: { title: 'Não foi possível exportar o PDF', message: 'O projeto continua salvo.' },
+    exportInProgress: 'O PDF de outro projeto ainda está sendo exportado. Tente de novo quando terminar.',
+    inputTruncated: 'O texto é longo demais e o final foi cortado. Encurte-o.',
     loadRegions: {
       title: 'Não foi possível carregar os dados solares',
       message: 'Eles são necessários para um projeto novo. Os projetos salvos abrem normalmente.',
