@@ -1,6 +1,7 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 import { LaunchGate } from '@/components/app/LaunchGate';
+import { useNoticeExpiry } from '@/contexts/NoticeContext';
 
 export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
 
@@ -8,6 +9,8 @@ export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactElement {
+  useNoticeExpiry();
+
   return (
     <ThemeProvider value={DarkTheme}>
       <LaunchGate>

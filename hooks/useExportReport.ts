@@ -1,12 +1,13 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import { useNotice } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { buildReportFileName } from '@/report/buildReportFileName';
 import { buildReportHtml, selectPaperSize } from '@/report/buildReportHtml';
 import type { Project } from '@/types/project';
 
-const MUTATION_KEY = ['exportReport'];
+const ANY_EXPORT_KEY = ['exportReport'];
 
 type ReportExport = { exportReport: () => void; isExporting: boolean; hasFailed: boolean };
 
@@ -15,9 +16,13 @@ export function useExportReport(project: Project): ReportExport {
   const { settings } = useSettings();
   const localizer = useLocalizer();
   const queryClient = useQueryClient();
+  const { showNotice } = useNotice();
+  const mutationKey = [...ANY_EXPORT_KEY, project.id];
+  // Unlike the mutation's `isPending`, this holds when the project is closed and opened again.
+  const isExporting = useIsMutating({ mutationKey }) > 0;
 
-  const { mutate, isPending, isError } = useMutation({
-    mutationKey: MUTATION_KEY,
+  const { mutate, isError } = useMutation({
+    mutationKey,
     mutationFn: async () => {
       const date = new Date();
       const paperSize = selectPaperSize(project.input.countryCode);
@@ -28,9 +33,14 @@ export function useExportReport(project: Project): ReportExport {
   });
 
   function exportReport(): void {
-    // A second share throws on Android, and a second press can arrive before the button re-renders as busy.
-    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate();
+    // A second press can arrive before the button re-renders as busy.
+    if (queryClient.isMutating({ mutationKey }) > 0) return;
+
+    // A second share throws on Android.
+    if (queryClient.isMutating({ mutationKey: ANY_EXPORT_KEY }) > 0)
+      showNotice(localizer.t('errors.exportInProgress'));
+    else mutate();
   }
 
-  return { exportReport, isExporting: isPending, hasFailed: isError };
+  return { exportReport, isExporting, hasFailed: isError };
 }

@@ -22,8 +22,9 @@ export function SecondaryActions({ project }: Props): ReactElement {
   const [copyId] = useState(() => randomUUID());
 
   function openCopy(): void {
-    showNotice(t('results.duplicated'));
-    router.replace(`/projects/${copyId}`);
+    const pathname = `/projects/${copyId}`;
+    showNotice(t('results.duplicated'), pathname);
+    router.replace(pathname);
   }
 
   function saveCopy(): void {

@@ -26,6 +26,8 @@ export function Warnings({ project }: Props): ReactElement {
         before: formatQuantity(project.result.arrayWp, 'arrayPower'),
         after: formatQuantity(result.arrayWp, 'arrayPower'),
       }),
+      // The user may have left this route while the project was being saved.
+      `/projects/${project.id}`,
     );
   }
 
