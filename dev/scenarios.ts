@@ -1,18 +1,44 @@
 import { NewerSchemaError } from '@/services/ProjectStore';
 import type { Services } from '@/services/Services';
+import { createFakeProjectStore } from '@/test/fakes/createFakeProjectStore';
+import type { Project } from '@/types/project';
+import { duplicateProject } from '@/utils/projects';
 import { buildSampleProjects } from './sampleProjects';
+
+const LONG_LIST_LENGTH = 1000;
+
+/** Saves the projects that `buildProjects` derives from the samples, when the database is empty. */
+function seedProjects(
+  { projectStore, regionRepository }: Services,
+  buildProjects: (samples: Project[]) => Project[],
+): void {
+  const store = { ...projectStore };
+  const repository = { ...regionRepository };
+  projectStore.open = async () => {
+    await store.open();
+    if ((await store.listProjects()).summaries.length > 0) return;
+    for (const project of buildProjects(await buildSampleProjects(repository)))
+      await store.saveProject(project);
+  };
+}
+
+function buildNumberedCopies(samples: Project[]): Project[] {
+  return Array.from({ length: LONG_LIST_LENGTH }, (_, index) =>
+    duplicateProject(samples[index % samples.length], {
+      copyId: `copy-${index + 1}`,
+      nameSuffix: String(index + 1),
+    }),
+  );
+}
 
 /** Each scenario changes the services in place, to reach a state that is hard to produce by hand. */
 export const SCENARIOS: Record<string, (services: Services) => void> = {
-  /** Saves the sample projects when the database is empty. */
-  samples({ projectStore, regionRepository }) {
-    const store = { ...projectStore };
-    const repository = { ...regionRepository };
-    projectStore.open = async () => {
-      await store.open();
-      if ((await store.listProjects()).summaries.length > 0) return;
-      for (const project of await buildSampleProjects(repository)) await store.saveProject(project);
-    };
+  samples: (services) => seedProjects(services, (samples) => samples),
+
+  /** Holds its projects in memory, because saving them to the browser's SQLite takes a minute. */
+  longList(services) {
+    services.projectStore = createFakeProjectStore();
+    seedProjects(services, buildNumberedCopies);
   },
 
   missingEt0({ regionRepository }) {

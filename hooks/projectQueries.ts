@@ -30,6 +30,7 @@ export function useSaveProject(onSaved: (project: Project) => void): UseMutation
   const { projectStore } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: ['saveProject'],
     mutationFn: (project) => projectStore.saveProject(project),
     onSuccess: (_, project) => {
       queryClient.setQueryData(buildProjectKey(project.id), project);
@@ -39,21 +40,16 @@ export function useSaveProject(onSaved: (project: Project) => void): UseMutation
   });
 }
 
-/** The mutation stays pending, and the project listed, for `refreshDelayMs` after the delete. */
-export function useDeleteProject({ refreshDelayMs = 0 }: { refreshDelayMs?: number } = {}): UseMutationResult<
-  void,
-  Error,
-  string
-> {
+export function useDeleteProject(): UseMutationResult<void, Error, string> {
   const { projectStore } = useServices();
   const queryClient = useQueryClient();
   const draftStore = useDraftStore();
   return useMutation({
+    mutationKey: ['deleteProject'],
     mutationFn: (id) => projectStore.deleteProject(id),
     onSuccess: async (_, id) => {
       const { draft, discardDraft } = draftStore.getState();
       if (draft?.projectId === id) discardDraft();
-      await new Promise((resolve) => setTimeout(resolve, refreshDelayMs));
       await queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
       await queryClient.invalidateQueries({ queryKey: buildProjectKey(id), refetchType: 'none' });
     },

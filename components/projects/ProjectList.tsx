@@ -1,82 +1,55 @@
-import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layoutStyles } from '@/components/ui/layoutStyles';
-import { SearchField } from '@/components/ui/SearchField';
-import { StatusMessage } from '@/components/ui/StatusMessage';
-import { MOTION_DURATION_MS, spacing } from '@/constants/theme';
-import { useLocalizer } from '@/contexts/LocalizerContext';
-import type { ProjectSummary } from '@/types/project';
-import { useDeleteProject } from '@/hooks/projectQueries';
-import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
-import { buildProjectIndex, searchProjects } from '@/presenters/projectSearch';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { OperationErrorBanner } from '@/components/ui/OperationErrorBanner';
-import { ProjectRow } from './ProjectRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { spacing } from '@/constants/theme';
+import { useLocalizer } from '@/contexts/LocalizerContext';
+import { useDeleteProject } from '@/hooks/projectQueries';
+import { buildProjectIndex, searchProjects } from '@/presenters/projectSearch';
+import type { ProjectSummary } from '@/types/project';
+import { ProjectRows } from './ProjectRows';
 
-/** Lets the last row scroll clear of the floating button. */
-const FLOATING_BUTTON_CLEARANCE = 96;
+type Props = {
+  summaries: ProjectSummary[];
+  /** The projects of `summaries` that have not been deleted. */
+  storedIds: Set<string>;
+  /** Shown above the rows, except during a search. */
+  banners: ReactNode;
+};
 
-type Props = { summaries: ProjectSummary[]; banners: ReactNode };
-
-export function ProjectList({ summaries, banners }: Props): ReactElement {
+export function ProjectList({ summaries, storedIds, banners }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const [query, setQuery] = useState('');
   const projectIndex = useMemo(() => buildProjectIndex(summaries, localizer), [summaries, localizer]);
-  const paddingBottom = Math.max(FLOATING_BUTTON_CLEARANCE, useKeyboardHeight());
-  // The row collapses while the deletion is pending.
-  const deletion = useDeleteProject({ refreshDelayMs: MOTION_DURATION_MS });
-  const removingId = deletion.isPending ? deletion.variables : null;
+  const deletion = useDeleteProject();
 
   return (
     <>
-      {deletion.isError && (
-        <View style={styles.error}>
-          <OperationErrorBanner
-            operation="deleteProject"
-            onRetry={() => deletion.mutate(deletion.variables)}
-          />
-        </View>
-      )}
-      <FlashList
-        data={searchProjects(projectIndex, query)}
-        keyExtractor={(summary) => summary.id}
-        renderItem={({ item }) => (
-          // The key stops a recycled cell from staying swiped open on another project.
-          <ProjectRow
-            key={item.id}
-            summary={item}
-            isRemoving={item.id === removingId}
-            onDelete={deletion.mutate}
-          />
-        )}
-        ListHeaderComponent={
-          <View style={[layoutStyles.stack, styles.header]}>
-            {banners}
-            <SearchField label={t('projects.search')} query={query} onChange={setQuery} isDark />
-          </View>
-        }
-        ListEmptyComponent={
-          <View style={styles.noMatch}>
-            <StatusMessage
-              icon={SearchX}
-              title={t('projects.noMatch.title')}
-              message={t('projects.noMatch.message')}
+      <FontScaleLimit>
+        <View style={styles.toolbar}>
+          <SearchField label={t('projects.search')} query={query} onChange={setQuery} isDark />
+          {deletion.isError && (
+            <OperationErrorBanner
+              operation="deleteProject"
+              onRetry={() => deletion.mutate(deletion.variables)}
             />
-          </View>
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ padding: spacing.gutter, paddingBottom }}
+          )}
+        </View>
+      </FontScaleLimit>
+      {/* Each query mounts its own list, because a mounted one must not shrink. */}
+      <ProjectRows
+        key={query}
+        summaries={searchProjects(projectIndex, query)}
+        storedIds={storedIds}
+        banners={query === '' && banners}
+        onDelete={deletion.mutate}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.gap },
-  error: { padding: spacing.gutter, paddingBottom: 0 },
-  noMatch: { paddingTop: spacing.large },
+  toolbar: { gap: spacing.gap, padding: spacing.gutter, paddingBottom: spacing.gap },
 });

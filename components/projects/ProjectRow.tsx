@@ -4,29 +4,21 @@ import { memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { TouchableRipple } from 'react-native-paper';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { AppText } from '@/components/ui/AppText';
-import { colors, MOTION_DURATION_MS, radii, sizes, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { ProjectSummary } from '@/types/project';
 import { DeleteProjectDialog } from './DeleteProjectDialog';
 import { ProjectCard } from './ProjectCard';
 
-const TIMING = { duration: MOTION_DURATION_MS };
+type Props = { summary: ProjectSummary; onDelete: (id: string) => void };
 
-type Props = { summary: ProjectSummary; isRemoving: boolean; onDelete: (id: string) => void };
-
-/** Adds swipe-to-delete and the removal animation to a project's card. */
-export const ProjectRow = memo(function ProjectRow({ summary, isRemoving, onDelete }: Props): ReactElement {
+/** Adds swipe-to-delete to a project's card. */
+export const ProjectRow = memo(function ProjectRow({ summary, onDelete }: Props): ReactElement {
   const { t } = useLocalizer();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
-  const rowHeight = useSharedValue(0);
-  const removalStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isRemoving ? 0 : 1, TIMING),
-    marginBottom: withTiming(isRemoving ? -rowHeight.get() : spacing.gap, TIMING),
-  }));
 
   function pressCard(): void {
     // A drag also ends in a press, which must not open the project.
@@ -62,7 +54,7 @@ export const ProjectRow = memo(function ProjectRow({ summary, isRemoving, onDele
   }
 
   return (
-    <Animated.View style={removalStyle} onLayout={(event) => rowHeight.set(event.nativeEvent.layout.height)}>
+    <>
       <Swipeable
         ref={swipeableRef}
         renderRightActions={renderDeleteAction}
@@ -76,7 +68,7 @@ export const ProjectRow = memo(function ProjectRow({ summary, isRemoving, onDele
       {isConfirming && (
         <DeleteProjectDialog name={summary.name} onConfirm={confirmDeletion} onCancel={closeDialog} />
       )}
-    </Animated.View>
+    </>
   );
 });
 

@@ -5,6 +5,7 @@ import { BrandHeader } from '@/components/app/BrandHeader';
 import { DiscardDraftDialog } from '@/components/draft/DiscardDraftDialog';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { SchematicCard } from '@/components/ui/SchematicCard';
 import { Screen } from '@/components/ui/Screen';
@@ -13,6 +14,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useProjectList } from '@/hooks/projectQueries';
 import { useCountries } from '@/hooks/regionQueries';
+import { useListedProjects } from '@/hooks/useListedProjects';
 import { useStartDraft } from '@/draft/useStartDraft';
 import { ProjectList } from './ProjectList';
 import { ProjectsBanners } from './ProjectsBanners';
@@ -24,6 +26,8 @@ export function ProjectsScreen(): ReactElement {
   const { startNewDraft, replacement } = useStartDraft();
   const summaries = listQuery.isSuccess ? listQuery.data.summaries : [];
   const hasProjects = summaries.length > 0;
+  const storedIds = new Set(summaries.map(({ id }) => id));
+  const { listedSummaries, listVersion } = useListedProjects(summaries);
 
   const newProjectButton = (
     <Button
@@ -41,8 +45,12 @@ export function ProjectsScreen(): ReactElement {
   return (
     <Screen header={<BrandHeader />} hasList={hasProjects} hasTabBar>
       {/* A newly saved project changes the key, which clears the search and scrolls to the top. */}
-      {hasProjects ? <ProjectList key={summaries[0].id} summaries={summaries} banners={banners} /> : banners}
-      {hasProjects && newProjectButton}
+      {hasProjects ? (
+        <ProjectList key={listVersion} summaries={listedSummaries} storedIds={storedIds} banners={banners} />
+      ) : (
+        banners
+      )}
+      {hasProjects && <FontScaleLimit>{newProjectButton}</FontScaleLimit>}
       {listQuery.isPending && <LoadingState />}
       {listQuery.isError && (
         <ErrorState
