@@ -1,110 +1,117 @@
+import { MAX_REGION_QUERY_LENGTH } from '@/constants/regions';
 import type { RegionRepository } from '@/services/RegionRepository';
-import type { CountryCode, Division, Region, RegionSnapshot } from '@/types/region';
-import { LANGUAGES, type Language } from '@/types/settings';
-import { buildSearchKey } from './text';
+import type { CountryCode, Division, Position, RegionSnapshot } from '@/types/region';
+import type { Language } from '@/types/settings';
+import { listTownQueries } from './regions/address';
+import { isNorthernAlaskaPoint, isNorthernAlaskaQuery } from './regions/alaska';
+import { locatePoint } from './regions/locatePoint';
+import {
+  parseCoordinates,
+  type CoordinateCandidates,
+  type CoordinateError,
+} from './regions/parseCoordinates';
+import {
+  buildRegionIndex,
+  type PointEntry,
+  type RegionIndex,
+  type RegionIndexEntry,
+} from './regions/regionIndex';
+import { searchTowns } from './regions/searchTowns';
+import { buildSearchKey, sortByLabel } from './text';
 
-/** The source data writes both "St. Louis" and "Saint Paul", and so do users. */
-const ABBREVIATIONS = new Map([
-  ['cd', 'ciudad'],
-  ['ft', 'fort'],
-  ['gral', 'general'],
-  ['mt', 'mount'],
-  ['st', 'saint'],
-  ['sta', 'santa'],
-  ['sto', 'santo'],
-]);
+/** The longest town name has 12 words. */
+const MAX_WORD_COUNT = 24;
 
-/** As in "Lubbock TX". The index holds the divisions' names, not their codes. */
-const DIVISION_CODE_PATTERN = / [a-z]{2,3}$/;
+/** `divisions` are in alphabetical order. */
+export type CountryRegions = { divisions: Division[]; regionIndex: RegionIndex };
 
-export type RegionIndexEntry = {
-  region: Region;
-  division: Division;
-  nameKey: string;
-  /** The town's names in other languages, `nameKey`, then the division's name. */
-  fullKey: string;
-};
+/** `divisionId` restricts towns, but not coordinates. */
+export type RegionQuery = { query: string; divisionId: string | null };
 
-export type CountryRegions = { divisions: Division[]; regionIndex: RegionIndexEntry[] };
+/** Why a query has no matches, or what the user must check in its matches. */
+export type RegionNotice =
+  | CoordinateError
+  | 'noMatch'
+  | 'queryTooLong'
+  | 'outsideCountry'
+  | 'latitudeLimit'
+  | 'ambiguousSigns'
+  | 'swappedAxes';
 
-function expandAbbreviation(word: string): string {
-  return ABBREVIATIONS.get(word) ?? word;
-}
-
-function buildRegionKey(name: string): string {
-  return buildSearchKey(name).split(' ').map(expandAbbreviation).join(' ');
-}
-
-/** Computes every search key once, so that a keystroke only compares strings. Keeps the order of `regions`. */
-function buildRegionIndex(regions: Region[], divisions: Division[], language: Language): RegionIndexEntry[] {
-  const divisionsById = new Map(
-    divisions.map((division) => [
-      division.id,
-      { division, divisionKey: buildRegionKey(division.name[language]) },
-    ]),
-  );
-
-  return regions.map((region) => {
-    const divisionEntry = divisionsById.get(region.divisionId);
-    if (!divisionEntry) throw new Error(`Region ${region.id} has unknown divisionId ${region.divisionId}`);
-
-    const nameKey = buildRegionKey(region.name[language]);
-    const otherNameKeys = LANGUAGES.filter((other) => region.name[other] !== region.name[language]).map(
-      (other) => buildRegionKey(region.name[other]),
-    );
-    const fullKey = [...otherNameKeys, nameKey, divisionEntry.divisionKey].join(' ');
-    return { region, division: divisionEntry.division, nameKey, fullKey };
-  });
-}
+export type RegionSearchResult = { matches: RegionIndexEntry[]; notice: RegionNotice | null };
 
 export async function loadCountryRegions(
   repository: RegionRepository,
   countryCode: CountryCode,
   language: Language,
 ): Promise<CountryRegions> {
-  const [countries, regions] = await Promise.all([
+  const [countries, regions, gazetteer] = await Promise.all([
     repository.listCountries(),
     repository.listRegions(countryCode),
+    repository.getGazetteer(countryCode),
   ]);
+  if (regions.length === 0) throw new Error(`The repository has no regions for countryCode ${countryCode}`);
+
   const divisions = countries.find((country) => country.code === countryCode)?.divisions ?? [];
-  return { divisions, regionIndex: buildRegionIndex(regions, divisions, language) };
+  const labeledDivisions = divisions.map((division) => ({ division, label: division.name[language] }));
+  return {
+    divisions: sortByLabel(labeledDivisions).map(({ division }) => division),
+    regionIndex: buildRegionIndex({ code: countryCode, divisions }, { regions, gazetteer }),
+  };
 }
 
-function rankMatches(entries: RegionIndexEntry[], searchKey: string): RegionIndexEntry[] {
-  const typedWords = searchKey.split(' ');
-  const words = typedWords.map(expandAbbreviation);
-  const expandedKey = words.join(' ');
-  // The last word may be unfinished: "st" also starts "Stockton".
-  const unfinishedKey = [...words.slice(0, -1), ...typedWords.slice(-1)].join(' ');
-  // Every match holds the first word, unless that is an abbreviation. This one test rejects most entries.
-  const requiredText = words[0] === typedWords[0] ? words[0] : '';
-
-  const prefixMatches: RegionIndexEntry[] = [];
-  const substringMatches: RegionIndexEntry[] = [];
-  const wordMatches: RegionIndexEntry[] = [];
-  for (const entry of entries) {
-    const { nameKey, fullKey } = entry;
-    if (!fullKey.includes(requiredText)) continue;
-    if (nameKey.startsWith(unfinishedKey) || nameKey.startsWith(expandedKey)) prefixMatches.push(entry);
-    else if (nameKey.includes(unfinishedKey)) substringMatches.push(entry);
-    else if (words.every((word) => fullKey.includes(word))) wordMatches.push(entry);
-  }
-  return prefixMatches.concat(substringMatches, wordMatches);
+function locatePoints(index: RegionIndex, positions: Position[]): PointEntry[] {
+  return positions.flatMap((position) => locatePoint(index, position) ?? []);
 }
 
-/** Ranks names that start with `query`, then names that contain it, then entries whose `fullKey` holds all its words. */
-export function searchRegions(
-  regionIndex: RegionIndexEntry[],
-  { query, divisionId }: { query: string; divisionId: string | null },
-): RegionIndexEntry[] {
-  const entries =
-    divisionId === null ? regionIndex : regionIndex.filter((entry) => entry.division.id === divisionId);
+function resolveCoordinates(index: RegionIndex, candidates: CoordinateCandidates): RegionSearchResult {
+  const { positions, swappedPositions, hasSign } = candidates;
+  const matches = locatePoints(index, positions);
+  // Without any sign, the point nearer to a town is the more probable one.
+  if (!hasSign)
+    matches.sort((first, second) => first.referenceTown.distanceKm - second.referenceTown.distanceKm);
+  if (matches.length > 0) return { matches, notice: matches.length > 1 ? 'ambiguousSigns' : null };
+
+  const swappedMatches = locatePoints(index, swappedPositions);
+  if (swappedMatches.length > 0) return { matches: swappedMatches, notice: 'swappedAxes' };
+
+  const isInAlaska = [...positions, ...swappedPositions].some((point) => isNorthernAlaskaPoint(index, point));
+  return { matches: [], notice: isInAlaska ? 'latitudeLimit' : 'outsideCountry' };
+}
+
+function resolveTownName(index: RegionIndex, { query, divisionId }: RegionQuery): RegionSearchResult {
   const searchKey = buildSearchKey(query);
-  const matches = rankMatches(entries, searchKey);
-  if (matches.length > 0 || !DIVISION_CODE_PATTERN.test(searchKey)) return matches;
-  return rankMatches(entries, searchKey.replace(DIVISION_CODE_PATTERN, ''));
+  if (searchKey.split(' ').length > MAX_WORD_COUNT) return { matches: [], notice: 'queryTooLong' };
+
+  const queries = listTownQueries(index.addressKeys, searchKey);
+  const towns = searchKey === '' ? index.towns : searchTowns(index, queries);
+  const matches = divisionId === null ? towns : towns.filter((town) => town.division.id === divisionId);
+
+  const { nameKey, divisions: typedDivisions } = queries[queries.length - 1];
+  const divisions =
+    divisionId === null ? typedDivisions : index.divisions.filter(({ id }) => id === divisionId);
+  const hasMatches = matches.length > 0;
+  if (isNorthernAlaskaQuery(index, { nameKey, divisions }, hasMatches))
+    return { matches, notice: 'latitudeLimit' };
+  return { matches, notice: hasMatches ? null : 'noMatch' };
 }
 
-export function createRegionSnapshot({ region, division }: RegionIndexEntry): RegionSnapshot {
-  return { ...region, divisionName: division.name };
+/** The towns or points that a town name, a pair of coordinates or a map link refers to, with any notice about them. */
+export function resolveRegionQuery(index: RegionIndex, regionQuery: RegionQuery): RegionSearchResult {
+  if (regionQuery.query.length > MAX_REGION_QUERY_LENGTH) return { matches: [], notice: 'queryTooLong' };
+
+  const coordinates = parseCoordinates(regionQuery.query);
+  if (coordinates === null) return resolveTownName(index, regionQuery);
+  if (typeof coordinates === 'string') return { matches: [], notice: coordinates };
+  return resolveCoordinates(index, coordinates);
+}
+
+/** The matches of `resolveRegionQuery`, best first. */
+export function searchRegions(index: RegionIndex, regionQuery: RegionQuery): RegionIndexEntry[] {
+  return resolveRegionQuery(index, regionQuery).matches;
+}
+
+export function createRegionSnapshot({ region, division, referenceTown }: RegionIndexEntry): RegionSnapshot {
+  if (division) return { ...region, divisionName: division.name };
+  return { ...region, divisionName: null, nearestTown: referenceTown };
 }

@@ -1,4 +1,10 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+/** Soft hyphens, zero-width characters and direction marks, which come with pasted text. */
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
 
 export function removeAccents(text: string): string {
   return text.normalize('NFD').replace(COMBINING_MARKS, '');
@@ -6,10 +12,10 @@ export function removeAccents(text: string): string {
 
 /** Folds case, accents, punctuation and spacing, so that the ways of typing one name compare equal. */
 export function buildSearchKey(text: string): string {
-  return removeAccents(text)
+  return removeAccents(removeInvisibleCharacters(text))
     .toLowerCase()
     .replace(/['’‘ʻ´`]/g, '')
-    .replace(/[\s.,/()[\]–—-]+/g, ' ')
+    .replace(/[\s.,;:!?"“”_/()[\]\u2010-\u2015-]+/g, ' ')
     .trim();
 }
 

@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { SelectField } from '@/components/ui/SelectField';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Division } from '@/types/region';
-import { sortByLabel } from '@/utils/text';
 
 const ALL_DIVISIONS = 'all';
 
@@ -18,7 +17,7 @@ export const DivisionField = memo(function DivisionField({
   onChange,
 }: Props): ReactElement {
   const { t, language } = useLocalizer();
-  const options = sortByLabel(divisions.map(({ id, name }) => ({ value: id, label: name[language] })));
+  const options = divisions.map(({ id, name }) => ({ value: id, label: name[language] }));
   return (
     <SelectField
       label={t('region.division')}

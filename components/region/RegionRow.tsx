@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,8 @@ import { Divider } from '@/components/ui/Card';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { colors, radii, sizes } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import type { RegionIndexEntry } from '@/utils/regionSearch';
+import { describeRegionEntry } from '@/presenters/site';
+import type { RegionIndexEntry } from '@/utils/regions/regionIndex';
 
 type Props = {
   entry: RegionIndexEntry;
@@ -16,7 +18,7 @@ type Props = {
   onSelect: (entry: RegionIndexEntry) => void;
 };
 
-/** One town. The rows of the list join into one card. */
+/** One town or point. The rows of the list join into one card. */
 export const RegionRow = memo(function RegionRow({
   entry,
   isSelected,
@@ -24,17 +26,17 @@ export const RegionRow = memo(function RegionRow({
   isLast,
   onSelect,
 }: Props): ReactElement {
-  const { t, language } = useLocalizer();
+  const localizer = useLocalizer();
+  const isPoint = entry.division === null;
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       {!isFirst && <Divider isInset />}
       <InfoRow
-        icon={MapPin}
-        title={entry.region.name[language]}
-        description={entry.division.name[language]}
+        {...describeRegionEntry(entry, localizer)}
+        icon={isPoint ? Crosshair : MapPin}
         trailing={isSelected && <Check size={sizes.iconLarge} color={colors.cardText} />}
-        trailingLabel={isSelected ? t('common.selected') : undefined}
-        hasChevron={false}
+        trailingLabel={isSelected ? localizer.t('common.selected') : undefined}
+        hasChevron={isPoint && !isSelected}
         onPress={() => onSelect(entry)}
       />
     </View>

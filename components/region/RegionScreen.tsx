@@ -8,7 +8,8 @@ import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { CountryCode } from '@/types/region';
 import { useCountryRegions } from '@/hooks/regionQueries';
 import { useDraftForm } from '@/draft/useDraftForm';
-import { createRegionSnapshot, type RegionIndexEntry } from '@/utils/regionSearch';
+import type { RegionIndexEntry } from '@/utils/regions/regionIndex';
+import { createRegionSnapshot } from '@/utils/regionSearch';
 import { RegionSearch } from './RegionSearch';
 
 function CountryRegionScreen({ countryCode }: { countryCode: CountryCode }): ReactElement {
@@ -35,7 +36,6 @@ function CountryRegionScreen({ countryCode }: { countryCode: CountryCode }): Rea
       {regionsQuery.isSuccess && (
         <RegionSearch
           {...regionsQuery.data}
-          countryCode={countryCode}
           selectedRegionId={getValues('site.region')?.id}
           onSelect={selectRegion}
         />

@@ -1,68 +1,77 @@
-import { FlashList } from '@shopify/flash-list';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AlertBanner } from '@/components/ui/AlertBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
-import { StatusMessage } from '@/components/ui/StatusMessage';
+import { MAX_REGION_QUERY_LENGTH } from '@/constants/regions';
 import { colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import type { CountryCode } from '@/types/region';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
-import { searchRegions, type CountryRegions, type RegionIndexEntry } from '@/utils/regionSearch';
+import type { RegionIndexEntry } from '@/utils/regions/regionIndex';
+import { resolveRegionQuery, type CountryRegions } from '@/utils/regionSearch';
 import { DivisionField } from './DivisionField';
+import { RegionNoticeMessage } from './RegionNoticeMessage';
 import { RegionRow } from './RegionRow';
 
+/** A keystroke renders one page of rows, and scrolling appends the next. */
+const PAGE_ROW_COUNT = 16;
+
 type Props = CountryRegions & {
-  countryCode: CountryCode;
   selectedRegionId: string | undefined;
   onSelect: (entry: RegionIndexEntry) => void;
 };
 
-export function RegionSearch({
-  countryCode,
-  divisions,
-  regionIndex,
-  selectedRegionId,
-  onSelect,
-}: Props): ReactElement {
+export function RegionSearch({ divisions, regionIndex, selectedRegionId, onSelect }: Props): ReactElement {
   const { t } = useLocalizer();
   const bottomInset = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
   const [query, setQuery] = useState('');
   const [divisionId, setDivisionId] = useState<string | null>(null);
-  const matches = searchRegions(regionIndex, { query, divisionId });
+  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
+  const { matches, notice } = resolveRegionQuery(regionIndex, { query, divisionId });
+
+  function changeQuery(text: string): void {
+    // One character over the limit still reports queryTooLong, and the field never lays out a huge paste.
+    setQuery(text.slice(0, MAX_REGION_QUERY_LENGTH + 1));
+    setRowCount(PAGE_ROW_COUNT);
+  }
+
+  function appendPage(): void {
+    if (rowCount < matches.length) setRowCount(rowCount + PAGE_ROW_COUNT);
+  }
+
+  const searchCountryButton = notice === 'noMatch' && divisionId !== null && (
+    <Button label={t('region.searchCountry')} variant="accented" onPress={() => setDivisionId(null)} />
+  );
+  // While the user types a name, the keyboard leaves little room, and the matches need it.
+  const isHelpVisible = notice === null && (query === '' || matches[0].division === null);
 
   const header = (
     <View style={styles.header}>
       <DivisionField divisions={divisions} divisionId={divisionId} onChange={setDivisionId} />
-      <SearchField label={t('region.search')} query={query} onChange={setQuery} autoFocus />
-      {/* While the user types, the keyboard leaves little room, and the matches need it. */}
-      {query === '' && (
+      <SearchField label={t('region.search')} query={query} onChange={changeQuery} autoFocus />
+      {isHelpVisible && (
         <AppText variant="help" color={colors.textSecondary}>
           {t('region.help')}
         </AppText>
       )}
+      {notice && (
+        <RegionNoticeMessage
+          notice={notice}
+          regionIndex={regionIndex}
+          hasMatches={matches.length > 0}
+          action={searchCountryButton}
+        />
+      )}
     </View>
   );
 
-  const noMatch = (
-    <View style={styles.noMatch}>
-      <StatusMessage icon={MapPinOff} title={t('region.noMatch.title')} message={t('region.noMatch.message')}>
-        {countryCode === 'US' && <AlertBanner severity="info" message={t('region.latitudeLimit')} />}
-        {divisionId !== null && (
-          <Button label={t('region.searchCountry')} variant="accented" onPress={() => setDivisionId(null)} />
-        )}
-      </StatusMessage>
-    </View>
-  );
-
+  // Not a FlashList, which can throw from a late onLayout after its data shrinks.
   return (
-    <FlashList
-      data={matches}
-      keyExtractor={(entry) => entry.region.id}
+    <FlatList
+      data={matches.slice(0, rowCount)}
+      // Rows have no state, so index keys let a keystroke update them instead of remounting them.
+      keyExtractor={(_entry, index) => String(index)}
       renderItem={({ item, index }) => (
         <RegionRow
           entry={item}
@@ -73,8 +82,11 @@ export function RegionSearch({
         />
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={noMatch}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={PAGE_ROW_COUNT}
+      onEndReached={appendPage}
+      onEndReachedThreshold={0.5}
+      // On Android, clipping would detach the search field in the header and drop its focus.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ padding: spacing.gutter, paddingBottom: spacing.gutter + bottomInset }}
@@ -84,5 +96,4 @@ export function RegionSearch({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.gap, paddingBottom: spacing.gap },
-  noMatch: { paddingTop: spacing.gap },
 });

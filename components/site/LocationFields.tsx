@@ -8,9 +8,11 @@ import { SelectField } from '@/components/ui/SelectField';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { COUNTRY_CODES, type CountryCode } from '@/types/region';
 import { useDraftForm } from '@/draft/useDraftForm';
+import { usePrefetchCountryRegions } from '@/hooks/regionQueries';
 import { useFormField } from '@/hooks/useFormField';
 import { formatLocation } from '@/presenters/site';
 import { sortByLabel } from '@/utils/text';
+import { UsUnitsOffer } from './UsUnitsOffer';
 
 export function LocationFields(): ReactElement {
   const localizer = useLocalizer();
@@ -18,6 +20,8 @@ export function LocationFields(): ReactElement {
   const { control, setValue, trigger } = useDraftForm();
   const country = useFormField({ control, name: 'site.countryCode' });
   const region = useFormField({ control, name: 'site.region' });
+  // A draft that already has its region, such as an edit, seldom opens the search.
+  usePrefetchCountryRegions(region.value ? null : country.value);
 
   function changeCountry(countryCode: CountryCode): void {
     setValue('site.region', null);
@@ -38,6 +42,7 @@ export function LocationFields(): ReactElement {
         onChange={changeCountry}
         error={country.error && t('validation.countryRequired')}
       />
+      {country.value === 'US' && <UsUnitsOffer />}
       <FieldFrame label={t('site.region')} error={region.error && t('validation.regionRequired')}>
         <FieldBox hasError={Boolean(region.error)}>
           <FieldButton

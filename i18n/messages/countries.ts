@@ -1,79 +1,16 @@
-const en = {
-  countries: {
-    MX: 'Mexico',
-    GT: 'Guatemala',
-    HN: 'Honduras',
-    SV: 'El Salvador',
-    NI: 'Nicaragua',
-    CR: 'Costa Rica',
-    PA: 'Panama',
-    CU: 'Cuba',
-    DO: 'Dominican Republic',
-    CO: 'Colombia',
-    VE: 'Venezuela',
-    EC: 'Ecuador',
-    PE: 'Peru',
-    BO: 'Bolivia',
-    CL: 'Chile',
-    AR: 'Argentina',
-    PY: 'Paraguay',
-    UY: 'Uruguay',
-    BR: 'Brazil',
-    AU: 'Australia',
-    US: 'United States',
-  },
-};
+import { COUNTRY_NAMES } from '@/constants/countries';
+import { COUNTRY_CODES, type CountryCode } from '@/types/region';
+import type { Language } from '@/types/settings';
 
-const es: typeof en = {
-  countries: {
-    MX: 'México',
-    GT: 'Guatemala',
-    HN: 'Honduras',
-    SV: 'El Salvador',
-    NI: 'Nicaragua',
-    CR: 'Costa Rica',
-    PA: 'Panamá',
-    CU: 'Cuba',
-    DO: 'República Dominicana',
-    CO: 'Colombia',
-    VE: 'Venezuela',
-    EC: 'Ecuador',
-    PE: 'Perú',
-    BO: 'Bolivia',
-    CL: 'Chile',
-    AR: 'Argentina',
-    PY: 'Paraguay',
-    UY: 'Uruguay',
-    BR: 'Brasil',
-    AU: 'Australia',
-    US: 'Estados Unidos',
-  },
-};
+type CountryMessages = { countries: Record<CountryCode, string> };
 
-const pt: typeof en = {
-  countries: {
-    MX: 'México',
-    GT: 'Guatemala',
-    HN: 'Honduras',
-    SV: 'El Salvador',
-    NI: 'Nicarágua',
-    CR: 'Costa Rica',
-    PA: 'Panamá',
-    CU: 'Cuba',
-    DO: 'República Dominicana',
-    CO: 'Colômbia',
-    VE: 'Venezuela',
-    EC: 'Equador',
-    PE: 'Peru',
-    BO: 'Bolívia',
-    CL: 'Chile',
-    AR: 'Argentina',
-    PY: 'Paraguai',
-    UY: 'Uruguai',
-    BR: 'Brasil',
-    AU: 'Austrália',
-    US: 'Estados Unidos',
-  },
-};
+function buildMessages(language: Language): CountryMessages {
+  const entries = COUNTRY_CODES.map((code) => [code, COUNTRY_NAMES[code][language]]);
+  return { countries: Object.fromEntries(entries) };
+}
 
-export const countriesMessages = { en, es, pt };
+export const countriesMessages = {
+  en: buildMessages('en'),
+  es: buildMessages('es'),
+  pt: buildMessages('pt'),
+};

@@ -13,9 +13,9 @@ const en = {
       credit: 'Evapotranspiration method and crop factors from FAO Irrigation and Drainage Paper 56.',
     },
     geoNames: {
-      name: 'GeoNames',
-      subject: 'Towns',
-      credit: 'A selection of names, positions and altitudes from GeoNames, under the CC BY 4.0 licence.',
+      name: 'GeoNames, Natural Earth',
+      subject: 'Towns and borders',
+      credit: 'Towns adapted from GeoNames (CC BY 4.0). Borders from Natural Earth.',
     },
     pipes: {
       name: 'Pipe standards',
@@ -41,9 +41,9 @@ const es: typeof en = {
       credit: 'Método de evapotranspiración y coeficientes de cultivo del Estudio FAO Riego y Drenaje 56.',
     },
     geoNames: {
-      name: 'GeoNames',
-      subject: 'Localidades',
-      credit: 'Selección de nombres, ubicaciones y altitudes de GeoNames, con licencia CC BY 4.0.',
+      name: 'GeoNames, Natural Earth',
+      subject: 'Localidades y fronteras',
+      credit: 'Localidades adaptadas de GeoNames (CC BY 4.0). Fronteras de Natural Earth.',
     },
     pipes: {
       name: 'Normas de tubería',
@@ -70,9 +70,9 @@ const pt: typeof en = {
         'Método de evapotranspiração e coeficientes de cultura do Boletim FAO 56 de Irrigação e Drenagem.',
     },
     geoNames: {
-      name: 'GeoNames',
-      subject: 'Cidades',
-      credit: 'Seleção de nomes, posições e altitudes do GeoNames, sob a licença CC BY 4.0.',
+      name: 'GeoNames, Natural Earth',
+      subject: 'Cidades e fronteiras',
+      credit: 'Cidades adaptadas do GeoNames (CC BY 4.0). Fronteiras do Natural Earth.',
     },
     pipes: {
       name: 'Normas de tubos',

@@ -6,6 +6,9 @@ import { runCommand } from './runCommand';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/regions');
 
 void runCommand('regions:build', (inputDirectory) => {
-  const summary = buildRegionAsset({ inputDirectory, outputDirectory: OUTPUT_DIRECTORY });
-  console.log(`Wrote ${summary.regionCount} regions in ${summary.divisionCount} divisions.`);
+  const { townCount, regionCount, landPointCount } = buildRegionAsset({
+    inputDirectory,
+    outputDirectory: OUTPUT_DIRECTORY,
+  });
+  console.log(`Wrote ${townCount} towns, ${regionCount} regions and ${landPointCount} land points.`);
 });

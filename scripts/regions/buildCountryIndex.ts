@@ -1,7 +1,7 @@
-import { COUNTRY_CODES, type Country, type CountryCode, type Division, type Region } from '@/types/region';
+import { COUNTRY_CODES, type Country, type CountryCode, type Division } from '@/types/region';
 
 import { DIVISIONS_FILE_NAME } from './names';
-import { TOWNS_FILE_NAME } from './towns';
+import { TOWNS_FILE_NAME, type Town } from './towns';
 
 function getDivision(divisions: Division[], divisionId: string): Division {
   const division = divisions.find(({ id }) => id === divisionId);
@@ -9,18 +9,18 @@ function getDivision(divisions: Division[], divisionId: string): Division {
   return division;
 }
 
-function listDivisionIds(regions: Region[], countryCode: CountryCode): string[] {
-  const countryRegions = regions.filter((region) => region.countryCode === countryCode);
-  if (countryRegions.length === 0) {
+function listDivisionIds(towns: Town[], countryCode: CountryCode): string[] {
+  const countryTowns = towns.filter((town) => town.countryCode === countryCode);
+  if (countryTowns.length === 0) {
     throw new Error(`${TOWNS_FILE_NAME} has no eligible town for country ${countryCode}`);
   }
-  return [...new Set(countryRegions.map((region) => region.divisionId))].sort();
+  return [...new Set(countryTowns.map((town) => town.divisionId))].sort();
 }
 
-/** Every country, with those of its divisions that have a region. */
-export function buildCountryIndex(regions: Region[], divisions: Division[]): Country[] {
+/** Every country, with those of its divisions that have a town. */
+export function buildCountryIndex(towns: Town[], divisions: Division[]): Country[] {
   return COUNTRY_CODES.map((code) => ({
     code,
-    divisions: listDivisionIds(regions, code).map((divisionId) => getDivision(divisions, divisionId)),
+    divisions: listDivisionIds(towns, code).map((divisionId) => getDivision(divisions, divisionId)),
   }));
 }

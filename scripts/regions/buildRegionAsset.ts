@@ -1,14 +1,18 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Country, Region } from '@/types/region';
+import type { Country, Gazetteer, Region } from '@/types/region';
 
+import { buildCountryAssets, type SourceData } from './buildCountryAssets';
 import { buildCountryIndex } from './buildCountryIndex';
-import { buildRegions } from './buildRegions';
-import { readDivisions } from './names';
+import { readClimateTables } from './climate';
+import { readLandCells } from './landCells';
+import { readDivisions, readTownNameOverrides } from './names';
+import { listSearchableTowns } from './selectTowns';
+import { readTowns } from './towns';
 
 type BuildOptions = { inputDirectory: string; outputDirectory: string };
-type BuildSummary = { regionCount: number; divisionCount: number };
+type BuildSummary = { townCount: number; regionCount: number; landPointCount: number };
 
 /** One record per line, so that a diff shows which records changed. */
 function writeJsonArray(filePath: string, records: Region[] | Country[]): void {
@@ -16,18 +20,35 @@ function writeJsonArray(filePath: string, records: Region[] | Country[]): void {
   writeFileSync(filePath, `[\n${lines.join(',\n')}\n]\n`);
 }
 
+/** One field per line. */
+function writeGazetteer(filePath: string, gazetteer: Gazetteer): void {
+  const lines = Object.entries(gazetteer).map(([field, values]) => `"${field}":${JSON.stringify(values)}`);
+  writeFileSync(filePath, `{\n${lines.join(',\n')}\n}\n`);
+}
+
 /** Computes every record before the first write, so that invalid input leaves `outputDirectory` unchanged. */
 export function buildRegionAsset({ inputDirectory, outputDirectory }: BuildOptions): BuildSummary {
-  const regions = buildRegions(inputDirectory);
-  const countries = buildCountryIndex(regions, readDivisions());
+  const source: SourceData = {
+    towns: readTowns(inputDirectory),
+    landCells: readLandCells(inputDirectory),
+    climateTables: readClimateTables(inputDirectory),
+    nameOverrides: readTownNameOverrides(),
+  };
+  const countries = buildCountryIndex(listSearchableTowns(source.towns), readDivisions());
+  const assets = countries.map(({ code }) => ({ countryCode: code, ...buildCountryAssets(code, source) }));
 
-  mkdirSync(outputDirectory, { recursive: true });
+  const gazetteerDirectory = path.join(outputDirectory, 'gazetteers');
+  mkdirSync(gazetteerDirectory, { recursive: true });
   writeJsonArray(path.join(outputDirectory, 'index.json'), countries);
-  for (const { code } of countries) {
-    const countryRegions = regions.filter((region) => region.countryCode === code);
-    writeJsonArray(path.join(outputDirectory, `${code.toLowerCase()}.json`), countryRegions);
+  for (const { countryCode, regions, gazetteer } of assets) {
+    const fileName = `${countryCode.toLowerCase()}.json`;
+    writeJsonArray(path.join(outputDirectory, fileName), regions);
+    writeGazetteer(path.join(gazetteerDirectory, fileName), gazetteer);
   }
 
-  const divisionCount = countries.flatMap((country) => country.divisions).length;
-  return { regionCount: regions.length, divisionCount };
+  return {
+    townCount: assets.flatMap(({ gazetteer }) => gazetteer.names).length,
+    regionCount: assets.flatMap(({ regions }) => regions).length,
+    landPointCount: assets.flatMap(({ gazetteer }) => gazetteer.landPoints).length,
+  };
 }

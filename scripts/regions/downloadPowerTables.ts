@@ -1,4 +1,7 @@
+import type { Position } from '@/types/region';
+
 import { formatCellKey } from './grid';
+import { readLandCells } from './landCells';
 import { fetchPowerRow } from './powerApi';
 import {
   METEOROLOGY_LAYOUT,
@@ -9,8 +12,8 @@ import {
   type PowerTableLayout,
 } from './powerTables';
 import { removeDuplicates } from './removeDuplicates';
-import { selectTowns } from './selectTowns';
-import { readTowns, type Town } from './towns';
+import { listSearchableTowns } from './selectTowns';
+import { readTowns } from './towns';
 
 export type DownloadProgress = { fileName: string; completedCount: number; cellCount: number };
 
@@ -22,10 +25,10 @@ type DownloadOptions = {
 
 async function fetchPowerTable(
   layout: PowerTableLayout,
-  towns: Town[],
+  points: Position[],
   { baseUrl, onProgress }: DownloadOptions,
 ): Promise<PowerTable> {
-  const cells = removeDuplicates(towns.map(layout.getCell), formatCellKey);
+  const cells = removeDuplicates(points.map(layout.getCell), formatCellKey);
   const rowsByCellKey = new Map<string, PowerRow>();
   // Sequential, because POWER rate-limits its clients.
   for (const cell of cells) {
@@ -38,9 +41,10 @@ async function fetchPowerTable(
 
 /** Fetches both tables before the first write, so that a failed request leaves `inputDirectory` unchanged. */
 export async function downloadPowerTables(options: DownloadOptions): Promise<void> {
-  const towns = selectTowns(readTowns(options.inputDirectory));
-  const solarTable = await fetchPowerTable(SOLAR_LAYOUT, towns, options);
-  const meteorologyTable = await fetchPowerTable(METEOROLOGY_LAYOUT, towns, options);
+  const towns = listSearchableTowns(readTowns(options.inputDirectory));
+  const points = [...towns, ...readLandCells(options.inputDirectory)];
+  const solarTable = await fetchPowerTable(SOLAR_LAYOUT, points, options);
+  const meteorologyTable = await fetchPowerTable(METEOROLOGY_LAYOUT, points, options);
   writePowerTable(options.inputDirectory, solarTable);
   writePowerTable(options.inputDirectory, meteorologyTable);
 }

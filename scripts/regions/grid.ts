@@ -1,4 +1,4 @@
-export type Coordinates = { latitudeDeg: number; longitudeDeg: number };
+import type { Position } from '@/types/region';
 
 const METEOROLOGY_LATITUDE_STEP_DEG = 0.5;
 const METEOROLOGY_LONGITUDE_STEP_DEG = 0.625;
@@ -8,19 +8,19 @@ function roundToMultiple(value: number, multiple: number): number {
 }
 
 /** The centre of the 1° × 1° cell of POWER's solar grid that contains the point. */
-export function getSolarCell({ latitudeDeg, longitudeDeg }: Coordinates): Coordinates {
-  return { latitudeDeg: Math.floor(latitudeDeg) + 0.5, longitudeDeg: Math.floor(longitudeDeg) + 0.5 };
+export function getSolarCell({ lat, lon }: Position): Position {
+  return { lat: Math.floor(lat) + 0.5, lon: Math.floor(lon) + 0.5 };
 }
 
 /** The centre of the 0.5° × 0.625° cell of POWER's meteorology grid that contains the point. */
-export function getMeteorologyCell({ latitudeDeg, longitudeDeg }: Coordinates): Coordinates {
+export function getMeteorologyCell({ lat, lon }: Position): Position {
   return {
-    latitudeDeg: roundToMultiple(latitudeDeg, METEOROLOGY_LATITUDE_STEP_DEG),
-    longitudeDeg: roundToMultiple(longitudeDeg, METEOROLOGY_LONGITUDE_STEP_DEG),
+    lat: roundToMultiple(lat, METEOROLOGY_LATITUDE_STEP_DEG),
+    lon: roundToMultiple(lon, METEOROLOGY_LONGITUDE_STEP_DEG),
   };
 }
 
 /** Cell centres are multiples of 1/8°, which floating point represents exactly, so keys need no rounding. */
-export function formatCellKey({ latitudeDeg, longitudeDeg }: Coordinates): string {
-  return `${latitudeDeg},${longitudeDeg}`;
+export function formatCellKey({ lat, lon }: Position): string {
+  return `${lat},${lon}`;
 }

@@ -34,10 +34,20 @@ function computeMidMonthDayOfYear(month: number): number {
   return Math.floor(30.4 * month - 15);
 }
 
+function computeTownTemperatureC(climate: TownClimate, month: number): number {
+  const { elevationM, cellElevationM, cellTemperatureC } = climate;
+  return cellTemperatureC[month - 1] - LAPSE_RATE_C_PER_M * (elevationM - cellElevationM);
+}
+
+/** The mean temperature of each month at `elevationM`, in whole degrees. */
+export function computeMonthlyTemperatureC(climate: TownClimate): number[] {
+  return MONTHS.map((month) => Math.round(computeTownTemperatureC(climate, month)));
+}
+
 function computeMidMonthEt0MmDay(climate: TownClimate, month: number): number {
-  const { latitudeDeg, elevationM, cellElevationM, cellTemperatureC } = climate;
+  const { latitudeDeg, elevationM, cellTemperatureC } = climate;
   const index = month - 1;
-  const temperatureC = cellTemperatureC[index] - LAPSE_RATE_C_PER_M * (elevationM - cellElevationM);
+  const temperatureC = computeTownTemperatureC(climate, month);
   const solarDay = computeSolarDay({ latitudeDeg, dayOfYear: computeMidMonthDayOfYear(month) });
   return computeEt0MmDay({
     elevationM,

@@ -14,7 +14,7 @@ const nameColumnsSchema = z.object({
   name_es: z.string().min(1),
   name_pt: z.string().min(1),
 });
-const divisionRowSchema = nameColumnsSchema.extend({ division_id: z.string() });
+const divisionRowSchema = nameColumnsSchema.extend({ division_id: z.string(), codes: z.string() });
 const overrideRowSchema = nameColumnsSchema.extend({ geonameid: decimalFieldSchema });
 
 function getLocalizedName(row: z.infer<typeof nameColumnsSchema>): LocalizedName {
@@ -23,10 +23,14 @@ function getLocalizedName(row: z.infer<typeof nameColumnsSchema>): LocalizedName
 
 export function readDivisions(): Division[] {
   const rows = readCsv(path.join(__dirname, DIVISIONS_FILE_NAME), divisionRowSchema);
-  return rows.map((row) => ({ id: row.division_id, name: getLocalizedName(row) }));
+  return rows.map((row) => ({
+    id: row.division_id,
+    name: getLocalizedName(row),
+    codes: row.codes.split(' ').filter(Boolean),
+  }));
 }
 
-/** Names by GeoNames id, for the towns that GeoNames names in English. */
+/** Names by GeoNames id, for the towns that GeoNames names in English or by a short form. */
 export function readTownNameOverrides(): Map<number, LocalizedName> {
   const rows = readCsv(path.join(__dirname, OVERRIDES_FILE_NAME), overrideRowSchema);
   return new Map(rows.map((row) => [row.geonameid, getLocalizedName(row)]));

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
-import { formatCellKey, type Coordinates } from './grid';
+import type { Position } from '@/types/region';
+
+import { formatCellKey } from './grid';
 import { formatMonthColumn, powerValueSchema, type PowerParameter, type PowerRow } from './powerTables';
 import { convertToKwhM2Day, RADIATION_UNITS } from './radiationUnits';
 import { roundToTwoDecimals } from './rounding';
 import { validateInput } from './validateInput';
 
-type PowerRequest = { baseUrl: string; cell: Coordinates; parameters: PowerParameter[] };
+type PowerRequest = { baseUrl: string; cell: Position; parameters: PowerParameter[] };
 
 const REQUEST_TIMEOUT_MS = 60_000;
 const MONTH_KEYS = [
@@ -35,8 +37,8 @@ async function fetchClimatology({ baseUrl, cell, parameters }: PowerRequest): Pr
   const query = new URLSearchParams({
     parameters: parameters.join(','),
     community: 'RE',
-    latitude: String(cell.latitudeDeg),
-    longitude: String(cell.longitudeDeg),
+    latitude: String(cell.lat),
+    longitude: String(cell.lon),
     format: 'JSON',
   });
   const response = await fetch(`${baseUrl}/api/temporal/climatology/point?${query}`, {
@@ -58,7 +60,7 @@ export async function fetchPowerRow(request: PowerRequest): Promise<PowerRow> {
   const { geometry, properties } = validateInput(responseSchema, body, source);
 
   const [, , elevationM] = geometry.coordinates;
-  const row: PowerRow = { lat: cell.latitudeDeg, lon: cell.longitudeDeg, elevation_m: elevationM };
+  const row: PowerRow = { lat: cell.lat, lon: cell.lon, elevation_m: elevationM };
   for (const parameter of parameters) {
     let values = MONTH_KEYS.map((monthKey) => properties.parameter[parameter][monthKey]);
     if (parameter === 'ALLSKY_SFC_SW_DWN') {

@@ -4,9 +4,10 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { MONTHS } from '@/constants/months';
+import type { Position } from '@/types/region';
 
 import { decimalFieldSchema, readCsv } from './csv';
-import { formatCellKey, getMeteorologyCell, getSolarCell, type Coordinates } from './grid';
+import { formatCellKey, getMeteorologyCell, getSolarCell } from './grid';
 
 export type PowerParameter = 'ALLSKY_SFC_SW_DWN' | 'T2M' | 'T2M_RANGE' | 'RH2M' | 'WS10M' | 'PRECTOTCORR';
 
@@ -18,7 +19,7 @@ export type PowerTableLayout = {
   fileName: string;
   cellColumns: string[];
   parameters: PowerParameter[];
-  getCell: (point: Coordinates) => Coordinates;
+  getCell: (point: Position) => Position;
 };
 
 export type PowerTable = { layout: PowerTableLayout; rowsByCellKey: Map<string, PowerRow> };
@@ -58,9 +59,7 @@ function listColumns({ cellColumns, parameters }: PowerTableLayout): string[] {
 export function readPowerTable(directory: string, layout: PowerTableLayout): PowerTable {
   const rowSchema = z.record(z.enum(listColumns(layout)), decimalFieldSchema.pipe(powerValueSchema));
   const rows = readCsv(path.join(directory, layout.fileName), rowSchema);
-  const rowsByCellKey = new Map(
-    rows.map((row) => [formatCellKey({ latitudeDeg: row.lat, longitudeDeg: row.lon }), row]),
-  );
+  const rowsByCellKey = new Map(rows.map((row) => [formatCellKey({ lat: row.lat, lon: row.lon }), row]));
   return { layout, rowsByCellKey };
 }
 
@@ -72,7 +71,7 @@ export function writePowerTable(directory: string, { layout, rowsByCellKey }: Po
 }
 
 /** The row of the cell that contains `point`. */
-export function getPowerRow({ layout, rowsByCellKey }: PowerTable, point: Coordinates): PowerRow {
+export function getPowerRow({ layout, rowsByCellKey }: PowerTable, point: Position): PowerRow {
   const cellKey = formatCellKey(layout.getCell(point));
   const row = rowsByCellKey.get(cellKey);
   if (!row) throw new Error(`${layout.fileName} has no row for cell ${cellKey}`);

@@ -2,12 +2,11 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { COUNTRY_CODES, type CountryCode } from '@/types/region';
+import { COUNTRY_CODES, type CountryCode, type Position } from '@/types/region';
 
 import { decimalFieldSchema, readCsv } from './csv';
-import type { Coordinates } from './grid';
 
-export type Town = Coordinates & {
+export type Town = Position & {
   geonameId: number;
   name: string;
   featureCode: string;
@@ -55,8 +54,8 @@ export function readTowns(inputDirectory: string): Town[] {
     return {
       geonameId: row.geonameid,
       name: row.name,
-      latitudeDeg: row.latitude,
-      longitudeDeg: row.longitude,
+      lat: row.latitude,
+      lon: row.longitude,
       featureCode: row.feature_code,
       countryCode,
       divisionId: `${countryCode}.${row.admin1_code}`,

@@ -15,6 +15,12 @@ it.each(COUNTRY_CODES)('lists the regions of %s from its own asset', async (coun
   expect(new Set(regions.map((region) => region.countryCode))).toEqual(new Set([countryCode]));
 });
 
+it.each(COUNTRY_CODES)('returns the gazetteer of %s from its own asset', async (countryCode) => {
+  const { divisionIds } = await repository.getGazetteer(countryCode);
+
+  expect(new Set(divisionIds.map((divisionId) => divisionId.split('.')[0]))).toEqual(new Set([countryCode]));
+});
+
 describe('when evaluating the US asset throws', () => {
   function reloadRepository() {
     return jest.requireActual('@/services/device/createRegionRepository').createRegionRepository();

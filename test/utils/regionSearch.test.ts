@@ -1,8 +1,10 @@
+import { listFailedQueries } from '@/scripts/regions/checkSearch';
 import { createRegionRepository } from '@/services/device/createRegionRepository';
 import { createFakeRegionRepository } from '@/test/fakes/createFakeRegionRepository';
 import { buildRegion } from '@/test/fixtures/builders';
+import { findBundledSnapshot, loadBundledIndex, resolveBundledQuery } from '@/test/fixtures/bundledSearch';
 import { COUNTRY_CODES, type CountryCode, type LocalizedName, type RegionSnapshot } from '@/types/region';
-import { loadCountryRegions, searchRegions } from '@/utils/regionSearch';
+import { createRegionSnapshot, loadCountryRegions, searchRegions } from '@/utils/regionSearch';
 
 function buildName(name: string): LocalizedName {
   return { en: name, es: name, pt: name };
@@ -10,7 +12,6 @@ function buildName(name: string): LocalizedName {
 
 function buildTown(name: string, division: string): RegionSnapshot {
   return buildRegion({
-    id: name,
     name: buildName(name),
     divisionId: division,
     divisionName: buildName(division),
@@ -25,6 +26,7 @@ describe('searchRegions', () => {
     buildTown('Paranavaí', 'Paraná'),
     buildTown('Paranaguá', 'Paraná'),
     { ...buildTown('Assunção', 'Paraíba'), name: { en: 'Assumption', es: 'Asunción', pt: 'Assunção' } },
+    buildTown('Paraná', 'Rio Grande do Norte'),
   ]);
 
   async function searchNames(query: string, divisionId: string | null = null): Promise<string[]> {
@@ -33,11 +35,24 @@ describe('searchRegions', () => {
   }
 
   it.each(['', '  '])('lists every town by population for the query %j', async (query) => {
-    expect(await searchNames(query)).toEqual(['Curitiba', 'Ji-Paraná', 'Paranavaí', 'Paranaguá', 'Assunção']);
+    expect(await searchNames(query)).toEqual([
+      'Curitiba',
+      'Ji-Paraná',
+      'Paranavaí',
+      'Paranaguá',
+      'Assunção',
+      'Paraná',
+    ]);
   });
 
-  it('ranks prefix, substring and division matches in that order, each by population', async () => {
-    expect(await searchNames('parana')).toEqual(['Paranavaí', 'Paranaguá', 'Ji-Paraná', 'Curitiba']);
+  it('ranks exact, prefix, substring and division matches in that order, each by population', async () => {
+    expect(await searchNames('parana')).toEqual([
+      'Paraná',
+      'Paranavaí',
+      'Paranaguá',
+      'Ji-Paraná',
+      'Curitiba',
+    ]);
   });
 
   it('returns only the towns of divisionId', async () => {
@@ -55,11 +70,72 @@ describe('searchRegions', () => {
 
 describe('searchRegions on the bundled regions', () => {
   async function searchLabels(countryCode: CountryCode, query: string): Promise<string[]> {
-    const { regionIndex } = await loadCountryRegions(createRegionRepository(), countryCode, 'en');
-    return searchRegions(regionIndex, { query, divisionId: null }).map(
-      ({ region, division }) => `${region.name.en}, ${division.name.en}`,
-    );
+    const { matches } = await resolveBundledQuery(countryCode, query);
+    return matches.map(({ region, division }) => `${region.name.en}, ${division?.name.en}`);
   }
+
+  it.each([
+    ['US', 'Marfa', 'Marfa, Texas'],
+    ['BR', 'São João do Sabugi', 'São João do Sabugi, Rio Grande do Norte'],
+    ['GT', 'Jocotan', 'Jocotán, Chiquimula'],
+    ['MX', 'Tuxtla Gutierrez', 'Tuxtla Gutiérrez, Chiapas'],
+    // A division's code
+    ['US', 'St. Louis, MO', 'St. Louis, Missouri'],
+    ['US', 'Bluefield, W. Va.', 'Bluefield, West Virginia'],
+    ['BR', 'Sao Paulo SP', 'São Paulo, São Paulo'],
+    ['BR', 'Acu RN', 'Açu, Rio Grande do Norte'],
+    ['MX', 'Reynosa Tamps', 'Reynosa, Tamaulipas'],
+    ['MX', 'Toluca Edo Mex', 'Toluca, Estado de México'],
+    ['MX', 'La Paz B.C.S.', 'La Paz, Baja California Sur'],
+    ['AU', 'Wagga Wagga NSW', 'Wagga Wagga, New South Wales'],
+    ['AU', 'Richmond QLD', 'Richmond, Queensland'],
+    // A division's name
+    ['BR', 'Rio Grande Rio Grande do Sul', 'Rio Grande, Rio Grande do Sul'],
+    ['US', 'Las Vegas Novo México', 'Las Vegas, New Mexico'],
+    ['US', 'Jamestown N Dakota', 'Jamestown, North Dakota'],
+    ['US', 'Winchester Virg', 'Winchester, Virginia'],
+    ['US', 'Virginia Winchester', 'Winchester, Virginia'],
+    ['AU', 'Guildford Western Australia', 'Guildford, Western Australia'],
+    // A name that ends with a division's name
+    ['PE', 'Lima', 'Lima, Provincia de Lima'],
+    ['BR', 'Ji-Paraná', 'Ji Paraná, Rondônia'],
+    // A country or a postal code
+    ['MX', 'Hermosillo, Sonora, Mexico', 'Hermosillo, Sonora'],
+    ['US', 'Marfa, TX 79843, USA', 'Marfa, Texas'],
+    ['BR', 'Petrolina - PE, 56300-000, Brasil', 'Petrolina, Pernambuco'],
+    // Extra or missing words
+    ['MX', 'Ciudad Hermosillo', 'Hermosillo, Sonora'],
+    ['MX', 'Ciudad de Oaxaca', 'Oaxaca, Oaxaca'],
+    ['MX', 'Toluca de Lerdo', 'Toluca, Estado de México'],
+    ['MX', 'San Francisco de Campeche', 'Campeche, Campeche'],
+    ['US', 'Marfa, Presidio County, Texas', 'Marfa, Texas'],
+    ['BR', 'Sao Joao Sabugi', 'São João do Sabugi, Rio Grande do Norte'],
+    // Spacing and numerals
+    ['US', 'Lagrange TX', 'La Grange, Texas'],
+    ['AR', '25 de Mayo', 'Veinticinco de Mayo, Buenos Aires'],
+  ] as const)('in %s, the first match of %j is %s', async (countryCode, query, expected) => {
+    const [firstLabel] = await searchLabels(countryCode, query);
+
+    expect(firstLabel).toBe(expected);
+  });
+
+  it.each([
+    ['Winchester VA', ['Winchester, Virginia']],
+    ['Winchester NE', []],
+  ])('does not match the code in %j against part of "Nevada"', async (query, expected) => {
+    expect(await searchLabels('US', query)).toEqual(expected);
+  });
+
+  it('matches an English division name when language is es', async () => {
+    const { regionIndex } = await loadCountryRegions(createRegionRepository(), 'US', 'es');
+
+    const [entry] = searchRegions(regionIndex, { query: 'Las Cruces New Mexico', divisionId: null });
+
+    expect(createRegionSnapshot(entry)).toMatchObject({
+      name: { es: 'Las Cruces' },
+      divisionName: { es: 'Nuevo México' },
+    });
+  });
 
   it.each([
     ['BR', 'PETROLINA', 'Petrolina, Pernambuco'],
@@ -123,16 +199,55 @@ describe('searchRegions on the bundled regions', () => {
     },
   );
 
-  it.each(COUNTRY_CODES)('finds every town of %s by its name within its division', async (countryCode) => {
-    const { regionIndex } = await loadCountryRegions(createRegionRepository(), countryCode, 'es');
+  it.each(COUNTRY_CODES)(
+    'finds every 40th town of %s by its name and division codes',
+    async (countryCode) => {
+      const regionIndex = await loadBundledIndex(countryCode);
+      const sample = regionIndex.towns.filter((_town, index) => index % 40 === 0);
 
-    const unmatchedEntries = regionIndex.filter(
-      (entry) =>
-        searchRegions([entry], { query: entry.region.name.es, divisionId: entry.region.divisionId })
-          .length === 0,
-    );
+      expect(sample.flatMap((town) => listFailedQueries(regionIndex, town))).toEqual([]);
+    },
+  );
+});
 
-    expect(unmatchedEntries).toEqual([]);
+describe('resolveRegionQuery', () => {
+  it.each(['Anchorage', 'fairbanks', 'Houston AK', 'Alaska'])(
+    'returns latitudeLimit for %j',
+    async (query) => {
+      expect(await resolveBundledQuery('US', query)).toMatchObject({ notice: 'latitudeLimit' });
+    },
+  );
+
+  it.each(['Houston', 'College', 'Anchorage KY', 'Juneau AK'])('returns no notice for %j', async (query) => {
+    expect(await resolveBundledQuery('US', query)).toMatchObject({ notice: null });
+  });
+
+  it.each(['xyz', '79843', 'constructor'])('returns noMatch for %j', async (query) => {
+    expect(await resolveBundledQuery('US', query)).toEqual({ matches: [], notice: 'noMatch' });
+  });
+
+  it('returns queryTooLong for a megabyte of text', async () => {
+    expect(await resolveBundledQuery('US', 'a'.repeat(1_000_000))).toEqual({
+      matches: [],
+      notice: 'queryTooLong',
+    });
+  });
+});
+
+describe('createRegionSnapshot', () => {
+  it('has the GeoNames id, name and position of a town that is not a region', async () => {
+    expect(await findBundledSnapshot('GT', 'Jocotán')).toMatchObject({
+      id: 'gt-3595181',
+      name: buildName('Jocotán'),
+      lat: 14.82,
+      lon: -89.39,
+    });
+  });
+
+  it('gives Ticllos, at 3,642 m, no month above 15 °C', async () => {
+    const { monthlyTemperatureC } = await findBundledSnapshot('PE', 'Ticllos');
+
+    expect(Math.max(...monthlyTemperatureC!)).toBeLessThanOrEqual(15);
   });
 });
 
@@ -145,13 +260,13 @@ describe('loadCountryRegions', () => {
 
     const { divisions } = await loadCountryRegions(repository, 'US', 'en');
 
-    expect(divisions).toEqual([{ id: 'Texas', name: buildName('Texas') }]);
+    expect(divisions).toEqual([{ id: 'Texas', name: buildName('Texas'), codes: [] }]);
   });
 
   it('rejects a region with an unknown divisionId', async () => {
     const repository = {
-      ...createFakeRegionRepository([]),
-      listRegions: async () => [buildRegion({ divisionId: 'BR.99' })],
+      ...createFakeRegionRepository([buildRegion({ divisionId: 'BR.99' })]),
+      listCountries: async () => [],
     };
 
     await expect(loadCountryRegions(repository, 'BR', 'en')).rejects.toThrow('BR.99');

@@ -7,14 +7,21 @@ import { monthlyValuesSchema } from './months';
 
 const localizedNameSchema: z.ZodType<LocalizedName> = z.record(z.enum(LANGUAGES), z.string());
 
+const referenceTownSchema = z.object({
+  name: localizedNameSchema,
+  divisionName: localizedNameSchema,
+  distanceKm: z.number(),
+});
+
 export const regionLocationSchema = z.object({
   id: z.string(),
   countryCode: z.enum(COUNTRY_CODES),
-  divisionId: z.string(),
-  divisionName: localizedNameSchema,
+  divisionId: z.string().nullable(),
+  divisionName: localizedNameSchema.nullable(),
   name: localizedNameSchema,
   lat: z.number(),
   lon: z.number(),
+  nearestTown: referenceTownSchema.optional(),
 }) satisfies z.ZodType<RegionLocation>;
 
 export const regionSnapshotSchema: z.ZodType<RegionSnapshot> = regionLocationSchema.extend({

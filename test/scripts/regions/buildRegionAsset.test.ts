@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { buildRegionAsset } from '@/scripts/regions/buildRegionAsset';
 import type { Town } from '@/scripts/regions/towns';
-import type { Country, Region } from '@/types/region';
+import type { Country, Gazetteer, Region } from '@/types/region';
 
 import {
   buildTown,
@@ -11,6 +11,7 @@ import {
   createTemporaryDirectory,
   formatGeonamesLine,
   readFiles,
+  writeLandPoints,
   writeMeteorologyTable,
   writeSolarTable,
   writeTowns,
@@ -23,6 +24,7 @@ beforeEach(() => {
   inputDirectory = createTemporaryDirectory();
   outputDirectory = createTemporaryDirectory();
   writeTowns(inputDirectory, buildTownPerCountry());
+  writeLandPoints(inputDirectory);
   writeSolarTable(inputDirectory);
   writeMeteorologyTable(inputDirectory);
 });
@@ -42,9 +44,13 @@ function runBuild(): Record<string, string> {
   return readFiles(outputDirectory);
 }
 
+function buildBrazilGazetteer(): Gazetteer {
+  return JSON.parse(runBuild()['gazetteers/br.json']);
+}
+
 describe('buildRegionAsset', () => {
   it("writes a town as a region in its country's file", () => {
-    appendTown({ geonameId: 3392242, name: 'Petrolina', latitudeDeg: -9.39861, longitudeDeg: -40.50083 });
+    appendTown({ geonameId: 3392242, name: 'Petrolina', lat: -9.39861, lon: -40.50083 });
     writeSolarTable(inputDirectory, '6.126');
 
     const [region]: Region[] = JSON.parse(runBuild()['br.json']);
@@ -58,6 +64,7 @@ describe('buildRegionAsset', () => {
       lon: -40.5,
       psh: Array(12).fill(6.13),
       et0: Array(12).fill(expect.any(Number)),
+      monthlyTemperatureC: Array(12).fill(26),
     });
   });
 
@@ -85,18 +92,63 @@ describe('buildRegionAsset', () => {
     expect(withoutElevation.et0).toEqual(atCellElevation.et0);
   });
 
-  it('indexes only the divisions that have a region', () => {
+  it('lowers monthlyTemperatureC by 13 °C for a town 2,000 m above its cell', () => {
+    appendTown({ elevationM: 2400 });
+
+    const [region]: Region[] = JSON.parse(runBuild()['br.json']);
+
+    expect(region.monthlyTemperatureC).toEqual(Array(12).fill(26 - 13));
+  });
+
+  it('writes a village to the gazetteer with the index of its region', () => {
+    appendTown({ geonameId: 7, name: 'Village', population: 600 });
+
+    expect(buildBrazilGazetteer()).toMatchObject({
+      geonameIds: [expect.any(Number), 7],
+      names: [expect.any(String), 'Village'],
+      divisionIds: ['BR.01', 'BR.30'],
+      regionIndexes: [0, 0],
+    });
+  });
+
+  it('rounds a gazetteer position down to millidegrees', () => {
+    appendTown({ lat: -9.4001, lon: -40.5004 });
+
+    const { latitudesMdeg, longitudesMdeg } = buildBrazilGazetteer();
+
+    expect([latitudesMdeg[0], longitudesMdeg[0]]).toEqual([-9401, -40501]);
+  });
+
+  it('refers each town with a duplicate name to its nearest larger town', () => {
+    appendTown({ geonameId: 1, population: 90_000, lat: -9.3 });
+    appendTown({ geonameId: 2, population: 80_000, lat: -9.7 });
+    appendTown({ geonameId: 3, population: 70_000, lat: -9.65, name: 'São José' });
+    appendTown({ geonameId: 4, population: 60_000, lat: -9.39, name: 'Sao Jose' });
+
+    expect(buildBrazilGazetteer().referenceTownIndexes).toEqual([
+      [2, 1],
+      [3, 0],
+    ]);
+  });
+
+  it('writes no land point for a cell that has a town', () => {
+    writeLandPoints(inputDirectory, ['BR,-9.5,-40.5']);
+
+    expect(buildBrazilGazetteer().landPoints).toEqual([]);
+  });
+
+  it('indexes only the divisions that have a town', () => {
     const countries: Country[] = JSON.parse(runBuild()['index.json']);
 
     expect(countries).toContainEqual({
       code: 'BR',
-      divisions: [{ id: 'BR.01', name: { en: 'Acre', es: 'Acre', pt: 'Acre' } }],
+      divisions: [{ id: 'BR.01', name: { en: 'Acre', es: 'Acre', pt: 'Acre' }, codes: ['AC'] }],
     });
   });
 
   it('skips the towns of unsupported countries', () => {
     const expectedFiles = runBuild();
-    const line = formatGeonamesLine({ ...buildTown({ latitudeDeg: 40.4 }), countryCode: 'ES' });
+    const line = formatGeonamesLine({ ...buildTown({ lat: 40.4 }), countryCode: 'ES' });
     appendFileSync(path.join(inputDirectory, 'cities500.txt'), line);
 
     expect(runBuild()).toEqual(expectedFiles);
@@ -126,13 +178,18 @@ describe.each([
   },
   {
     defect: 'a missing solar cell',
-    corruptInput: () => appendTown({ latitudeDeg: -20.1 }),
+    corruptInput: () => appendTown({ lat: -20.1 }),
     expectedMessage: 'power-solar.csv has no row for cell -20.5,-40.5',
   },
   {
     defect: 'a missing meteorology cell',
-    corruptInput: () => appendTown({ latitudeDeg: -9.1 }),
+    corruptInput: () => appendTown({ lat: -9.1 }),
     expectedMessage: 'power-meteorology.csv has no row for cell -9,-40.625',
+  },
+  {
+    defect: 'a land point without a solar cell',
+    corruptInput: () => writeLandPoints(inputDirectory, ['BR,-5.5,-60.5']),
+    expectedMessage: 'power-solar.csv has no row for cell -5.5,-60.5',
   },
   {
     defect: 'a fill value',

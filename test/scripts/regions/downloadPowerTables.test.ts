@@ -2,10 +2,17 @@ import { rmSync } from 'node:fs';
 
 import { parse } from 'csv-parse/sync';
 
-import { buildRegions } from '@/scripts/regions/buildRegions';
+import { computeClimate, readClimateTables } from '@/scripts/regions/climate';
 import { downloadPowerTables } from '@/scripts/regions/downloadPowerTables';
 
-import { buildTown, createTemporaryDirectory, readFiles, writeSolarTable, writeTowns } from './fixtures';
+import {
+  buildTown,
+  createTemporaryDirectory,
+  readFiles,
+  writeLandPoints,
+  writeSolarTable,
+  writeTowns,
+} from './fixtures';
 import { startMockPowerServer, type MockPowerServer } from './mockPowerServer';
 
 let inputDirectory: string;
@@ -14,6 +21,7 @@ let server: MockPowerServer;
 beforeEach(async () => {
   inputDirectory = createTemporaryDirectory();
   writeTowns(inputDirectory, [buildTown()]);
+  writeLandPoints(inputDirectory);
   server = await startMockPowerServer();
 });
 
@@ -55,16 +63,24 @@ describe('downloadPowerTables', () => {
     expect(server.requestUrls).toHaveLength(2);
   });
 
-  it('writes rows only for the cells of selected towns', async () => {
+  it('writes rows only for the cells of searchable towns', async () => {
     writeTowns(inputDirectory, [
-      buildTown({ geonameId: 1, latitudeDeg: 1.2 }),
-      buildTown({ geonameId: 2, latitudeDeg: 2.2, featureCode: 'PPLX' }),
-      buildTown({ geonameId: 3, latitudeDeg: 3.2 }),
+      buildTown({ geonameId: 1, lat: 1.2 }),
+      buildTown({ geonameId: 2, lat: 2.2, featureCode: 'PPLH' }),
+      buildTown({ geonameId: 3, lat: 3.2 }),
     ]);
 
     await runDownload();
 
     expect(readRows('power-solar.csv').map((row) => row.lat)).toEqual([1.5, 3.5]);
+  });
+
+  it('writes a row for the cell of a land point', async () => {
+    writeLandPoints(inputDirectory, ['BR,-5.5,-60.5']);
+
+    await runDownload();
+
+    expect(readRows('power-solar.csv').map((row) => row.lat)).toEqual([-9.5, -5.5]);
   });
 
   it.each([
@@ -95,9 +111,9 @@ describe('downloadPowerTables', () => {
     server.response.januaryValues.ALLSKY_SFC_SW_DWN = 1;
     await runDownload();
 
-    const [region] = buildRegions(inputDirectory);
+    const climate = computeClimate(buildTown(), readClimateTables(inputDirectory));
 
-    expect(region.psh).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
+    expect(climate.psh).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
   });
 
   it('reports progress after each cell', async () => {

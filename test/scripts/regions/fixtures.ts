@@ -12,8 +12,8 @@ export function buildTown(overrides: Partial<Town> = {}): Town {
   return {
     geonameId,
     name: `Town ${geonameId}`,
-    latitudeDeg: -9.4,
-    longitudeDeg: -40.5,
+    lat: -9.4,
+    lon: -40.5,
     featureCode: 'PPL',
     countryCode: 'BR',
     divisionId: 'BR.30',
@@ -40,8 +40,8 @@ export function formatGeonamesLine(town: Omit<Town, 'countryCode'> & { countryCo
   const fields = Object.assign(Array(19).fill(''), {
     0: town.geonameId,
     1: town.name,
-    4: town.latitudeDeg,
-    5: town.longitudeDeg,
+    4: town.lat,
+    5: town.lon,
     7: town.featureCode,
     8: town.countryCode,
     10: town.divisionId.split('.')[1],
@@ -53,6 +53,11 @@ export function formatGeonamesLine(town: Omit<Town, 'countryCode'> & { countryCo
 
 export function writeTowns(directory: string, towns: Town[]): void {
   writeFileSync(path.join(directory, 'cities500.txt'), towns.map(formatGeonamesLine).join(''));
+}
+
+/** Each of `rows` is `countryCode,lat,lon`. */
+export function writeLandPoints(directory: string, rows: string[] = []): void {
+  writeFileSync(path.join(directory, 'land-points.csv'), ['countryCode,lat,lon', ...rows].join('\n'));
 }
 
 function writeSingleRowTable(
@@ -88,9 +93,11 @@ export function createTemporaryDirectory(): string {
   return mkdtempSync(path.join(tmpdir(), 'noria-regions-'));
 }
 
-/** The contents of each file in `directory`, by file name. */
+/** The contents of each file under `directory`, by relative path. */
 export function readFiles(directory: string): Record<string, string> {
   return Object.fromEntries(
-    readdirSync(directory).map((name) => [name, readFileSync(path.join(directory, name), 'utf8')]),
+    readdirSync(directory, { recursive: true, encoding: 'utf8' })
+      .filter((name) => path.extname(name) !== '')
+      .map((name) => [name, readFileSync(path.join(directory, name), 'utf8')]),
   );
 }

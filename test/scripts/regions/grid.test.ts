@@ -5,8 +5,8 @@ describe('getSolarCell', () => {
     [29.09, -110.97, '29.5,-110.5'],
     [-23.44, 144.25, '-23.5,144.5'],
     [-9, -40, '-8.5,-39.5'],
-  ])('maps %d,%d to %s', (latitudeDeg, longitudeDeg, expectedKey) => {
-    expect(formatCellKey(getSolarCell({ latitudeDeg, longitudeDeg }))).toBe(expectedKey);
+  ])('maps %d,%d to %s', (lat, lon, expectedKey) => {
+    expect(formatCellKey(getSolarCell({ lat, lon }))).toBe(expectedKey);
   });
 });
 
@@ -15,7 +15,7 @@ describe('getMeteorologyCell', () => {
     [29.09, -110.97, '29,-111.25'],
     [-23.44, 144.25, '-23.5,144.375'],
     [-0.25, -78.4375, '0,-78.125'],
-  ])('maps %d,%d to %s', (latitudeDeg, longitudeDeg, expectedKey) => {
-    expect(formatCellKey(getMeteorologyCell({ latitudeDeg, longitudeDeg }))).toBe(expectedKey);
+  ])('maps %d,%d to %s', (lat, lon, expectedKey) => {
+    expect(formatCellKey(getMeteorologyCell({ lat, lon }))).toBe(expectedKey);
   });
 });

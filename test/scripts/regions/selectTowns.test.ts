@@ -1,4 +1,4 @@
-import { selectTowns } from '@/scripts/regions/selectTowns';
+import { listSearchableTowns, selectTowns } from '@/scripts/regions/selectTowns';
 import type { Town } from '@/scripts/regions/towns';
 
 import { buildTown } from './fixtures';
@@ -7,17 +7,30 @@ function selectIds(...towns: Partial<Town>[]): number[] {
   return selectTowns(towns.map(buildTown)).map((town) => town.geonameId);
 }
 
+describe('listSearchableTowns', () => {
+  it('keeps feature code PPLX', () => {
+    expect(listSearchableTowns([buildTown({ featureCode: 'PPLX' })])).toHaveLength(1);
+  });
+
+  it.each([{ featureCode: 'PPLH' }, { featureCode: 'PPLQ' }, { lat: 60.01 }])(
+    'drops a town with %j',
+    (town) => {
+      expect(listSearchableTowns([buildTown(town)])).toEqual([]);
+    },
+  );
+});
+
 describe('selectTowns', () => {
   it.each(['PPLX', 'PPLH', 'PPLQ'])('drops feature code %s', (featureCode) => {
     expect(selectIds({ featureCode })).toEqual([]);
   });
 
-  it.each([60.01, -60.01])('drops a town at latitude %d', (latitudeDeg) => {
-    expect(selectIds({ latitudeDeg })).toEqual([]);
+  it.each([60.01, -60.01])('drops a town at latitude %d', (lat) => {
+    expect(selectIds({ lat })).toEqual([]);
   });
 
   it('keeps a town at latitude 60', () => {
-    expect(selectIds({ geonameId: 1, latitudeDeg: 60 })).toEqual([1]);
+    expect(selectIds({ geonameId: 1, lat: 60 })).toEqual([1]);
   });
 
   it('sorts by descending population', () => {
@@ -64,9 +77,9 @@ describe('selectTowns', () => {
 
   it('keeps the largest town of each meteorology cell', () => {
     const ids = selectIds(
-      { geonameId: 1, population: 900, latitudeDeg: -9.4 },
-      { geonameId: 2, population: 700, latitudeDeg: -9.1 },
-      { geonameId: 3, population: 800, latitudeDeg: -9.2 },
+      { geonameId: 1, population: 900, lat: -9.4 },
+      { geonameId: 2, population: 700, lat: -9.1 },
+      { geonameId: 3, population: 800, lat: -9.2 },
     );
 
     expect(ids).toEqual([1, 3]);
