@@ -26,7 +26,10 @@ function formatDistanceFromTown(distanceKm: number, town: string, localizer: Loc
   return t('location.fromTown', { distance: formatDecimal(distance, 0) + NO_BREAK_SPACE + symbol, town });
 }
 
-function formatNearestTown({ name, divisionName, distanceKm }: ReferenceTown, localizer: Localizer): string {
+export function formatNearestTown(
+  { name, divisionName, distanceKm }: ReferenceTown,
+  localizer: Localizer,
+): string {
   const { language } = localizer;
   return formatDistanceFromTown(distanceKm, `${name[language]}, ${divisionName[language]}`, localizer);
 }

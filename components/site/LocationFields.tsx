@@ -10,7 +10,7 @@ import { COUNTRY_CODES, type CountryCode } from '@/types/region';
 import { useDraftForm } from '@/draft/useDraftForm';
 import { usePrefetchCountryRegions } from '@/hooks/regionQueries';
 import { useFormField } from '@/hooks/useFormField';
-import { formatLocation } from '@/presenters/site';
+import { formatCoordinates, formatLocation, formatNearestTown } from '@/presenters/site';
 import { sortByLabel } from '@/utils/text';
 import { UsUnitsOffer } from './UsUnitsOffer';
 
@@ -22,6 +22,8 @@ export function LocationFields(): ReactElement {
   const region = useFormField({ control, name: 'site.region' });
   // A draft that already has its region, such as an edit, seldom opens the search.
   usePrefetchCountryRegions(region.value ? null : country.value);
+  const nearestTown = region.value?.nearestTown;
+  const formatValue = nearestTown ? formatCoordinates : formatLocation;
 
   function changeCountry(countryCode: CountryCode): void {
     setValue('site.region', null);
@@ -43,12 +45,16 @@ export function LocationFields(): ReactElement {
         error={country.error && t('validation.countryRequired')}
       />
       {country.value === 'US' && <UsUnitsOffer />}
-      <FieldFrame label={t('site.region')} error={region.error && t('validation.regionRequired')}>
+      <FieldFrame
+        label={t('site.region')}
+        help={nearestTown && formatNearestTown(nearestTown, localizer)}
+        error={region.error && t('validation.regionRequired')}
+      >
         <FieldBox hasError={Boolean(region.error)}>
           <FieldButton
             label={t('site.region')}
             placeholder={t('region.search')}
-            valueText={region.value ? formatLocation(region.value, localizer) : undefined}
+            valueText={region.value ? formatValue(region.value, localizer) : undefined}
             icon={Search}
             onPress={openRegionSearch}
           />

@@ -37,9 +37,9 @@ const en = {
       message: 'Enter only the town, the coordinates or the map link.',
     },
     invalidCoordinates: {
-      title: 'Incomplete or unclear coordinates',
+      title: 'Check the coordinates',
       message:
-        'Enter only the latitude and the longitude, like “%{coordinates}”. Minutes and seconds must be under 60. UTM does not work.',
+        'Enter both latitude and longitude, and nothing else, like “%{coordinates}”. Minutes and seconds must be under 60. UTM does not work.',
     },
     coordinatesOutOfRange: {
       title: 'Coordinates out of range',
@@ -109,9 +109,9 @@ const es: typeof en = {
       message: 'Escriba solo la localidad, las coordenadas o el enlace del mapa.',
     },
     invalidCoordinates: {
-      title: 'Coordenadas incompletas o confusas',
+      title: 'Revise las coordenadas',
       message:
-        'Escriba solo la latitud y la longitud, como “%{coordinates}”. Los minutos y segundos deben ser menores que 60. No se acepta UTM.',
+        'Escriba la latitud y la longitud, sin nada más, como “%{coordinates}”. Los minutos y segundos deben ser menores que 60. No se acepta UTM.',
     },
     coordinatesOutOfRange: {
       title: 'Coordenadas fuera de rango',
@@ -181,9 +181,9 @@ const pt: typeof en = {
       message: 'Digite só a cidade, as coordenadas ou o link do mapa.',
     },
     invalidCoordinates: {
-      title: 'Coordenadas incompletas ou confusas',
+      title: 'Confira as coordenadas',
       message:
-        'Digite só a latitude e a longitude, como “%{coordinates}”. Minutos e segundos devem ser menores que 60. UTM não é aceito.',
+        'Digite a latitude e a longitude, sem mais nada, como “%{coordinates}”. Minutos e segundos devem ser menores que 60. UTM não é aceito.',
     },
     coordinatesOutOfRange: {
       title: 'Coordenadas fora do limite',

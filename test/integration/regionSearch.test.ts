@@ -5,7 +5,7 @@ import { createSqlJsDatabase } from '@/scripts/createSqlJsDatabase';
 import { createProjectStore } from '@/services/device/createProjectStore';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
 
-import { getControl, getField, getLatestReportText, getScreenTitle, listLabels } from './support/queries';
+import { getField, getLatestReportText, getScreenTitle, listLabels } from './support/queries';
 import { renderApp, restartApp } from './support/renderApp';
 import { buildDraft, createServices } from './support/storedData';
 import { flushUpdates, pressControl, pressControls, selectOption, typeText } from './support/user';

@@ -6,6 +6,7 @@ const ABBREVIATIONS: Record<string, string> = {
   cd: 'ciudad',
   cel: 'coronel',
   cnel: 'coronel',
+  edo: 'estado',
   ft: 'fort',
   gral: 'general',
   mt: 'mount',

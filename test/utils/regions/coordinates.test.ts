@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findBundledSnapshot, loadBundledIndex, resolveBundledQuery } from '@/test/fixtures/bundledSearch';
 import type { CountryCode } from '@/types/region';
