@@ -1,14 +1,11 @@
 /** `Map.groupBy`, which Hermes lacks. Each group keeps the order of `items`. */
-export function groupBy<Item, Key>(
-  items: Item[],
-  getKey: (item: Item, index: number) => Key,
-): Map<Key, Item[]> {
+export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  items.forEach((item, index) => {
-    const key = getKey(item, index);
+  for (const item of items) {
+    const key = getKey(item);
     const group = groups.get(key);
     if (group) group.push(item);
     else groups.set(key, [item]);
-  });
+  }
   return groups;
 }

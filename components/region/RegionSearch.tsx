@@ -14,8 +14,9 @@ import { DivisionField } from './DivisionField';
 import { RegionNoticeMessage } from './RegionNoticeMessage';
 import { RegionRow } from './RegionRow';
 
-/** A keystroke renders one page of rows, and scrolling appends the next. */
-const PAGE_ROW_COUNT = 16;
+/** A keystroke renders only the rows that fill a phone's screen. Scrolling appends more. */
+const INITIAL_ROW_COUNT = 12;
+const APPENDED_ROW_COUNT = 100;
 
 type Props = CountryRegions & {
   selectedRegionId: string | undefined;
@@ -27,17 +28,17 @@ export function RegionSearch({ divisions, regionIndex, selectedRegionId, onSelec
   const bottomInset = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
   const [query, setQuery] = useState('');
   const [divisionId, setDivisionId] = useState<string | null>(null);
-  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const { matches, notice } = resolveRegionQuery(regionIndex, { query, divisionId });
 
   function changeQuery(text: string): void {
     // One character over the limit still reports queryTooLong, and the field never lays out a huge paste.
     setQuery(text.slice(0, MAX_REGION_QUERY_LENGTH + 1));
-    setRowCount(PAGE_ROW_COUNT);
+    setRowCount(INITIAL_ROW_COUNT);
   }
 
   function appendPage(): void {
-    if (rowCount < matches.length) setRowCount(rowCount + PAGE_ROW_COUNT);
+    if (rowCount < matches.length) setRowCount(rowCount + APPENDED_ROW_COUNT);
   }
 
   const searchCountryButton = notice === 'noMatch' && divisionId !== null && (
@@ -82,9 +83,9 @@ export function RegionSearch({ divisions, regionIndex, selectedRegionId, onSelec
         />
       )}
       ListHeaderComponent={header}
-      initialNumToRender={PAGE_ROW_COUNT}
+      initialNumToRender={INITIAL_ROW_COUNT}
       onEndReached={appendPage}
-      onEndReachedThreshold={0.5}
+      onEndReachedThreshold={0.1}
       // On Android, clipping would detach the search field in the header and drop its focus.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"

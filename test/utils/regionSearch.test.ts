@@ -2,7 +2,7 @@ import { createFakeRegionRepository } from '@/test/fakes/createFakeRegionReposit
 import { buildRegion } from '@/test/fixtures/builders';
 import { findBundledSnapshot, resolveBundledQuery } from '@/test/fixtures/bundledSearch';
 import { type LocalizedName, type RegionSnapshot } from '@/types/region';
-import { createRegionSnapshot, loadCountryRegions, searchRegions } from '@/utils/regionSearch';
+import { loadCountryRegions, searchRegions } from '@/utils/regionSearch';
 
 function buildName(name: string): LocalizedName {
   return { en: name, es: name, pt: name };

@@ -8,30 +8,40 @@ export type NameIndex<Item> = {
   names: IndexedName<Item>[];
   /** Every key with a space before it, so that one native `indexOf` scans all names. */
   joinedKeys: string;
-  namesByUnspacedKey: Map<string, IndexedName<Item>[]>;
+  namesByHash: Map<number, IndexedName<Item>[]>;
 };
 
 export function removeSpaces(key: string): string {
   return key.replaceAll(' ', '');
 }
 
-export function buildNameIndex<Item>(namedItems: { name: string; item: Item }[]): NameIndex<Item> {
-  const keys = buildNameKeys(namedItems.map(({ name }) => name));
+/** Combines the first and last characters, which spacing does not change. A map by whole key is slow to build. */
+function computeHash({ key }: { key: string }): number {
+  return key.charCodeAt(0) * 256 + key.charCodeAt(key.length - 1);
+}
+
+/** `itemNames` and `items` are parallel arrays. An item with several names appears once for each. */
+export function buildNameIndex<Item>(itemNames: string[], items: Item[]): NameIndex<Item> {
+  const keys = buildNameKeys(itemNames);
   let endOffset = 0;
   const names = keys.map((key, rank) => {
     endOffset += 1 + key.length;
-    return { key, item: namedItems[rank].item, rank, endOffset };
+    return { key, item: items[rank], rank, endOffset };
   });
   return {
     names,
     joinedKeys: ` ${keys.join(' ')}`,
-    namesByUnspacedKey: groupBy(names, ({ key }) => removeSpaces(key)),
+    namesByHash: groupBy(names, computeHash),
   };
 }
 
 /** The names that equal `key` apart from spacing, as "LaGrange" and "La Grange" do. */
 export function listEqualNames<Item>(index: NameIndex<Item>, key: string): IndexedName<Item>[] {
-  return index.namesByUnspacedKey.get(removeSpaces(key)) ?? [];
+  const unspacedKey = removeSpaces(key);
+  const candidates = index.namesByHash.get(computeHash({ key })) ?? [];
+  return candidates.filter(
+    (name) => name.key.length >= unspacedKey.length && removeSpaces(name.key) === unspacedKey,
+  );
 }
 
 /** The names that contain the non-empty `word`. With a leading space, `word` matches only at the start of a word. */

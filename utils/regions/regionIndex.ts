@@ -40,15 +40,14 @@ function buildTownEntries({ divisions }: Country, assets: CountryAssets): TownEn
 
 /** Indexes each town under its name in every language. Only a region can have translated names. */
 function buildTownNameIndex(towns: TownEntry[], { regions, gazetteer }: CountryAssets): NameIndex<TownEntry> {
-  const namedTowns: { name: string; item: TownEntry }[] = [];
-  towns.forEach((item, townIndex) => {
-    const name = gazetteer.names[townIndex];
-    const { en, es, pt } = regions[gazetteer.regionIndexes[townIndex]].name;
-    namedTowns.push({ name, item });
-    if (en === name && es !== name) namedTowns.push({ name: es, item });
-    if (en === name && pt !== name) namedTowns.push({ name: pt, item });
-  });
-  return buildNameIndex(namedTowns);
+  const names = [...gazetteer.names];
+  const items = [...towns];
+  for (const region of regions.filter(({ name }) => name.es !== name.en || name.pt !== name.en)) {
+    const nameIndex = items.findIndex((town) => town.region === region);
+    names.splice(nameIndex, 0, region.name.es, region.name.pt);
+    items.splice(nameIndex, 0, items[nameIndex], items[nameIndex]);
+  }
+  return buildNameIndex(names, items);
 }
 
 /** Computes every search key and grid once, so that a keystroke only looks them up. */
