@@ -8,6 +8,8 @@ export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
 /** Keeps the tabs under a screen that a link opened, so that Back leads to Projects. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+const GUARDED_ROUTES = ['draft', 'projects/[id]/equipment'];
+
 export default function RootLayout(): ReactElement {
   useNoticeExpiry();
 
@@ -16,8 +18,10 @@ export default function RootLayout(): ReactElement {
       <LaunchGate>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
-          {/* The iOS back swipe cannot be intercepted, and leaving a changed draft needs a confirmation. */}
-          <Stack.Screen name="draft" options={{ gestureEnabled: false }} />
+          {/* The iOS back swipe cannot be intercepted, and leaving these screens can need a confirmation. */}
+          {GUARDED_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} options={{ gestureEnabled: false }} />
+          ))}
         </Stack>
       </LaunchGate>
     </ThemeProvider>

@@ -2,6 +2,7 @@ export const SECONDS_PER_HOUR = 3600;
 export const MINUTES_PER_HOUR = 60;
 export const MM_PER_M = 1000;
 export const LITRES_PER_M3 = 1000;
+export const M2_PER_HA = 10_000;
 export const W_PER_KW = 1000;
 export const KW_PER_HP = 0.7457;
 /** The pressure under one metre of water. */

@@ -53,3 +53,5 @@ export const CROP_KC = {
 export type CropType = keyof typeof CROP_KC;
 
 export const CROP_TYPES = Object.keys(CROP_KC) as CropType[];
+
+export const NAMED_CROP_TYPES = CROP_TYPES.filter((cropType) => cropType !== 'other');

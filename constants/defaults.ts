@@ -1,28 +1,17 @@
-import type { DemandInput, DemandMethod, HydraulicsInput } from '../types/project';
+import type { Equipment, HydraulicsChoices } from '../types/project';
 
-export const DEFAULT_HYDRAULICS = {
+export const DEFAULT_HYDRAULICS_CHOICES: HydraulicsChoices = {
   sourceType: 'borehole',
+  outletType: 'tank',
   pipeMaterial: 'pvc',
   pipeSizeId: null,
-  minorLossPct: 10,
-  efficiency: 0.45,
-  derate: 0.8,
-  drawdownM: 0,
-  outletHeadM: 0,
-  wellYieldM3h: null,
-  panelWp: 400,
-} as const satisfies Partial<HydraulicsInput>;
+  wellGeometry: null,
+};
 
-/** A crop needs less storage than people or animals, because the soil holds water. */
-export const DEFAULT_STORAGE_DAYS: Record<DemandMethod, number> = { direct: 3, livestock: 3, crop: 1 };
-
-/** The values of the demand fields that the selected method does not use. */
-export const EMPTY_DEMAND: Omit<DemandInput, 'demandMethod'> = {
-  directVolumeM3: null,
-  livestockLines: [],
-  cropType: null,
-  cropKc: null,
-  cropAreaHa: null,
-  irrigationMethod: null,
-  irrigationMonths: [],
+export const AUTOMATIC_EQUIPMENT: Equipment = {
+  pumpFlowM3h: null,
+  pumpClass: null,
+  panelCount: null,
+  tiltDeg: null,
+  tankVolumeM3: null,
 };

@@ -26,6 +26,7 @@ export const colors = {
   water: '#2563EB',
   waterMedium: '#60A5FA',
   waterLight: '#93C5FD',
+  plant: '#22C55E',
   chartBar: '#CBD5E1',
   chartDeficit: '#FCA5A5',
 
@@ -35,6 +36,30 @@ export const colors = {
   rippleOnLight: 'rgba(0, 0, 0, 0.12)',
   transparent: 'transparent',
 } as const;
+
+/** The colours that depend on the background. `SurfaceContext` selects one set. */
+export const surfaceColors = {
+  dark: {
+    primary: colors.text,
+    secondary: colors.textSecondary,
+    error: colors.textError,
+    action: colors.accent,
+    field: colors.card,
+    focusRing: colors.accent,
+    ripple: colors.rippleOnDark,
+  },
+  light: {
+    primary: colors.cardText,
+    secondary: colors.cardTextSecondary,
+    error: colors.cardTextError,
+    action: colors.water,
+    field: colors.cardField,
+    focusRing: colors.cardText,
+    ripple: colors.rippleOnLight,
+  },
+} as const;
+
+export type Surface = keyof typeof surfaceColors;
 
 export const headColors = {
   static: '#1E3A8A',

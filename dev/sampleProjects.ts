@@ -1,82 +1,81 @@
 import { subDays } from 'date-fns/subDays';
-import { CROP_KC } from '@/constants/crops';
-import { DEFAULT_HYDRAULICS, DEFAULT_STORAGE_DAYS, EMPTY_DEMAND } from '@/constants/defaults';
-import { sizeSystem } from '@/domain/sizeSystem';
-import type { RegionRepository } from '@/services/RegionRepository';
-import type { Project, ProjectInput } from '@/types/project';
-import { createRegionSnapshot, loadCountryRegions, searchRegions } from '@/utils/regionSearch';
-
-type RequiredField =
-  'name' | 'countryCode' | 'demandMethod' | 'staticHeadM' | 'pipeLengthM' | 'pipeDiameterMm';
-type Sample = { id: string; town: string } & Pick<ProjectInput, RequiredField> & Partial<ProjectInput>;
+import { BAR_PER_M } from '@/constants/conversions';
+import {
+  buildCropDemand,
+  buildDirectDemand,
+  buildEquipment,
+  buildLivestockDemand,
+  buildPeopleDemand,
+  buildStandardPipe,
+} from '@/scripts/exampleInputs';
+import { sizeExample, type Example } from '@/scripts/sizeExample';
+import type { Project } from '@/types/project';
 
 // prettier-ignore
-const SAMPLES: Sample[] = [
-  {
-    id: 'livestock', name: 'Well A', town: 'Petrolina', countryCode: 'BR', demandMethod: 'livestock',
-    livestockLines: [
-      { id: 'dairy-line', animalType: 'dairy', headCount: 50, litresPerHead: 100 },
-      { id: 'sheep-line', animalType: 'sheepGoat', headCount: 200, litresPerHead: 8 },
+const SAMPLES_BY_ID: Record<string, Example> = {
+  livestock: {
+    name: 'Well A', regionQuery: 'Petrolina', countryCode: 'BR',
+    demands: [buildLivestockDemand({ dairy: 50, sheepGoat: 200 })],
+    staticHeadM: 42, drawdownM: 3, pipeLengthM: 120, ...buildStandardPipe('pvc', 'pvcMetric-32'),
+  },
+  crop: {
+    name: 'North maize field', regionQuery: 'Pergamino', countryCode: 'AR', designMonthMode: 'critical',
+    demands: [buildCropDemand({ cropType: 'maize', cropAreaHa: 2, irrigationMethod: 'furrow', activeMonths: [1, 2, 3, 10, 11, 12] })],
+    staticHeadM: 25, drawdownM: 4, pipeLengthM: 200, ...buildStandardPipe('pvc', 'pvcPn10-110'),
+  },
+  overpressure: {
+    name: 'Village tank', regionQuery: 'Ayacucho', countryCode: 'PE', demands: [buildPeopleDemand(200)],
+    staticHeadM: 95, pipeLengthM: 1500, ...buildStandardPipe('hdpe', 'pe100Sdr17-40'),
+  },
+  matched: {
+    name: 'Back paddock bore', regionQuery: 'Dubbo', countryCode: 'AU', demands: [buildLivestockDemand({ beef: 200 })],
+    wellGeometry: { waterDepthM: 55, tankHeightM: 5, tankDistanceM: 130 },
+    staticHeadM: 60, drawdownM: 5, pipeLengthM: 200, ...buildStandardPipe('hdpe', 'pe100Sdr11-50'),
+  },
+  surface: {
+    name: 'River garden', regionQuery: 'Lima', countryCode: 'PE', demands: [buildDirectDemand(0.2)],
+    sourceType: 'surface', staticHeadM: 6, pipeLengthM: 40, pipeDiameterMm: 20,
+  },
+  'out-of-range': {
+    name: 'Ridge camp', regionQuery: 'Hermosillo', countryCode: 'MX', demands: [buildDirectDemand(60)],
+    staticHeadM: 260, pipeLengthM: 900, ...buildStandardPipe('steel', 'steelSchedule40-3'),
+  },
+  deficit: {
+    name: 'Community well', regionQuery: 'Canudos', countryCode: 'BR',
+    demands: [
+      buildPeopleDemand(140),
+      buildLivestockDemand({ sheepGoat: 300 }),
+      buildCropDemand({ cropType: 'tomato', cropAreaHa: 0.3, activeMonths: [6, 7, 8, 9, 10, 11] }),
     ],
-    staticHeadM: 42, drawdownM: 3, pipeLengthM: 120, pipeDiameterMm: 27.8, pipeSizeId: 'pvcMetric-32',
+    staticHeadM: 23, drawdownM: 28, pipeLengthM: 310, wellYieldM3h: 2.2, panelWp: 550, ...buildStandardPipe('pvc', 'pvcMetric-40'),
   },
-  {
-    id: 'crop', name: 'North maize field', town: 'Pergamino', countryCode: 'AR', demandMethod: 'crop',
-    designMonthMode: 'critical', cropType: 'maize', cropKc: CROP_KC.maize, cropAreaHa: 2,
-    irrigationMethod: 'furrow', irrigationMonths: [1, 2, 3, 10, 11, 12],
-    staticHeadM: 25, drawdownM: 4, pipeLengthM: 200, pipeDiameterMm: 75.6, pipeSizeId: 'pvcMetric-85',
+  emitters: {
+    name: 'Cherry orchard', regionQuery: 'Rancagua', countryCode: 'CL', designMonthMode: 'critical',
+    demands: [buildCropDemand({ cropType: 'apple', cropAreaHa: 2, activeMonths: [1, 2, 3, 10, 11, 12] })],
+    sourceType: 'surface', outletType: 'emitters', outletHeadM: 2 / BAR_PER_M,
+    staticHeadM: 3, pipeLengthM: 80, ...buildStandardPipe('pvc', 'pvcPn10-75'),
   },
-  {
-    id: 'overpressure', name: 'Village tank', town: 'Ayacucho', countryCode: 'PE', demandMethod: 'direct',
-    directVolumeM3: 20, staticHeadM: 95, pipeLengthM: 1500,
-    pipeMaterial: 'hdpe', pipeDiameterMm: 35.2, pipeSizeId: 'pe100Sdr17-40',
+  'gravity-feed': {
+    name: 'Onion plot', regionQuery: 'Arequipa', countryCode: 'PE', designMonthMode: 'critical',
+    demands: [buildCropDemand({ cropType: 'onion', cropAreaHa: 0.25 })],
+    staticHeadM: 18, pipeLengthM: 60, ...buildStandardPipe('pvc', 'pvcSchedule40-1.25'),
   },
-  {
-    id: 'deficit', name: 'Back paddock bore', town: 'Dubbo', countryCode: 'AU', demandMethod: 'livestock',
-    designMonthMode: 'fixed', designMonth: 1,
-    livestockLines: [{ id: 'beef-line', animalType: 'beef', headCount: 600, litresPerHead: 50 }],
-    staticHeadM: 60, pipeLengthM: 70, pipeDiameterMm: 27.8, wellYieldM3h: 3,
+  'own-equipment': {
+    name: 'Homestead kit', regionQuery: 'Hughenden', countryCode: 'AU', demands: [buildDirectDemand(8)],
+    wellGeometry: { waterDepthM: 75, tankHeightM: 12, tankDistanceM: 408 },
+    staticHeadM: 87, pipeLengthM: 500, ...buildStandardPipe('hdpe', 'ruralPoly-2'),
+    equipment: buildEquipment({ pumpFlowM3h: 1.2, panelCount: 3, tankVolumeM3: 5 }),
   },
-  {
-    id: 'surface', name: 'River garden', town: 'Lima', countryCode: 'PE', demandMethod: 'direct',
-    directVolumeM3: 8, sourceType: 'surface', staticHeadM: 6, pipeLengthM: 40, pipeDiameterMm: 50, panelWp: 100,
-  },
-  {
-    id: 'out-of-range', name: 'Ridge camp', town: 'Hermosillo', countryCode: 'MX', demandMethod: 'direct',
-    directVolumeM3: 60, staticHeadM: 260, pipeLengthM: 900, pipeMaterial: 'steel', pipeDiameterMm: 77.92,
-  },
-];
+};
 
-async function buildSampleProject(
-  { id, town, ...sample }: Sample,
-  date: Date,
-  repository: RegionRepository,
-): Promise<Project> {
-  const { regionIndex } = await loadCountryRegions(repository, sample.countryCode, 'en');
-  const region = createRegionSnapshot(searchRegions(regionIndex, { query: town, divisionId: null })[0]);
-  const input: ProjectInput = {
-    ...DEFAULT_HYDRAULICS,
-    ...EMPTY_DEMAND,
-    regionId: region.id,
-    designMonthMode: 'lowest',
-    designMonth: null,
-    storageDays: DEFAULT_STORAGE_DAYS[sample.demandMethod],
-    ...sample,
-  };
-  const timestamp = date.toISOString();
-  return {
-    id,
-    input,
-    region,
-    result: sizeSystem(input, region),
-    createdAt: timestamp,
-    updatedAt: timestamp,
-  };
-}
+const DAYS_BETWEEN_SAMPLES = 6;
 
 /** Example inputs, sized by the real calculation on the real region data. */
-export function buildSampleProjects(repository: RegionRepository): Promise<Project[]> {
+export function buildSampleProjects(): Promise<Project[]> {
   return Promise.all(
-    SAMPLES.map((sample, index) => buildSampleProject(sample, subDays(new Date(), index * 6), repository)),
+    Object.entries(SAMPLES_BY_ID).map(async ([id, sample], index) => {
+      const timestamp = subDays(new Date(), index * DAYS_BETWEEN_SAMPLES).toISOString();
+      return { ...(await sizeExample(sample, id)), createdAt: timestamp, updatedAt: timestamp };
+    }),
   );
 }

@@ -8,17 +8,12 @@ import { buildSampleProjects } from './sampleProjects';
 const LONG_LIST_LENGTH = 1000;
 
 /** Saves the projects that `buildProjects` derives from the samples, when the database is empty. */
-function seedProjects(
-  { projectStore, regionRepository }: Services,
-  buildProjects: (samples: Project[]) => Project[],
-): void {
+function seedProjects({ projectStore }: Services, buildProjects: (samples: Project[]) => Project[]): void {
   const store = { ...projectStore };
-  const repository = { ...regionRepository };
   projectStore.open = async () => {
     await store.open();
     if ((await store.listProjects()).summaries.length > 0) return;
-    for (const project of buildProjects(await buildSampleProjects(repository)))
-      await store.saveProject(project);
+    for (const project of buildProjects(await buildSampleProjects())) await store.saveProject(project);
   };
 }
 
@@ -48,7 +43,7 @@ export const SCENARIOS: Record<string, (services: Services) => void> = {
   },
 
   newerDatabase({ projectStore }) {
-    projectStore.open = () => Promise.reject(new NewerSchemaError(2, 1));
+    projectStore.open = () => Promise.reject(new NewerSchemaError(3, 2));
   },
 
   unreadableRow({ projectStore }) {

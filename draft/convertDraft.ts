@@ -1,42 +1,71 @@
-import { NUMBER_FIELDS, type NumberFieldName } from '@/constants/numberFields';
-import type { Draft, NumberEntry } from '@/types/draft';
+import {
+  CROP_FIELDS,
+  DIRECT_FIELDS,
+  HYDRAULICS_FIELDS,
+  LIVESTOCK_LINE_FIELDS,
+  PEOPLE_FIELDS,
+  WELL_SHEET_FIELDS,
+  type NumberFieldName,
+} from '@/constants/numberFields';
+import type { DemandValues, Draft, HydraulicsValues } from '@/types/draft';
+import type { NumberEntry } from '@/types/numberField';
 import type { InputFormat } from '@/types/settings';
-import { createNumberEntry, parseNumberEntry } from '@/utils/numberEntry';
-
-const NUMBER_FIELD_NAMES = Object.keys(NUMBER_FIELDS) as NumberFieldName[];
+import { createNumberEntry, isEntryEmpty, mapFields, parseNumberEntry } from '@/utils/numberEntry';
 
 type Conversion = { from: InputFormat; to: InputFormat };
-type NumberEntries = Partial<Record<NumberFieldName, NumberEntry>>;
+
+/** Exchanging both marks keeps valid text at its value, and ambiguous text ambiguous. */
+function convertMarks(text: string, { from, to }: Conversion): string {
+  if (from.decimalSeparator === to.decimalSeparator) return text;
+  return text.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
+}
 
 function convertEntry(entry: NumberEntry, field: NumberFieldName, { from, to }: Conversion): NumberEntry {
-  const result = parseNumberEntry(entry, field, from);
-  if ('value' in result) return createNumberEntry(result.value, field, to);
-  // Under another separator, an ambiguous "1.500" would silently become 1.5.
-  return result.error === 'ambiguous' ? createNumberEntry(null, field, to) : entry;
-}
-
-function convertEntries<Values extends NumberEntries>(values: Values, conversion: Conversion): Values {
-  const convertedEntries: NumberEntries = {};
-  for (const field of NUMBER_FIELD_NAMES) {
-    const entry = values[field];
-    if (entry) convertedEntries[field] = convertEntry(entry, field, conversion);
+  if (from.unitSystem !== to.unitSystem) {
+    if (isEntryEmpty(entry)) return createNumberEntry(null, field, to);
+    const result = parseNumberEntry(entry, field, from);
+    if ('value' in result)
+      return { ...createNumberEntry(result.value, field, to), isAutomatic: entry.isAutomatic };
   }
-  return { ...values, ...convertedEntries };
+  return { ...entry, text: convertMarks(entry.text, { from, to }) };
 }
 
-/** Rewrites the text of every numeric field in `inputFormat`, keeping its exact metric value. */
-export function convertDraft(draft: Draft, inputFormat: InputFormat): Draft {
-  const { unitSystem, decimalSeparator } = draft.inputFormat;
-  if (unitSystem === inputFormat.unitSystem && decimalSeparator === inputFormat.decimalSeparator)
-    return draft;
+function convertEntries<Name extends NumberFieldName, Values extends Record<Name, NumberEntry>>(
+  fields: Record<Name, unknown>,
+  values: Values,
+  conversion: Conversion,
+): Values {
+  return { ...values, ...mapFields(fields, (field) => convertEntry(values[field], field, conversion)) };
+}
 
+function convertDemand(demand: DemandValues, conversion: Conversion): DemandValues {
+  const livestockLines = demand.livestock.livestockLines.map((line) =>
+    convertEntries(LIVESTOCK_LINE_FIELDS, line, conversion),
+  );
+  return {
+    ...demand,
+    direct: convertEntries(DIRECT_FIELDS, demand.direct, conversion),
+    livestock: { ...demand.livestock, livestockLines },
+    crop: convertEntries(CROP_FIELDS, demand.crop, conversion),
+    people: convertEntries(PEOPLE_FIELDS, demand.people, conversion),
+  };
+}
+
+function convertHydraulics(hydraulics: HydraulicsValues, conversion: Conversion): HydraulicsValues {
+  return {
+    ...convertEntries(HYDRAULICS_FIELDS, hydraulics, conversion),
+    well: convertEntries(WELL_SHEET_FIELDS, hydraulics.well, conversion),
+    inactiveSource: { drawdownM: convertEntry(hydraulics.inactiveSource.drawdownM, 'drawdownM', conversion) },
+  };
+}
+
+/** Rewrites every numeric field in `inputFormat`. A number keeps its exact metric value, and other text its error. */
+export function convertDraft(draft: Draft, inputFormat: InputFormat): Draft {
   const conversion = { from: draft.inputFormat, to: inputFormat };
-  const { demand, hydraulics } = draft.values;
-  const livestockLines = demand.livestockLines.map((line) => convertEntries(line, conversion));
   const values = {
     ...draft.values,
-    demand: { ...convertEntries(demand, conversion), livestockLines },
-    hydraulics: convertEntries(hydraulics, conversion),
+    demands: draft.values.demands.map((demand) => convertDemand(demand, conversion)),
+    hydraulics: convertHydraulics(draft.values.hydraulics, conversion),
   };
   return { ...draft, inputFormat, values };
 }

@@ -1,24 +1,51 @@
-import { DEFAULT_HYDRAULICS, DEFAULT_STORAGE_DAYS } from '@/constants/defaults';
-import { MONTHS } from '@/constants/months';
-import type { NumberFieldName } from '@/constants/numberFields';
-import type { Draft, DraftValues, NumberEntry } from '@/types/draft';
+import { AUTOMATIC_EQUIPMENT, DEFAULT_HYDRAULICS_CHOICES } from '@/constants/defaults';
+import { HYDRAULICS_FIELDS, WELL_SHEET_FIELDS } from '@/constants/numberFields';
+import { getDefaultStorageDays } from '@/domain/demand/cropDemand';
+import { buildDirectOutlet } from '@/domain/hydraulics/outlet';
+import { computePipeLengthM, computePumpingDepthM } from '@/domain/hydraulics/wellGeometry';
+import type { Draft, DraftValues, HydraulicsValues } from '@/types/draft';
 import type { Project, ProjectInput } from '@/types/project';
 import type { RegionSnapshot } from '@/types/region';
 import type { InputFormat } from '@/types/settings';
-import { createNumberEntry } from '@/utils/numberEntry';
+import { createAutomaticEntry, createNumberEntries } from '@/utils/numberEntry';
+import { buildCriticalMonthAnswer } from './criticalMonthQuestion';
+import { createDemandValues, createEmptyDemandValues } from './demandValues';
 
-/** Fields missing from `partialInput` take their default, or stay empty when they have none. */
+function createHydraulicsValues(input: Partial<ProjectInput>, format: InputFormat): HydraulicsValues {
+  const { sourceType, outletType, pipeMaterial, pipeSizeId, wellGeometry } = {
+    ...DEFAULT_HYDRAULICS_CHOICES,
+    ...input,
+  };
+  const { demands = [], drawdownM = 0 } = input;
+  const well = wellGeometry && { ...wellGeometry, sourceType, drawdownM };
+  const pumpingDepthM = well && drawdownM > 0 ? computePumpingDepthM(well) : null;
+  const defaults = {
+    storageDays: getDefaultStorageDays(demands),
+    outletHeadM: outletType === 'emitters' ? buildDirectOutlet(demands).outletHeadM : null,
+    drawdownM: well && drawdownM,
+    pipeLengthM: well && computePipeLengthM(well),
+  };
+
+  return {
+    sourceType,
+    outletType,
+    pipeMaterial,
+    pipeSizeId,
+    wellGeometry,
+    ...createNumberEntries(HYDRAULICS_FIELDS, { values: input, defaults }, format),
+    well: createNumberEntries(WELL_SHEET_FIELDS, { values: { ...wellGeometry, pumpingDepthM } }, format),
+    inactiveSource: { drawdownM: createAutomaticEntry(0, 'drawdownM', format) },
+  };
+}
+
+/** Fields missing from `input` take their default, or stay empty when they have none. */
 function createDraftValues(
-  partialInput: Partial<ProjectInput>,
-  region: RegionSnapshot | null,
+  { id, input, region }: { id: string; input: Partial<ProjectInput>; region: RegionSnapshot | null },
   format: InputFormat,
 ): DraftValues {
-  const input = { ...DEFAULT_HYDRAULICS, storageDays: DEFAULT_STORAGE_DAYS.direct, ...partialInput };
-
-  function createEntry(field: NumberFieldName & keyof ProjectInput): NumberEntry {
-    return createNumberEntry(input[field] ?? null, field, format);
-  }
-
+  const demands = input.demands?.map((demand) => createDemandValues(demand, format)) ?? [
+    createEmptyDemandValues(id, format),
+  ];
   return {
     site: {
       name: input.name ?? '',
@@ -27,37 +54,11 @@ function createDraftValues(
       designMonthMode: input.designMonthMode ?? 'lowest',
       designMonth: input.designMonth ?? null,
     },
-    demand: {
-      demandMethod: input.demandMethod ?? 'direct',
-      directVolumeM3: createEntry('directVolumeM3'),
-      livestockLines: (input.livestockLines ?? []).map((line) => ({
-        ...line,
-        headCount: createNumberEntry(line.headCount, 'headCount', format),
-        litresPerHead: createNumberEntry(line.litresPerHead, 'litresPerHead', format),
-      })),
-      cropType: input.cropType ?? null,
-      cropKc: createEntry('cropKc'),
-      cropAreaHa: createEntry('cropAreaHa'),
-      irrigationMethod: input.irrigationMethod ?? 'drip',
-      irrigationMonths: input.irrigationMonths?.length ? input.irrigationMonths : [...MONTHS],
-    },
-    hydraulics: {
-      sourceType: input.sourceType,
-      staticHeadM: createEntry('staticHeadM'),
-      pipeLengthM: createEntry('pipeLengthM'),
-      pipeMaterial: input.pipeMaterial,
-      pipeDiameterMm: createEntry('pipeDiameterMm'),
-      pipeSizeId: input.pipeSizeId,
-      minorLossPct: createEntry('minorLossPct'),
-      efficiency: createEntry('efficiency'),
-      derate: createEntry('derate'),
-      drawdownM: createEntry('drawdownM'),
-      wellYieldM3h: createEntry('wellYieldM3h'),
-      outletHeadM: createEntry('outletHeadM'),
-      panelWp: createEntry('panelWp'),
-      storageDays: createEntry('storageDays'),
-    },
-    hasAnsweredCriticalMonth: false,
+    demands,
+    openDemandIndex: demands.length - 1,
+    criticalMonthAnswer: null,
+    hydraulics: createHydraulicsValues(input, format),
+    equipment: input.equipment ?? AUTOMATIC_EQUIPMENT,
   };
 }
 
@@ -66,14 +67,15 @@ export function createNewDraft(
   initialInput: Partial<ProjectInput>,
   inputFormat: InputFormat,
 ): Draft {
-  return {
-    projectId,
-    createdAt: null,
-    inputFormat,
-    values: createDraftValues(initialInput, null, inputFormat),
-  };
+  const values = createDraftValues({ id: projectId, input: initialInput, region: null }, inputFormat);
+  return { projectId, createdAt: null, inputFormat, step: 'site', values };
 }
 
-export function createEditDraft({ id, createdAt, input, region }: Project, inputFormat: InputFormat): Draft {
-  return { projectId: id, createdAt, inputFormat, values: createDraftValues(input, region, inputFormat) };
+export function createEditDraft(project: Project, inputFormat: InputFormat): Draft {
+  const { id, createdAt, input, region } = project;
+  // A project is saved in `lowest` mode only after its critical month was declined.
+  const criticalMonthAnswer =
+    input.designMonthMode === 'lowest' ? buildCriticalMonthAnswer(input.demands, region) : null;
+  const values = { ...createDraftValues(project, inputFormat), criticalMonthAnswer };
+  return { projectId: id, createdAt, inputFormat, step: 'site', values };
 }

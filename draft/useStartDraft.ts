@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { useLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { DEFAULT_HYDRAULICS } from '@/constants/defaults';
 import { useDraftStore } from '@/contexts/DraftContext';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Draft } from '@/types/draft';
@@ -44,7 +43,7 @@ export function useStartDraft(): DraftStarter {
     const initialInput = {
       countryCode:
         latestProject?.countryCode ?? COUNTRY_CODES.find((code) => code === deviceLocale.regionCode),
-      panelWp: latestProject?.panelWp ?? DEFAULT_HYDRAULICS.panelWp,
+      panelWp: latestProject?.panelWp,
     };
     requestDraft(createNewDraft(randomUUID(), initialInput, inputFormat));
   }

@@ -7,11 +7,14 @@ type Annotation = { value: string; caption: string };
 
 export type Schematic = {
   layout: 'borehole' | 'surfacePump' | 'submergedInPond';
+  outlet: 'raisedTank' | 'groundTank' | 'field';
   /** At the foot of the static head's dimension line. */
   measurement?: Annotation;
   panels?: Annotation;
   pump?: Annotation;
-  tankLabel?: string;
+  /** The labels of a borehole's levels. `pumping` is null without drawdown. */
+  depths?: { water: string; pumping: string | null; pump: string };
+  tankLabel?: string | null;
   /** The part that `measurement` describes, drawn in the accent colour while its field has focus. */
   highlight?: 'staticHead' | 'pipe';
 };
@@ -48,29 +51,39 @@ const POND = {
   waterLevel: { x: 138, y: 132 },
 };
 
-/** The paths and positions that depend on where the water and the pump are. */
+/** The paths and positions that depend on the source and the pump. Each `pipe` ends at the foot of the riser. */
 const LAYOUTS = {
   borehole: {
     cavity: 'M153 114V206H179V114',
     water: 'M154 164h24v41h-24z',
     waterLevel: { x: 183, y: 164 },
     cable: 'M72 108H158V174',
-    pipe: 'M166 176V26H246V38',
+    pipe: 'M166 176',
     pump: 'x="160" y="173" width="12" height="27"',
   },
   surfacePump: {
     ...POND,
     cable: 'M112 86H156V101',
-    pipe: 'M100 152V110H152M166 102V26H246V38',
+    pipe: 'M100 152V110H152M166 102',
     pump: 'x="150" y="101" width="34" height="16"',
   },
   submergedInPond: {
     ...POND,
     cable: 'M72 108H88V146',
-    pipe: 'M90 152H100V110H166V26H246V38',
+    pipe: 'M90 152H100V110H166',
     pump: 'x="64" y="146" width="28" height="12"',
   },
 };
+
+/** The height of the pipe's horizontal run, and the path from the riser's top to the pipe's end. */
+const OUTLETS = {
+  raisedTank: { pipeY: 26, pipeEnd: 'H246V38', labelY: 77 },
+  groundTank: { pipeY: 52, pipeEnd: 'H246V64', labelY: 107 },
+  field: { pipeY: 88, pipeEnd: 'H292', labelY: 0 },
+};
+
+/** The level at rest, when the drawing also shows the pumping level. */
+const STATIC_LEVEL_Y = 144;
 
 function drawSun(): string {
   const rays = Array.from(
@@ -81,11 +94,12 @@ function drawSun(): string {
     <g stroke="${colors.accent}" stroke-width="2.5" stroke-linecap="round">${rays.join('')}</g>`;
 }
 
-function drawGround({ layout }: Schematic, palette: Palette): string {
+function drawGround({ layout, depths }: Schematic, palette: Palette): string {
+  const drawdown = `<path d="M154 ${STATIC_LEVEL_Y}h24V164h-24z" fill="${colors.water}" opacity="0.35"/>`;
   return `<path d="M0 118H326V206a10 10 0 0 1-10 10H10a10 10 0 0 1-10-10z" fill="${palette.ground}"/>
     <path d="${LAYOUTS[layout].cavity}" fill="${palette.cavity}" stroke="${palette.line}" stroke-width="1.5"/>
     <path d="${layout === 'borehole' ? 'M0 118H153M179 118H326' : 'M0 118H326'}" stroke="${palette.line}" stroke-width="1.5"/>
-    <path d="${LAYOUTS[layout].water}" fill="${colors.water}"/>`;
+    <path d="${LAYOUTS[layout].water}" fill="${colors.water}"/>${depths?.pumping ? drawdown : ''}`;
 }
 
 function drawArray({ layout }: Schematic, palette: Palette): string {
@@ -95,29 +109,51 @@ function drawArray({ layout }: Schematic, palette: Palette): string {
     <path d="M65.5 60l-22 38M85 60l-22 38M104.5 60l-22 38M35 79H113" stroke="${colors.background}" stroke-width="1.5"/>`;
 }
 
-function drawPumpAndPipe({ layout, highlight }: Schematic, palette: Palette): string {
+function drawPumpAndPipe({ layout, outlet, highlight }: Schematic, palette: Palette): string {
   const pipeColor = highlight === 'pipe' ? colors.accent : colors.waterMedium;
-  return `<path d="${LAYOUTS[layout].pipe}" fill="none" stroke="${pipeColor}" stroke-width="4" stroke-linejoin="round" stroke-linecap="round"/>
+  const { pipeY, pipeEnd } = OUTLETS[outlet];
+  return `<path d="${LAYOUTS[layout].pipe}V${pipeY}${pipeEnd}" fill="none" stroke="${pipeColor}" stroke-width="4" stroke-linejoin="round" stroke-linecap="round"/>
     <rect ${LAYOUTS[layout].pump} rx="4" fill="${colors.card}" stroke="${palette.strongLine}"/>`;
 }
 
-function drawTank(palette: Palette): string {
+function drawRaisedTank(palette: Palette): string {
   return `<path d="M222 88V118M270 88V118M222 90L270 116M270 90L222 116" stroke="${palette.line}" stroke-width="1.5"/>
     <path d="M215 56q8-5 15.5 0t15.5 0 15.5 0 15.5 0V81a6 6 0 0 1-6 6H221a6 6 0 0 1-6-6z" fill="${colors.water}"/>
     <rect x="214" y="40" width="64" height="48" rx="7" fill="none" stroke="${palette.strongLine}" stroke-width="2"/>`;
 }
 
-function drawDimensionLine({ layout, highlight }: Schematic, palette: Palette): string {
-  const { x, y } = LAYOUTS[layout].waterLevel;
-  const arrowColor = highlight === 'staticHead' ? colors.accent : palette.line;
-  return `<path d="M254 26H306M${x} ${y}H306" stroke="${palette.line}" stroke-dasharray="2 4"/>
-    <path d="M306 28V${y - 2}M302 34l4-6 4 6M302 ${y - 8}l4 6 4-6" fill="none" stroke="${arrowColor}" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/>`;
+function drawGroundTank(palette: Palette): string {
+  return `<path d="M204 84q10.5-5 21 0t21 0 21 0 21 0V117H204z" fill="${colors.water}"/>
+    <path d="M203 118V73a7 7 0 0 1 7-7H282a7 7 0 0 1 7 7V118z" fill="none" stroke="${palette.strongLine}" stroke-width="2" stroke-linejoin="round"/>`;
 }
 
-function drawLabels(
-  { measurement, panels, pump, tankLabel, highlight }: Schematic,
-  medium: SvgMedium,
-): string {
+function drawField(palette: Palette): string {
+  const plants = [222, 250, 278].map(
+    (x) => `<path d="M${x} 90V72q0-9 10-10 0 10-10 10m0 5q-9 0-9-9 9 0 9 9"/>`,
+  );
+  return `<path d="M186 119 206 93H326V119z" fill="${palette.ground}"/>
+    <path d="M186 118 206 93H326" fill="none" stroke="${palette.line}" stroke-width="1.5"/>
+    <g fill="${colors.plant}" stroke="${colors.plant}" stroke-width="2" stroke-linejoin="round">${plants.join('')}</g>
+    <path d="M222 99v3m28-3v3m28-3v3" stroke="${colors.waterMedium}" stroke-width="4" stroke-linecap="round"/>`;
+}
+
+const DRAW_OUTLET = { raisedTank: drawRaisedTank, groundTank: drawGroundTank, field: drawField };
+
+function getStaticLevel({ layout, depths }: Schematic): { x: number; y: number } {
+  const { x, y } = LAYOUTS[layout].waterLevel;
+  return { x, y: depths?.pumping ? STATIC_LEVEL_Y : y };
+}
+
+function drawDimensionLine(schematic: Schematic, palette: Palette): string {
+  const { x, y } = getStaticLevel(schematic);
+  const { pipeY } = OUTLETS[schematic.outlet];
+  const arrowColor = schematic.highlight === 'staticHead' ? colors.accent : palette.line;
+  return `<path d="M254 ${pipeY}H306M${x} ${y}H306" stroke="${palette.line}" stroke-dasharray="2 4"/>
+    <path d="M306 ${pipeY + 2}V${y - 2}M302 ${pipeY + 8}l4-6 4 6M302 ${y - 8}l4 6 4-6" fill="none" stroke="${arrowColor}" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/>`;
+}
+
+function drawLabels(schematic: Schematic, medium: SvgMedium): string {
+  const { outlet, measurement, panels, pump, depths, tankLabel, highlight } = schematic;
   const palette = PALETTES[medium];
 
   function drawAnnotation(
@@ -140,11 +176,25 @@ function drawLabels(
   if (measurement) {
     labels.push(drawAnnotation(measurement, { x: 314, y: 188, anchor: 'end' }, highlight && colors.accent));
   }
+  if (depths) {
+    const style = { fontSize: 12, color: palette.caption, x: 186, anchor: 'start' } as const;
+    labels.push(buildSvgText({ ...style, text: depths.water, y: getStaticLevel(schematic).y - 5 }, medium));
+    if (depths.pumping) labels.push(buildSvgText({ ...style, text: depths.pumping, y: 167 }, medium));
+    labels.push(buildSvgText({ ...style, text: depths.pump, x: 143, y: 167, anchor: 'end' }, medium));
+  }
   if (tankLabel) {
     const fontSize = fitFontSize({ characterCount: tankLabel.length, width: 58, maxFontSize: 13 });
     labels.push(
       buildSvgText(
-        { text: tankLabel, x: 246, y: 77, anchor: 'middle', fontSize, color: colors.text, isBold: true },
+        {
+          text: tankLabel,
+          x: 246,
+          y: OUTLETS[outlet].labelY,
+          anchor: 'middle',
+          fontSize,
+          color: colors.text,
+          isBold: true,
+        },
         medium,
       ),
     );
@@ -158,8 +208,8 @@ export function buildSchematicSvg(schematic: Schematic, medium: SvgMedium): stri
     drawSun(),
     drawGround(schematic, palette),
     drawArray(schematic, palette),
+    DRAW_OUTLET[schematic.outlet](palette),
     drawPumpAndPipe(schematic, palette),
-    drawTank(palette),
     schematic.measurement && schematic.highlight !== 'pipe' ? drawDimensionLine(schematic, palette) : '',
     drawLabels(schematic, medium),
   ]);

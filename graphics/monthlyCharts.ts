@@ -1,7 +1,7 @@
 import { MONTHS } from '@/constants/months';
 import { colors } from '@/constants/theme';
 import { UNITS, type QuantityKind } from '@/constants/units';
-import { listDeficitMonths } from '@/domain/plan/coverage';
+import { listDeficitMonths } from '@/domain/plan/supplyStatus';
 import { findLowestSunMonth } from '@/domain/demand/designMonth';
 import type { Localizer } from '@/i18n/localizer';
 import type { Region } from '@/types/region';

@@ -26,18 +26,15 @@ export function useProject(id: string): UseQueryResult<Project | null> {
   return useQuery({ queryKey: buildProjectKey(id), queryFn: () => projectStore.getProject(id) });
 }
 
-export function useSaveProject(onSaved: (project: Project) => void): UseMutationResult<void, Error, Project> {
+/** Returns a function that saves a project and updates the queries that show it. */
+export function useProjectWriter(): (project: Project) => Promise<void> {
   const { projectStore } = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationKey: ['saveProject'],
-    mutationFn: (project) => projectStore.saveProject(project),
-    onSuccess: (_, project) => {
-      queryClient.setQueryData(buildProjectKey(project.id), project);
-      void queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
-      onSaved(project);
-    },
-  });
+  return async (project) => {
+    await projectStore.saveProject(project);
+    queryClient.setQueryData(buildProjectKey(project.id), project);
+    void queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
+  };
 }
 
 export function useDeleteProject(): UseMutationResult<void, Error, string> {

@@ -1,27 +1,34 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useDraftStore } from '@/contexts/DraftContext';
-import type { Project, ProjectInput } from '@/types/project';
+import { useNotice } from '@/contexts/NoticeContext';
 import { reviseDraft } from '@/draft/reviseDraft';
+import type { Project, ProjectInput } from '@/types/project';
 import { sizeProject } from '@/utils/projects';
-import { useSaveProject } from './projectQueries';
+import { useProjectWriter } from './projectQueries';
 
-/** Changes some inputs of a saved project outside the three steps, then recalculates and saves it. */
+/**
+ * Changes some inputs of a saved project outside the three steps, then sizes and saves it.
+ * The text that `describeRevision` returns is shown as a notice on the project's Results.
+ */
 export function useProjectRevision(
   project: Project,
-  onSaved: (revisedProject: Project) => void,
+  describeRevision?: (revisedProject: Project) => string,
 ): UseMutationResult<void, Error, Partial<ProjectInput>> {
   const draftStore = useDraftStore();
-  const saveMutation = useSaveProject(onSaved);
+  const writeProject = useProjectWriter();
+  const { showNotice } = useNotice();
 
   return useMutation({
+    mutationKey: ['reviseProject'],
     mutationFn: async (changes) => {
       const revisedProject = sizeProject({ ...project, input: { ...project.input, ...changes } });
-      await saveMutation.mutateAsync(revisedProject);
+      await writeProject(revisedProject);
+      if (describeRevision) showNotice(describeRevision(revisedProject), `/projects/${project.id}`);
 
       // Otherwise, finishing an older edit of this project would undo the revision.
       const { draft, hasChanges, updateDraft } = draftStore.getState();
       if (hasChanges && draft?.projectId === project.id) {
-        updateDraft(reviseDraft(draft, revisedProject, Object.keys(changes)));
+        updateDraft(reviseDraft(draft, { before: project, after: revisedProject }));
       }
     },
   });

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { ptBR } from 'date-fns/locale/pt-BR';
-import { UNITS, type QuantityKind } from '@/constants/units';
+import { UNITS, type QuantityKind, type Unit } from '@/constants/units';
 import type { InputFormat, Language, UnitSystem } from '@/types/settings';
 import {
   countDecimals,
@@ -17,6 +17,8 @@ import { createTranslate, type Translate } from './translate';
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, es, pt: ptBR };
 const MAX_DECIMALS = 4;
+const MAX_EXTRA_DECIMALS = 6;
+const UNSPACED_SYMBOLS: Unit['symbol'][] = [null, 'percent', 'degrees'];
 
 export type LocalizerOptions = Separators & { language: Language; unitSystem: UnitSystem };
 
@@ -26,14 +28,19 @@ export type Localizer = {
   inputFormat: InputFormat;
   t: Translate;
   formatDecimal: (value: number, decimals: number) => string;
-  /** The number alone, in the shown unit. */
+  /** The number alone, in the display unit. */
   formatMagnitude: (value: number, kind: QuantityKind) => string;
-  /** The shown unit alone; empty for a quantity without one. */
+  /** The display unit alone; empty for a quantity without one. */
   formatUnit: (kind: QuantityKind) => string;
-  appendUnit: (magnitude: string, kind: QuantityKind) => string;
+  /** The number alone, in any `unit`. */
+  formatInUnit: (value: number, unit: Unit) => string;
+  formatUnitSymbol: (unit: Unit) => string;
+  appendUnit: (magnitude: string, unit: Unit) => string;
   formatQuantity: (value: number, kind: QuantityKind) => string;
   /** Keeps the precision of a form field, for a value that the user entered. */
   formatEnteredQuantity: (value: number, kind: QuantityKind) => string;
+  /** Adds decimals until the two texts differ, for a sentence that says that one value exceeds the other. */
+  formatComparedQuantities: (values: [number, number], kind: QuantityKind) => string[];
   /** As written inside a sentence: lower case in Spanish and Portuguese. */
   formatMonth: (month: number) => string;
   formatMonthLabel: (month: number, width?: 'wide' | 'abbreviated' | 'narrow') => string;
@@ -42,32 +49,48 @@ export type Localizer = {
 };
 
 export function createLocalizer({ language, unitSystem, ...separators }: LocalizerOptions): Localizer {
-  const t = createTranslate(language);
+  const t = createTranslate(language, (count) => formatMagnitude(count, 'count'));
   const locale = DATE_LOCALES[language];
 
-  function formatMagnitude(value: number, kind: QuantityKind): string {
-    const { factor, decimals, minSignificantDigits, trimsZeros, roundsUp } = UNITS[kind][unitSystem];
-    const shownValue = value * factor;
-    const significantDecimals = minSignificantDigits ? countDecimals(shownValue, minSignificantDigits) : 0;
-    const shownDecimals = Math.min(Math.max(decimals, significantDecimals), MAX_DECIMALS);
-    return formatNumber(shownValue, { ...separators, decimals: shownDecimals, trimsZeros, roundsUp });
+  function formatInUnit(value: number, unit: Unit): string {
+    const { factor, decimals, minSignificantDigits, trimsZeros, roundsUp } = unit;
+    const displayValue = value * factor;
+    const significantDecimals = minSignificantDigits ? countDecimals(displayValue, minSignificantDigits) : 0;
+    const displayDecimals = Math.max(decimals, Math.min(significantDecimals, MAX_DECIMALS));
+    return formatNumber(displayValue, { ...separators, decimals: displayDecimals, trimsZeros, roundsUp });
   }
 
-  function formatUnit(kind: QuantityKind): string {
-    const { symbol } = UNITS[kind][unitSystem];
+  function formatMagnitude(value: number, kind: QuantityKind): string {
+    return formatInUnit(value, UNITS[kind][unitSystem]);
+  }
+
+  function formatUnitSymbol({ symbol }: Unit): string {
     return symbol === null ? '' : t(`units.${symbol}`);
   }
 
-  function appendUnit(magnitude: string, kind: QuantityKind): string {
-    const { symbol } = UNITS[kind][unitSystem];
-    const separator = symbol === null || symbol === 'percent' ? '' : NO_BREAK_SPACE;
-    return magnitude + separator + formatUnit(kind);
+  function appendUnit(magnitude: string, unit: Unit): string {
+    return (
+      magnitude + (UNSPACED_SYMBOLS.includes(unit.symbol) ? '' : NO_BREAK_SPACE) + formatUnitSymbol(unit)
+    );
   }
 
   function formatEnteredQuantity(value: number, kind: QuantityKind): string {
-    const shownValue = value * UNITS[kind][unitSystem].factor;
-    const decimals = countInputDecimals(shownValue);
-    return appendUnit(formatNumber(shownValue, { ...separators, decimals, trimsZeros: true }), kind);
+    const unit = UNITS[kind][unitSystem];
+    const decimals = countInputDecimals(value * unit.factor);
+    return appendUnit(formatInUnit(value, { ...unit, decimals, trimsZeros: true }), unit);
+  }
+
+  function formatComparedQuantities(
+    values: [number, number],
+    kind: QuantityKind,
+    extraDecimals = 0,
+  ): string[] {
+    const unit = UNITS[kind][unitSystem];
+    const texts = values.map((value) =>
+      appendUnit(formatInUnit(value, { ...unit, decimals: unit.decimals + extraDecimals }), unit),
+    );
+    const needsMoreDecimals = texts[0] === texts[1] && extraDecimals < MAX_EXTRA_DECIMALS;
+    return needsMoreDecimals ? formatComparedQuantities(values, kind, extraDecimals + 1) : texts;
   }
 
   function formatList(items: string[]): string {
@@ -81,10 +104,13 @@ export function createLocalizer({ language, unitSystem, ...separators }: Localiz
     t,
     formatDecimal: (value, decimals) => formatNumber(value, { ...separators, decimals }),
     formatMagnitude,
-    formatUnit,
+    formatUnit: (kind) => formatUnitSymbol(UNITS[kind][unitSystem]),
+    formatInUnit,
+    formatUnitSymbol,
     appendUnit,
-    formatQuantity: (value, kind) => appendUnit(formatMagnitude(value, kind), kind),
+    formatQuantity: (value, kind) => appendUnit(formatMagnitude(value, kind), UNITS[kind][unitSystem]),
     formatEnteredQuantity,
+    formatComparedQuantities,
     formatMonth: (month) => locale.localize.month((month - 1) as Month),
     formatMonthLabel: (month, width) =>
       capitalizeFirstLetter(locale.localize.month((month - 1) as Month, { width })),

@@ -1,8 +1,6 @@
-import { IRRIGATION_EFFICIENCY } from '@/constants/irrigation';
 import type { QuantityKind } from '@/constants/units';
 import type { DesignDemand } from '@/domain/demand/designDemand';
 import type { Localizer } from '@/i18n/localizer';
-import type { DemandInput } from '@/types/project';
 import type { SizingResult } from '@/types/sizingResult';
 import type { Detail } from './detail';
 
@@ -21,7 +19,7 @@ export function listKeyFigures(result: SizingResult): KeyFigure[] {
   ];
 }
 
-function describeEt0({ et0MmDay }: DesignDemand, { t, formatQuantity }: Localizer): Detail {
+export function describeEt0(et0MmDay: number | null, { t, formatQuantity }: Localizer): Detail {
   return {
     label: t('figures.et0'),
     value: et0MmDay === null ? t('common.noData') : formatQuantity(et0MmDay, 'evapotranspiration'),
@@ -32,25 +30,6 @@ export function describeClimate(demand: DesignDemand, localizer: Localizer): Det
   const { t, formatQuantity } = localizer;
   return [
     { label: t('figures.psh'), value: formatQuantity(demand.psh, 'sunHours') },
-    describeEt0(demand, localizer),
-  ];
-}
-
-/** The steps from ET0 to the pumped volume. Empty unless the demand is a crop's. */
-export function describeCropWaterUse(
-  { cropKc, irrigationMethod }: DemandInput,
-  demand: DesignDemand,
-  localizer: Localizer,
-): Detail[] {
-  const { t, formatQuantity, formatEnteredQuantity } = localizer;
-  if (cropKc === null || irrigationMethod === null || demand.etcMmDay === null) return [];
-  return [
-    describeEt0(demand, localizer),
-    { label: t('fields.cropKc.label'), value: `× ${formatEnteredQuantity(cropKc, 'ratio')}` },
-    { label: t('figures.etc'), value: formatQuantity(demand.etcMmDay, 'evapotranspiration') },
-    {
-      label: t(`irrigationMethods.${irrigationMethod}.efficiency`),
-      value: formatQuantity(IRRIGATION_EFFICIENCY[irrigationMethod], 'fraction'),
-    },
+    describeEt0(demand.et0MmDay, localizer),
   ];
 }

@@ -1,66 +1,94 @@
-import { INPUT_RANGES, type Range } from '@/constants/limits';
 import { NUMBER_FIELDS, type NumberFieldName } from '@/constants/numberFields';
-import { UNITS } from '@/constants/units';
-import type { DesignDemand } from '@/domain/demand/designDemand';
-import { isWithinRange } from '@/domain/math/ranges';
+import { UNITS, type Unit } from '@/constants/units';
 import { removeFloatingPointError } from '@/domain/math/rounding';
 import type { Localizer } from '@/i18n/localizer';
-import { formatNumber } from '@/utils/formatNumber';
-import { parseQuantity } from '@/utils/quantities';
+import type { NumberEntry, Range } from '@/types/numberField';
+import { countDecimals, formatNumber } from '@/utils/formatNumber';
+import { getEntryUnit, validateNumberEntry } from '@/utils/numberEntry';
+import { listInputUnits } from '@/utils/quantities';
 
-/** States the range as the user would type it, rounded inward so that both stated limits are accepted. */
-function describeRange(field: NumberFieldName, { t, inputFormat, appendUnit }: Localizer): string {
-  const { kind } = NUMBER_FIELDS[field];
-  const range: Range = NUMBER_FIELDS[field].range;
-  const { factor, decimals } = UNITS[kind][inputFormat.unitSystem];
+/** A one-tap fix for an entry's error. */
+export type Correction = { label: string; changes: Partial<NumberEntry> };
 
+/** States `range` as it would be typed in `unit`, rounded inward so that both stated limits are accepted. */
+export function describeRange(range: Range, unit: Unit, { t, inputFormat, appendUnit }: Localizer): string {
   function formatLimit(limit: number, roundInward: (value: number) => number): string {
+    const displayLimit = limit * unit.factor;
+    const decimals = Math.max(unit.decimals, countDecimals(displayLimit, 1));
     const scale = 10 ** decimals;
-    const shownLimit = roundInward(removeFloatingPointError(limit * factor * scale)) / scale;
-    return formatNumber(shownLimit, {
+    return formatNumber(roundInward(removeFloatingPointError(displayLimit * scale)) / scale, {
       ...inputFormat,
       groupSeparator: '',
       decimals,
-      trimsZeros: kind !== 'ratio',
+      trimsZeros: unit !== UNITS.ratio.metric,
     });
   }
 
   const limits = {
     min: formatLimit(range.min, Math.ceil),
-    max: appendUnit(formatLimit(range.max, Math.floor), kind),
+    max: appendUnit(formatLimit(range.max, Math.floor), unit),
   };
-  if (kind === 'count') return t('validation.integerRange', limits);
+  if (unit.isInteger) return t('validation.integerRange', limits);
   return t(range.isMinExclusive ? 'validation.exclusiveRange' : 'validation.range', limits);
 }
 
-function describeAmbiguity(text: string, { t, inputFormat }: Localizer): string {
+/** The two unambiguous spellings of text such as "1,500". */
+function listReadings(text: string, { inputFormat }: Localizer): [integer: string, decimal: string] {
   const [integerDigits, fractionDigits] = text.trim().split(/[.,]/);
   const decimalFormat = { ...inputFormat, groupSeparator: '', decimals: 3, trimsZeros: true };
-  return t('validation.ambiguous', {
-    integer: Number(integerDigits + fractionDigits),
-    decimal: formatNumber(Number(`${integerDigits}.${fractionDigits}`), decimalFormat),
-  });
+  return [
+    String(Number(integerDigits + fractionDigits)),
+    formatNumber(Number(`${integerDigits}.${fractionDigits}`), decimalFormat),
+  ];
 }
 
-/** The message for `text` that failed the validation of `field`. */
-export function describeNumberError(text: string, field: NumberFieldName, localizer: Localizer): string {
-  const result = parseQuantity(text, NUMBER_FIELDS[field].kind, localizer.inputFormat);
-  const error = 'error' in result ? result.error : null;
-  if (error === 'ambiguous') return describeAmbiguity(text, localizer);
-
-  const rangeMessage = describeRange(field, localizer);
-  const isNotNumeric = error === 'invalid' && /[^\d\s.,-]/.test(text);
-  return isNotNumeric ? `${localizer.t('validation.numberOnly')} ${rangeMessage}` : rangeMessage;
-}
-
-/** The message for a livestock or crop total outside the range of a daily volume, or null within it. */
-export function describeVolumeError(
-  { dailyVolumeM3, usedMonth }: DesignDemand,
-  { t, formatMonth, formatQuantity }: Localizer,
+/** The message for an `entry` that `field` rejects, or null for one that it accepts. */
+export function describeNumberError(
+  entry: NumberEntry,
+  field: NumberFieldName,
+  localizer: Localizer,
 ): string | null {
-  const range = INPUT_RANGES.dailyVolumeM3;
-  if (isWithinRange(dailyVolumeM3, range)) return null;
-  return dailyVolumeM3 > range.max
-    ? t('validation.totalTooLarge', { max: formatQuantity(range.max, 'volume') })
-    : t('validation.totalZero', { month: formatMonth(usedMonth) });
+  const { t, inputFormat } = localizer;
+  const { range, isOptional } = NUMBER_FIELDS[field];
+  const result = validateNumberEntry(entry, field, inputFormat);
+  if ('value' in result || (result.error === 'empty' && isOptional)) return null;
+
+  const unit = getEntryUnit(entry, field, inputFormat);
+  if (!unit) return t('validation.unitRequired');
+  if (result.error === 'ambiguous') {
+    const [integer, decimal] = listReadings(entry.text, localizer);
+    return t('validation.ambiguous', { integer, decimal });
+  }
+
+  const sentences = [describeRange(range, unit, localizer)];
+  if (result.error === 'invalid' && /[^\d\s.,-]/.test(entry.text))
+    sentences.unshift(t('validation.numberOnly'));
+  if (field === 'pipeDiameterMm') sentences.push(t('validation.standardSize'));
+  return sentences.join(' ');
+}
+
+export function listCorrections(
+  entry: NumberEntry,
+  field: NumberFieldName,
+  localizer: Localizer,
+): Correction[] {
+  const { inputFormat, appendUnit, formatUnitSymbol } = localizer;
+  const result = validateNumberEntry(entry, field, inputFormat);
+  const unit = getEntryUnit(entry, field, inputFormat);
+  if ('value' in result) return [];
+
+  if (result.error === 'unitRequired') {
+    const units = listInputUnits(NUMBER_FIELDS[field].kind, inputFormat.unitSystem);
+    return units.map((option) => ({
+      label: formatUnitSymbol(option),
+      changes: { unitSymbol: option.symbol },
+    }));
+  }
+  if (result.error === 'ambiguous' && unit) {
+    return listReadings(entry.text, localizer).map((text) => ({
+      label: appendUnit(text, unit),
+      changes: { text },
+    }));
+  }
+  return [];
 }

@@ -1,4 +1,6 @@
-import { findPipeSize } from '@/domain/hydraulics/pipeCatalog';
+import { findSuitableMaterial } from '@/domain/hydraulics/pipeAdvice';
+import { findPipeSize, type PipeSelection } from '@/domain/hydraulics/pipeCatalog';
+import type { PipeDuty } from '@/domain/hydraulics/pipeHydraulics';
 import type { Localizer } from '@/i18n/localizer';
 import type { PipeSeries, PipeSize } from '@/types/pipe';
 import type { HydraulicsInput } from '@/types/project';
@@ -30,19 +32,21 @@ export function formatInnerDiameter(diameterMm: number, { t, formatQuantity }: L
   return t('pipes.inside', { diameter: formatQuantity(diameterMm, 'diameter') });
 }
 
-/** The chosen size's trade name, or else the typed bore. */
-export function formatChosenPipe(
-  pipe: Pick<HydraulicsInput, 'pipeSizeId' | 'pipeDiameterMm'>,
-  localizer: Localizer,
-): string {
-  const size = findPipeSize(pipe.pipeSizeId);
-  return size ? formatPipeSize(size, localizer) : formatInnerDiameter(pipe.pipeDiameterMm, localizer);
+/** The series, size and rating. */
+export function formatStandardPipe(size: PipeSize, localizer: Localizer): string {
+  return `${localizer.t(`pipeSeries.${size.seriesId}`)}, ${formatRatedPipeSize(size, localizer)}`;
 }
 
-/** What to ask a seller for: the chosen size with its series and rating, or else the material and the typed bore. */
+/** The selected standard pipe, or else the material and the typed bore. */
 export function formatPipeSpecification(input: HydraulicsInput, localizer: Localizer): string {
   const size = findPipeSize(input.pipeSizeId);
-  return size
-    ? `${localizer.t(`pipeSeries.${size.seriesId}`)}, ${formatRatedPipeSize(size, localizer)}`
-    : `${localizer.t(`pipeMaterials.${input.pipeMaterial}`)}, ${formatInnerDiameter(input.pipeDiameterMm, localizer)}`;
+  if (size) return formatStandardPipe(size, localizer);
+  return `${localizer.t(`pipeMaterials.${input.pipeMaterial}`)}, ${formatInnerDiameter(input.pipeDiameterMm, localizer)}`;
+}
+
+/** For a `duty` whose material has no recommended size. Names a material that has one. */
+export function describeMissingRecommendation(duty: PipeDuty & PipeSelection, { t }: Localizer): string {
+  const material = findSuitableMaterial(duty);
+  if (material === null) return t('pipes.noRecommendation');
+  return `${t('pipes.noRecommendation')} ${t('pipes.otherMaterial', { material: t(`pipeMaterials.${material}`) })}`;
 }

@@ -10,7 +10,10 @@ export function buildReportCss(paperSize: PaperSize): string {
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 12px/1.3 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; color: ${colors.cardText}; overflow-wrap: break-word; -webkit-text-size-adjust: 100%; }
 svg { display: block; width: 100%; }
-section, header, footer, tr, .alert, .columns { break-inside: avoid; }
+section, header, footer, tr, .alert, .columns, .demand, .unbroken { break-inside: avoid; }
+.breakable { break-inside: auto; }
+h2 { break-after: avoid; }
+h3 { display: flex; justify-content: space-between; gap: 12px; padding-top: 3px; font-size: 1em; }
 section { margin-top: 16px; }
 h1 { font-size: 21px; line-height: 1.2; }
 h2 { font-size: 1.1em; padding-bottom: 3px; margin-bottom: 3px; border-bottom: 2px solid ${colors.accent}; }
@@ -35,6 +38,7 @@ footer { margin-top: 18px; font-size: 10px; color: ${colors.cardTextSecondary}; 
 .alert { margin-top: 5px; padding: 5px 10px; border-left: 4px solid; border-radius: 4px; font-size: 0.95em; }
 .error { background: ${badgeColors.error.background}; color: ${badgeColors.error.text}; }
 .warning { background: ${badgeColors.warning.background}; color: ${badgeColors.warning.text}; }
+.success { background: ${badgeColors.success.background}; color: ${badgeColors.success.text}; }
 .info { background: ${colors.cardField}; color: ${alertColors.info.background}; }
 .request { margin-top: 8px; }
 .schematic { max-width: 316px; margin: 4px auto 0; }
@@ -59,5 +63,9 @@ sup { line-height: 0; }
 .compact th, .compact td { padding-top: 1.5px; padding-bottom: 1.5px; }
 .compact .design-point th, .compact .design-point td { padding: 5px 0; }
 .compact .schematic { max-width: 256px; }
+.dense { font-size: 9.5px; }
+.dense .alert { margin-top: 3px; padding-top: 3px; padding-bottom: 3px; }
+.dense .design-point th, .dense .design-point td { padding: 2px 0; }
+.dense .schematic { max-width: 200px; }
 `;
 }

@@ -1,74 +1,42 @@
 import { DATA_SOURCES } from '@/constants/dataSources';
 import { MONTHS } from '@/constants/months';
-import { NUMBER_FIELDS, type NumberFieldName } from '@/constants/numberFields';
+import { HYDRAULICS_FIELDS } from '@/constants/numberFields';
 import { ROUGHNESS_COEFFICIENT } from '@/constants/pipes';
 import type { QuantityKind } from '@/constants/units';
-import { computeLivestockVolumeM3 } from '@/domain/demand/designDemand';
+import { findHeatPeak } from '@/domain/demand/heatAllowance';
 import { findPipeSize } from '@/domain/hydraulics/pipeCatalog';
+import { computeSum } from '@/domain/math/statistics';
+import { getInstallationPlan } from '@/domain/plan/supplyStatus';
 import type { Localizer } from '@/i18n/localizer';
-import type { Project, ProjectInput } from '@/types/project';
-import { describeCropWaterUse } from '@/presenters/designPoint';
 import { joinPhrases, type Detail } from '@/presenters/detail';
+import { describeField } from '@/presenters/fieldText';
 import { formatRatedPipeSize } from '@/presenters/pipe';
+import type { Project, ProjectInput } from '@/types/project';
+import { mapFields } from '@/utils/numberEntry';
+import { buildDemandSection, describeDemandInputs } from './buildDemandSection';
 import { buildFormulaSection } from './buildFormulaSection';
 import { buildSection, buildSplitDetailTable } from './layout';
 import { markup, type Markup } from './markup';
 
-/** With more livestock lines, the page is set tighter so that it still fits on Letter paper. */
-const MAX_REGULAR_LINE_COUNT = 6;
+/** With more rows in the demand section, the page is set tighter so that it still fits on Letter paper in WebKit. */
+const MAX_REGULAR_DEMAND_ROW_COUNT = 3;
 
-/** One line for each of `fields` that has a value. */
-function describeFields(
-  input: ProjectInput,
-  fields: (NumberFieldName & keyof ProjectInput)[],
-  { t, formatEnteredQuantity }: Localizer,
-): Detail[] {
-  return fields.flatMap((field) => {
+/** One line for each numeric Hydraulics field that has a value and affects the result. */
+function describeNumberFields(input: ProjectInput, localizer: Localizer): Detail[] {
+  const hasAutomaticTank = input.outletType === 'tank' && input.equipment.tankVolumeM3 === null;
+  const detailsByField = mapFields(HYDRAULICS_FIELDS, (field): Detail[] => {
     const value = input[field];
-    return value === null
-      ? []
-      : { label: t(`fields.${field}.label`), value: formatEnteredQuantity(value, NUMBER_FIELDS[field].kind) };
+    if (value === null || (field === 'storageDays' && !hasAutomaticTank)) return [];
+    // The label of `storageDays` already names its unit.
+    const kind = field === 'storageDays' ? 'ratio' : HYDRAULICS_FIELDS[field].kind;
+    return [
+      {
+        label: describeField(field, input, localizer).label,
+        value: localizer.formatEnteredQuantity(value, kind),
+      },
+    ];
   });
-}
-
-function describeLivestock({ livestockLines }: ProjectInput, { t, formatQuantity }: Localizer): Detail[] {
-  return livestockLines.map((line) => {
-    const product = `${formatQuantity(line.headCount, 'count')} × ${formatQuantity(line.litresPerHead, 'dailyVolumePerHead')}`;
-    return {
-      label: `${t(`animals.${line.animalType}`)}: ${product}`,
-      value: formatQuantity(computeLivestockVolumeM3([line]), 'dailyVolume'),
-    };
-  });
-}
-
-function describeCrop({ input, result }: Project, localizer: Localizer): Detail[] {
-  const { t, formatMonthLabel } = localizer;
-  if (input.cropType === null || input.irrigationMethod === null) return [];
-  return [
-    { label: t('demand.crop.type'), value: t(`crops.${input.cropType}`) },
-    ...describeFields(input, ['cropAreaHa'], localizer),
-    { label: t('demand.crop.irrigation'), value: t(`irrigationMethods.${input.irrigationMethod}.name`) },
-    {
-      label: t('report.irrigationMonths'),
-      value: input.irrigationMonths.map((month) => formatMonthLabel(month, 'abbreviated')).join(', '),
-    },
-    ...describeCropWaterUse(input, result, localizer),
-  ];
-}
-
-function buildDemandSection(project: Project, localizer: Localizer): Markup {
-  const { t, formatQuantity } = localizer;
-  const { input, result } = project;
-  const table = buildSplitDetailTable([
-    ...describeFields(input, ['directVolumeM3'], localizer),
-    ...describeLivestock(input, localizer),
-    ...describeCrop(project, localizer),
-  ]);
-  const note = input.demandMethod === 'crop' && markup`<p class="note">${t('demand.crop.assumptions')}</p>`;
-  return buildSection(
-    `${t('demand.title')}: ${formatQuantity(result.dailyVolumeM3, 'dailyVolume')}`,
-    markup`${table}${note}`,
-  );
+  return Object.values(detailsByField).flat();
 }
 
 function describePipe(input: ProjectInput, localizer: Localizer): Detail[] {
@@ -82,32 +50,22 @@ function describePipe(input: ProjectInput, localizer: Localizer): Detail[] {
 }
 
 function buildInputSection({ input, region }: Project, localizer: Localizer): Markup {
-  const { t, formatDecimal, formatMagnitude } = localizer;
+  const { t, formatDecimal } = localizer;
   const table = buildSplitDetailTable([
     {
       label: t('report.coordinates'),
       value: `${formatDecimal(region.lat, 2)}°; ${formatDecimal(region.lon, 2)}°`,
     },
     { label: t('hydraulics.source'), value: t(`sourceTypes.${input.sourceType}`) },
-    ...describeFields(
-      input,
-      ['wellYieldM3h', 'staticHeadM', 'drawdownM', 'outletHeadM', 'pipeLengthM'],
-      localizer,
-    ),
     ...describePipe(input, localizer),
-    ...describeFields(
-      input,
-      ['pipeDiameterMm', 'minorLossPct', 'efficiency', 'derate', 'panelWp'],
-      localizer,
-    ),
-    { label: t('fields.storageDays.label'), value: formatMagnitude(input.storageDays, 'days') },
+    ...describeNumberFields(input, localizer),
   ]);
   return buildSection(t('report.inputs'), table);
 }
 
-function buildMonthlySection({ region, result }: Project, localizer: Localizer): Markup {
+function buildMonthlySection({ input, region, result }: Project, localizer: Localizer): Markup {
   const { t, formatMagnitude, formatMonthLabel, formatUnit } = localizer;
-  const plan = result.installationPlan;
+  const plan = getInstallationPlan(result);
 
   function buildRow(label: string, texts: string[]): Markup {
     const cells = texts.map((text, index) =>
@@ -136,27 +94,30 @@ function buildMonthlySection({ region, result }: Project, localizer: Localizer):
     buildQuantityRow(t('supply.needed'), plan?.monthlyDemandM3Day, 'dailyVolume'),
     buildQuantityRow(t('supply.pumped'), plan?.monthlySupplyM3Day, 'dailyVolume'),
   ];
-  const note = plan && markup`<p class="note">${t('report.simulation')}</p>`;
+  const heatNote = findHeatPeak(input.demands, region) && t('report.heatAllowance');
+  const note = plan && markup`<p class="note">${t('report.simulation')} ${heatNote}</p>`;
   return buildSection(t('report.monthly'), markup`<table class="monthly">${rows}</table>${note}`);
 }
 
 function buildSourceSection({ t }: Localizer): Markup {
   const credits = DATA_SOURCES.map(
-    (source) =>
-      markup`<p class="note"><b>${t(`dataSources.${source}.name`)}.</b> ${t(`dataSources.${source}.credit`)}</p>`,
+    (source) => markup`<b>${t(`dataSources.${source}.name`)}.</b> ${t(`dataSources.${source}.credit`)} `,
   );
-  return buildSection(t('report.sources'), markup`${credits}`);
+  return buildSection(t('report.sources'), markup`<p class="note">${credits}</p>`);
 }
 
 /** Page 2, from which an engineer can repeat the calculation. */
 export function buildCalculationPage(project: Project, localizer: Localizer): Markup {
-  const isCompact = project.input.livestockLines.length > MAX_REGULAR_LINE_COUNT;
+  // Each demand takes a heading, and its lines in two columns.
+  const rowCounts = project.input.demands.map(
+    (demand) => 1 + Math.ceil(describeDemandInputs(demand, project, localizer).length / 2),
+  );
+  const isCompact = computeSum(rowCounts) > MAX_REGULAR_DEMAND_ROW_COUNT;
   return markup`<div class="calculation ${isCompact && 'compact'}">
     <h1>${joinPhrases([localizer.t('report.calculation'), project.input.name])}</h1>
     ${buildDemandSection(project, localizer)}
     ${buildInputSection(project, localizer)}
     ${buildMonthlySection(project, localizer)}
-    ${buildFormulaSection(project, localizer)}
-    ${buildSourceSection(localizer)}
+    <div class="unbroken">${buildFormulaSection(project, localizer)}${buildSourceSection(localizer)}</div>
   </div>`;
 }

@@ -25,3 +25,11 @@ export function buildSplitDetailTable(details: Detail[]): Markup {
     buildDetailTable(details.slice(splitIndex)),
   ]);
 }
+
+export function buildAlert(
+  tone: 'info' | 'success' | 'warning' | 'error',
+  title: string,
+  message: string,
+): Markup {
+  return markup`<p class="alert ${tone}"><b>${title}.</b> ${message}</p>`;
+}

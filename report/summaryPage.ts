@@ -1,3 +1,4 @@
+import { getInstallationPlan } from '@/domain/plan/supplyStatus';
 import { isOutsideRange } from '@/domain/warnings';
 import { buildHeadBarSvg } from '@/graphics/buildHeadBarSvg';
 import { buildLogoSvg } from '@/graphics/buildLogoSvg';
@@ -7,22 +8,29 @@ import type { Localizer } from '@/i18n/localizer';
 import type { Project } from '@/types/project';
 import type { ReportAuthor } from '@/types/settings';
 import type { InstallationPlan } from '@/types/sizingResult';
+import { describeHeatPeak } from '@/presenters/demand';
 import { describeClimate, listKeyFigures } from '@/presenters/designPoint';
 import { joinPhrases } from '@/presenters/detail';
 import { describeHeadComponents } from '@/presenters/head';
-import { formatRatedPipeSize } from '@/presenters/pipe';
-import { describeCoverage, describeInstallation } from '@/presenters/plan';
-import { describePumpNotes, formatDutyPoint } from '@/presenters/pump';
+import { formatStandardPipe } from '@/presenters/pipe';
+import { describeInstallation } from '@/presenters/plan';
+import {
+  describeGravityFeed,
+  describePumpNotes,
+  findGravityFedMethod,
+  formatDutyPoint,
+} from '@/presenters/pump';
 import { describeSchematic } from '@/presenters/schematic';
 import { formatLocationWithCountry } from '@/presenters/site';
+import { describeSupplyStatus, explainSupplyStatus } from '@/presenters/supplyStatus';
 import { describeWarnings } from '@/presenters/warnings';
-import { buildColumns, buildDetailTable, buildSection } from './layout';
+import { buildAlert, buildColumns, buildDetailTable, buildSection } from './layout';
 import { markup, trustMarkup, type Markup } from './markup';
 
 const SUPPLY_CHART_FRAME = { width: 700, height: 120, medium: 'print' } as const;
 const HEAD_BAR_WIDTH = 420;
-/** With more warnings, the page is set tighter so that it still fits on Letter paper. */
-const MAX_REGULAR_WARNING_COUNT = 1;
+const MAX_REGULAR_ALERT_COUNT = 0;
+const MAX_COMPACT_ALERT_COUNT = 3;
 
 export type ReportSubject = { project: Project; author: ReportAuthor; date: Date };
 
@@ -58,23 +66,23 @@ function buildHeadline(headline: {
 }
 
 function buildArrayHeadline({ input, result }: Project, { t, formatQuantity }: Localizer): Markup {
-  const plan = result.installationPlan;
+  const plan = getInstallationPlan(result);
   const wp = formatQuantity(result.arrayWp, 'arrayPower');
   const kwp = formatQuantity(result.arrayWp, 'arrayPowerInKwp');
   if (!plan) return buildHeadline({ label: t('results.array'), figure: kwp, caption: wp });
 
   return buildHeadline({
-    label: t('report.panels'),
-    figure: `${plan.panelCount} × ${formatQuantity(input.panelWp, 'panelPower')}`,
+    label: t('results.panels'),
+    figure: `${formatQuantity(plan.panelCount, 'count')} × ${formatQuantity(input.panelWp, 'panelPower')}`,
     caption: t('report.minimumArray', { wp, kwp }),
-    isAccented: !isOutsideRange(result),
+    isAccented: true,
   });
 }
 
 function buildHeadlines(project: Project, localizer: Localizer): Markup {
   const { t, formatQuantity, formatMonthLabel } = localizer;
   const { result } = project;
-  const plan = result.installationPlan;
+  const plan = getInstallationPlan(result);
   const pump = buildHeadline({
     label: t(`pumpClasses.${result.pumpClass}.name`),
     figure: formatQuantity(result.pumpKw, 'power'),
@@ -83,18 +91,24 @@ function buildHeadlines(project: Project, localizer: Localizer): Markup {
   const water = buildHeadline({
     label: t('figures.waterNeeded'),
     figure: formatQuantity(result.dailyVolumeM3, 'dailyVolume'),
-    caption: plan ? describeCoverage(project, plan, localizer).sentence : formatMonthLabel(result.usedMonth),
+    caption: plan
+      ? describeSupplyStatus(plan, result.warnings, localizer).label
+      : formatMonthLabel(result.usedMonth),
   });
   return markup`<div class="columns headlines">${buildArrayHeadline(project, localizer)}${pump}${water}</div>`;
 }
 
-function buildWarnings(project: Project, localizer: Localizer): Markup[] {
-  return describeWarnings(project, localizer).map(({ severity, title, message, recommendedSize }) => {
+function buildAlerts(project: Project, localizer: Localizer): Markup[] {
+  const { t } = localizer;
+  const alerts = describeWarnings(project, localizer).map(({ severity, title, message, recommendedSize }) => {
     const advice =
-      recommendedSize &&
-      localizer.t('pipes.recommendation', { size: formatRatedPipeSize(recommendedSize, localizer) });
-    return markup`<p class="alert ${severity}"><b>${title}.</b> ${message} ${advice}</p>`;
+      recommendedSize && t('pipes.recommendation', { size: formatStandardPipe(recommendedSize, localizer) });
+    return buildAlert(severity, title, advice ? `${message} ${advice}` : message);
   });
+  const method = findGravityFedMethod(project);
+  return method
+    ? [...alerts, buildAlert('warning', t('outlet.gravityTitle'), describeGravityFeed(method, localizer))]
+    : alerts;
 }
 
 function buildPumpRequest(project: Project, localizer: Localizer): Markup | null {
@@ -108,7 +122,7 @@ function buildSystemSection(project: Project, localizer: Localizer): Markup {
   return buildSection(localizer.t('report.system'), markup`<div class="schematic">${trustMarkup(svg)}</div>`);
 }
 
-function buildDesignPointSection({ input, result }: Project, localizer: Localizer): Markup {
+function buildDesignPointSection({ input, region, result }: Project, localizer: Localizer): Markup {
   const { t, formatMonthLabel, formatQuantity } = localizer;
   const designMonth = t(`designMonth.${input.designMonthMode}.month`, {
     month: formatMonthLabel(result.usedMonth),
@@ -120,13 +134,20 @@ function buildDesignPointSection({ input, result }: Project, localizer: Localize
       label: t(`figures.${name}`),
       value: formatQuantity(value, kind),
     })),
+    ...describeHeatPeak(input.demands, region, localizer),
   ]);
   return buildSection(t('report.designPoint'), markup`<div class="design-point">${table}</div>`);
 }
 
-function buildSupplySection({ result }: Project, plan: InstallationPlan, localizer: Localizer): Markup {
+function buildSupplyStatus(project: Project, plan: InstallationPlan, localizer: Localizer): Markup | null {
+  const { tone, label } = describeSupplyStatus(plan, project.result.warnings, localizer);
+  const explanation = explainSupplyStatus(project, plan, localizer);
+  return explanation === null ? null : buildAlert(tone, label, explanation);
+}
+
+function buildSupplySection(project: Project, plan: InstallationPlan, localizer: Localizer): Markup {
   const { svg, subtitle, legend } = buildSupplyChart(
-    { plan, designMonth: result.usedMonth },
+    { plan, designMonth: project.result.usedMonth },
     SUPPLY_CHART_FRAME,
     localizer,
   );
@@ -135,7 +156,7 @@ function buildSupplySection({ result }: Project, plan: InstallationPlan, localiz
   );
   return buildSection(
     localizer.t('supply.title'),
-    markup`${trustMarkup(svg)}<div class="legend">${legendItems}<p>${subtitle}</p></div>`,
+    markup`${trustMarkup(svg)}<div class="legend">${legendItems}<p>${subtitle}</p></div>${buildSupplyStatus(project, plan, localizer)}`,
   );
 }
 
@@ -146,24 +167,30 @@ function buildHeadSection(project: Project, localizer: Localizer): Markup {
   return buildSection(title, markup`<div class="head-bar">${bar}</div>${buildDetailTable(components)}`);
 }
 
-function buildInstallationSection({ input }: Project, plan: InstallationPlan, localizer: Localizer): Markup {
-  const instructions = Object.values(describeInstallation(input, plan, localizer)).map(
+function buildInstallationSection(project: Project, plan: InstallationPlan, localizer: Localizer): Markup {
+  const instructions = describeInstallation(project, plan, localizer).map(
     ({ title, description }) =>
       markup`<p class="instruction"><b>${title}.</b> <span class="secondary">${description}</span></p>`,
   );
-  return buildSection(localizer.t('report.installation'), markup`${instructions}`);
+  return buildSection(localizer.t('results.installation'), markup`${instructions}`);
+}
+
+/** The CSS classes that set the page tighter, so that it still fits on Letter paper in WebKit. */
+function selectDensity(alertCount: number): string {
+  if (alertCount <= MAX_REGULAR_ALERT_COUNT) return '';
+  return alertCount <= MAX_COMPACT_ALERT_COUNT ? 'compact' : 'compact dense';
 }
 
 /** Page 1, for the client. */
 export function buildSummaryPage(subject: ReportSubject, localizer: Localizer): Markup {
   const { t } = localizer;
   const { project } = subject;
-  const plan = project.result.installationPlan;
-  const isCompact = project.result.warnings.length > MAX_REGULAR_WARNING_COUNT;
-  return markup`<div class="summary ${isCompact && 'compact'}">
+  const plan = getInstallationPlan(project.result);
+  const alerts = buildAlerts(project, localizer);
+  return markup`<div class="summary ${selectDensity(alerts.length)}">
     ${buildHeader(subject, localizer)}
     ${buildHeadlines(project, localizer)}
-    ${buildWarnings(project, localizer)}
+    ${alerts}
     ${buildPumpRequest(project, localizer)}
     ${buildColumns([buildSystemSection(project, localizer), buildDesignPointSection(project, localizer)])}
     ${plan && buildSupplySection(project, plan, localizer)}

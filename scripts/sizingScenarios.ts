@@ -1,37 +1,22 @@
-import { CROP_KC } from '@/constants/crops';
-import { DEFAULT_HYDRAULICS, DEFAULT_STORAGE_DAYS, EMPTY_DEMAND } from '@/constants/defaults';
-import { MONTHS } from '@/constants/months';
+// The inputs that the sweep and the benchmarks size in many regions.
 import type { ProjectInput } from '@/types/project';
+import { buildCropDemand, buildLivestockDemand, buildProjectInput } from './exampleInputs';
 
-/** An input that the sweep and the benchmark size in many regions. */
-export type Scenario = Omit<ProjectInput, 'countryCode' | 'regionId'>;
-
-export const HERD_SCENARIO: Scenario = {
-  ...DEFAULT_HYDRAULICS,
-  ...EMPTY_DEMAND,
-  name: 'herd',
+const COMMON_INPUT: Partial<ProjectInput> = {
   designMonthMode: 'critical',
-  designMonth: null,
-  demandMethod: 'livestock',
-  livestockLines: [
-    { id: 'dairy', animalType: 'dairy', headCount: 50, litresPerHead: 100 },
-    { id: 'sheep', animalType: 'sheepGoat', headCount: 200, litresPerHead: 8 },
-  ],
   staticHeadM: 45,
   pipeLengthM: 120,
   pipeDiameterMm: 75,
-  storageDays: DEFAULT_STORAGE_DAYS.livestock,
 };
 
-export const CROP_SCENARIO: Scenario = {
-  ...HERD_SCENARIO,
+export const HERD_SCENARIO = buildProjectInput({
+  ...COMMON_INPUT,
+  name: 'herd',
+  demands: [buildLivestockDemand({ dairy: 50, sheepGoat: 200 })],
+});
+
+export const CROP_SCENARIO = buildProjectInput({
+  ...COMMON_INPUT,
   name: 'crop',
-  demandMethod: 'crop',
-  livestockLines: [],
-  cropType: 'maize',
-  cropKc: CROP_KC.maize,
-  cropAreaHa: 1,
-  irrigationMethod: 'drip',
-  irrigationMonths: [...MONTHS],
-  storageDays: DEFAULT_STORAGE_DAYS.crop,
-};
+  demands: [buildCropDemand({ cropType: 'maize' })],
+});

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { listDeficitMonths } from '@/domain/plan/coverage';
+import { listDeficitMonths } from '@/domain/plan/supplyStatus';
 import { sizeSystem } from '@/domain/sizeSystem';
+import type { ProjectInput } from '@/types/project';
 import { COUNTRY_CODES, type CountryCode, type Region } from '@/types/region';
-import { CROP_SCENARIO, HERD_SCENARIO, type Scenario } from './sizingScenarios';
+import { CROP_SCENARIO, HERD_SCENARIO } from './sizingScenarios';
 
 const REGION_DIRECTORY = path.join(__dirname, '../assets/regions');
 
@@ -21,7 +22,7 @@ export function listNonFinitePaths(value: unknown, propertyPath = 'result'): str
 }
 
 /** One message per non-finite figure, missing plan or target month whose demand the panels do not meet. */
-export function listSweepFailures(scenario: Scenario, region: Region): string[] {
+export function listSweepFailures(scenario: ProjectInput, region: Region): string[] {
   const result = sizeSystem({ ...scenario, countryCode: region.countryCode, regionId: region.id }, region);
   const plan = result.installationPlan;
   const figureFailures = listNonFinitePaths(result).map((propertyPath) => `${propertyPath} is not finite`);

@@ -1,25 +1,20 @@
 import type { CropType } from '../constants/crops';
-import type { NumberFieldName } from '../constants/numberFields';
 import type {
-  AnimalType,
-  DemandMethod,
-  DesignMonthInput,
-  IrrigationMethod,
-  PipeMaterial,
-  SourceType,
-} from './project';
+  CROP_FIELDS,
+  DIRECT_FIELDS,
+  HYDRAULICS_FIELDS,
+  LIVESTOCK_LINE_FIELDS,
+  PEOPLE_FIELDS,
+  WELL_SHEET_FIELDS,
+} from '../constants/numberFields';
+import type { AnimalType, DemandMethod, IrrigationMethod } from './demand';
+import type { NumberEntries, NumberEntry } from './numberField';
+import type { DesignMonthInput, Equipment, HydraulicsChoices } from './project';
 import type { CountryCode, RegionSnapshot } from './region';
 import type { InputFormat } from './settings';
 
 export const DRAFT_STEPS = ['site', 'demand', 'hydraulics'] as const;
 export type DraftStep = (typeof DRAFT_STEPS)[number];
-
-/** The form state of one numeric field. */
-export type NumberEntry = {
-  text: string;
-  /** The metric value that prefilled `text`. While `text` is unchanged, it is used instead of the rounded text. */
-  originalValue: number | null;
-};
 
 export type SiteValues = DesignMonthInput & {
   name: string;
@@ -27,50 +22,47 @@ export type SiteValues = DesignMonthInput & {
   region: RegionSnapshot | null;
 };
 
-export type LivestockLineValues = {
+export type LivestockLineValues = NumberEntries<typeof LIVESTOCK_LINE_FIELDS> & {
   id: string;
   animalType: AnimalType;
-  headCount: NumberEntry;
-  litresPerHead: NumberEntry;
 };
 
-/** Holds the fields of all three methods, so that switching tabs loses nothing. */
+type Season = { activeMonths: number[] };
+
+/** Holds the fields of every method, so that switching tabs loses no input. Only `demandMethod`'s are validated. */
 export type DemandValues = {
+  id: string;
   demandMethod: DemandMethod;
-  directVolumeM3: NumberEntry;
-  livestockLines: LivestockLineValues[];
-  cropType: CropType | null;
-  cropKc: NumberEntry;
-  cropAreaHa: NumberEntry;
-  irrigationMethod: IrrigationMethod;
-  irrigationMonths: number[];
+  direct: Season & NumberEntries<typeof DIRECT_FIELDS>;
+  livestock: Season & { livestockLines: LivestockLineValues[]; hasHeatAllowance: boolean };
+  /** `cropKc` is read only when `cropType` is `other`. */
+  crop: Season &
+    NumberEntries<typeof CROP_FIELDS> & { cropType: CropType | null; irrigationMethod: IrrigationMethod };
+  people: Season & NumberEntries<typeof PEOPLE_FIELDS>;
 };
 
-export type HydraulicsValues = {
-  sourceType: SourceType;
-  staticHeadM: NumberEntry;
-  pipeLengthM: NumberEntry;
-  pipeMaterial: PipeMaterial;
-  pipeDiameterMm: NumberEntry;
-  pipeSizeId: string | null;
-  minorLossPct: NumberEntry;
-  efficiency: NumberEntry;
-  derate: NumberEntry;
-  drawdownM: NumberEntry;
-  wellYieldM3h: NumberEntry;
-  outletHeadM: NumberEntry;
-  panelWp: NumberEntry;
-  storageDays: NumberEntry;
-};
+export type HydraulicsField = keyof typeof HYDRAULICS_FIELDS;
 
-export type HydraulicsField = NumberFieldName & keyof HydraulicsValues;
+export type HydraulicsValues = HydraulicsChoices &
+  NumberEntries<typeof HYDRAULICS_FIELDS> & {
+    /** The well sheet's text, whether or not it has been applied to `wellGeometry`. */
+    well: NumberEntries<typeof WELL_SHEET_FIELDS>;
+    /** The drawdown of the source type that is not selected. Changing `sourceType` swaps it with `drawdownM`. */
+    inactiveSource: { drawdownM: NumberEntry };
+  };
+
+/** The region and the critical month for which the user selected a design month mode. */
+export type CriticalMonthAnswer = { regionId: string; criticalMonth: number };
 
 /** The form state of the three steps. */
 export type DraftValues = {
   site: SiteValues;
-  demand: DemandValues;
+  demands: DemandValues[];
+  /** The demand whose fields are shown. The others are collapsed. */
+  openDemandIndex: number;
+  criticalMonthAnswer: CriticalMonthAnswer | null;
   hydraulics: HydraulicsValues;
-  hasAnsweredCriticalMonth: boolean;
+  equipment: Equipment;
 };
 
 /** A project being entered or edited. */
@@ -80,5 +72,7 @@ export type Draft = {
   /** The edited project's `createdAt`; null for a new project. */
   createdAt: string | null;
   inputFormat: InputFormat;
+  /** The step that last had focus. */
+  step: DraftStep;
   values: DraftValues;
 };

@@ -1,7 +1,21 @@
 import type { PipeMaterial } from './project';
+import type { CountryCode } from './region';
 
 type PipeSeriesId =
-  'pvcMetric' | 'pvcSchedule40' | 'pe100Sdr11' | 'pe100Sdr17' | 'polySidr' | 'steelSchedule40';
+  | 'pvcPn10'
+  | 'pvcPn16'
+  | 'pvcPn6'
+  | 'pvcMetric'
+  | 'pvcSchedule40'
+  | 'pe100Sdr11'
+  | 'pe100Sdr13'
+  | 'pe100Sdr17'
+  | 'pe100Sdr21'
+  | 'pe100Sdr7'
+  | 'polySidr'
+  | 'polySidr15'
+  | 'ruralPoly'
+  | 'steelSchedule40';
 
 export type PipeSize = {
   /** Stored with projects as `pipeSizeId`, so it must never change. */
@@ -19,12 +33,17 @@ export type PipeSeries = {
   id: PipeSeriesId;
   material: PipeMaterial;
   nominalUnit: PipeSize['nominalUnit'];
+  /** The country in which this series is the default of its material. */
+  defaultCountry?: CountryCode;
+  /** The only country in which this series is offered. */
+  exclusiveCountry?: CountryCode;
   /** In ascending order. */
   sizes: PipeSize[];
 };
 
 export type PipeStatus =
   | 'overpressure'
+  | 'riserOverpressure'
   | 'highVelocity'
   | 'highFriction'
   | 'lowSurgeMargin'

@@ -1,18 +1,11 @@
-import type { CropType } from '../constants/crops';
-import type { CountryCode, RegionLocation, RegionSnapshot } from './region';
-import type { SizingResult } from './sizingResult';
+import type { EQUIPMENT_FIELDS, HYDRAULICS_FIELDS, WELL_GEOMETRY_FIELDS } from '../constants/numberFields';
+import type { AnimalType, Demand, DemandMethod } from './demand';
+import type { NumberValues } from './numberField';
+import type { CountryCode, Region, RegionLocation, RegionSnapshot } from './region';
+import type { SizingResult, StandardPumpClass } from './sizingResult';
 
 export const DESIGN_MONTH_MODES = ['lowest', 'critical', 'fixed'] as const;
 export type DesignMonthMode = (typeof DESIGN_MONTH_MODES)[number];
-
-export const DEMAND_METHODS = ['direct', 'livestock', 'crop'] as const;
-export type DemandMethod = (typeof DEMAND_METHODS)[number];
-
-export const ANIMAL_TYPES = ['dairy', 'beef', 'pig', 'poultry', 'sheepGoat', 'horse', 'other'] as const;
-export type AnimalType = (typeof ANIMAL_TYPES)[number];
-
-export const IRRIGATION_METHODS = ['drip', 'sprinkler', 'furrow'] as const;
-export type IrrigationMethod = (typeof IRRIGATION_METHODS)[number];
 
 export const PIPE_MATERIALS = ['pvc', 'hdpe', 'steel'] as const;
 export type PipeMaterial = (typeof PIPE_MATERIALS)[number];
@@ -20,7 +13,8 @@ export type PipeMaterial = (typeof PIPE_MATERIALS)[number];
 export const SOURCE_TYPES = ['borehole', 'surface'] as const;
 export type SourceType = (typeof SOURCE_TYPES)[number];
 
-export type LivestockLine = { id: string; animalType: AnimalType; headCount: number; litresPerHead: number };
+export const OUTLET_TYPES = ['tank', 'emitters'] as const;
+export type OutletType = (typeof OUTLET_TYPES)[number];
 
 export type DesignMonthInput = {
   designMonthMode: DesignMonthMode;
@@ -28,43 +22,35 @@ export type DesignMonthInput = {
   designMonth: number | null;
 };
 
-type SiteInput = DesignMonthInput & { name: string; countryCode: CountryCode; regionId: string };
+export type DemandInput = DesignMonthInput & { demands: Demand[] };
 
-/** Fields that do not belong to `demandMethod` are null or empty. */
-export type DemandInput = {
-  demandMethod: DemandMethod;
-  directVolumeM3: number | null;
-  livestockLines: LivestockLine[];
-  cropType: CropType | null;
-  cropKc: number | null;
-  cropAreaHa: number | null;
-  irrigationMethod: IrrigationMethod | null;
-  /** Month numbers, 1 to 12. */
-  irrigationMonths: number[];
-};
+export type WellGeometry = NumberValues<typeof WELL_GEOMETRY_FIELDS>;
 
-export type HydraulicsInput = {
+export type HydraulicsChoices = {
   sourceType: SourceType;
-  staticHeadM: number;
-  pipeLengthM: number;
-  /** Inner diameter. */
-  pipeDiameterMm: number;
+  outletType: OutletType;
   pipeMaterial: PipeMaterial;
   /** The standard size that supplied `pipeDiameterMm`; null for a typed diameter. */
   pipeSizeId: string | null;
-  minorLossPct: number;
-  /** Pump and motor efficiency, as a fraction. */
-  efficiency: number;
-  derate: number;
-  drawdownM: number;
-  outletHeadM: number;
-  wellYieldM3h: number | null;
-  panelWp: number;
-  storageDays: number;
+  /** The measurements that supplied `staticHeadM`; null for a typed static head. */
+  wellGeometry: WellGeometry | null;
 };
 
-/** Everything the user enters, in metric units. */
-export type ProjectInput = SiteInput & DemandInput & HydraulicsInput;
+export type HydraulicsInput = HydraulicsChoices & NumberValues<typeof HYDRAULICS_FIELDS>;
+
+/** User overrides. `sizeSystem` computes each null field. */
+export type Equipment = NumberValues<typeof EQUIPMENT_FIELDS> & {
+  pumpClass: StandardPumpClass | null;
+  /** Present while the power of the user's pump sets `efficiency`. Resetting the pump restores this value. */
+  replacedEfficiency?: number;
+};
+
+/** All user input, in metric units. */
+export type ProjectInput = DemandInput &
+  HydraulicsInput & { name: string; countryCode: CountryCode; regionId: string; equipment: Equipment };
+
+/** An input with its result, whether or not it is saved. */
+export type SizedSystem = { input: ProjectInput; region: Region; result: SizingResult };
 
 export type Project = {
   id: string;
@@ -77,14 +63,14 @@ export type Project = {
 };
 
 /** The part of a project that the list shows, or that a new project inherits. */
-export type ProjectSummary = {
+export type ProjectSummary = Pick<SizingResult, 'arrayWp' | 'warnings' | 'installationPlan'> & {
   id: string;
   name: string;
   countryCode: CountryCode;
   location: RegionLocation;
+  /** Of the first demand, as is `firstAnimalType`. */
   demandMethod: DemandMethod;
   firstAnimalType: AnimalType | null;
-  arrayWp: number;
   panelWp: number;
   updatedAt: string;
 };

@@ -1,3 +1,4 @@
+import { MAX_NUMBER_LENGTH } from '../constants/limits';
 import type { DecimalSeparator } from '@/types/settings';
 
 export type ParseError = 'empty' | 'invalid' | 'ambiguous';
@@ -19,6 +20,7 @@ const POSSIBLE_GROUPING_PATTERN = /^(?!0[.,])\d{1,3}[.,]\d{3}$/;
 export function parseDecimal(text: string, decimalSeparator: DecimalSeparator): ParseResult {
   const trimmedText = text.trim();
   if (trimmedText === '') return { error: 'empty' };
+  if (text.length > MAX_NUMBER_LENGTH) return { error: 'invalid' };
   if (POSSIBLE_GROUPING_PATTERN.test(trimmedText) && !trimmedText.includes(decimalSeparator)) {
     return { error: 'ambiguous' };
   }

@@ -1,3 +1,4 @@
+import { MAX_NUMBER_LENGTH } from '../constants/limits';
 import type { ParseResult } from './parseDecimal';
 
 /** Each pattern captures the digits with their grouping marks. */
@@ -10,6 +11,7 @@ const INTEGER_PATTERNS = [
 export function parseInteger(text: string): ParseResult {
   const trimmedText = text.trim();
   if (trimmedText === '') return { error: 'empty' };
+  if (text.length > MAX_NUMBER_LENGTH) return { error: 'invalid' };
 
   for (const pattern of INTEGER_PATTERNS) {
     const match = pattern.exec(trimmedText);

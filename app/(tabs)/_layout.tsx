@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { FONT_SCALE_LIMIT } from '@/components/ui/FontScaleLimit';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { CoverableView } from '@/components/ui/Overlay';
+import { ModalBackgroundView } from '@/components/ui/Overlay';
 import { colors, sizes, spacing, typography } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 
@@ -32,7 +32,7 @@ export default function TabsLayout(): ReactElement {
   const height = TAB_BAR_HEIGHT_WITHOUT_LABEL + typography.badge.lineHeight * fontScale + insets.bottom;
 
   return (
-    <CoverableView style={layoutStyles.fill}>
+    <ModalBackgroundView style={layoutStyles.fill}>
       <Tabs
         screenOptions={{
           headerShown: false,
@@ -60,7 +60,7 @@ export default function TabsLayout(): ReactElement {
           }}
         />
       </Tabs>
-    </CoverableView>
+    </ModalBackgroundView>
   );
 }
 

@@ -6,21 +6,16 @@ import { CardHeader } from '@/components/ui/CardHeader';
 import { FlexibleCell } from '@/components/ui/FlexibleCell';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { OptionRow } from '@/components/ui/OptionRow';
+import { StatusLine } from '@/components/ui/StatusLine';
 import { colors, radii } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { formatArrayChange, type ComparisonRow } from '@/presenters/comparison';
+import type { ComparisonRow } from '@/presenters/comparison';
 
-type Props = {
-  row: ComparisonRow;
-  currentWp: number;
-  maxWp: number;
-  isSelected: boolean;
-  onPress: () => void;
-};
+type Props = { row: ComparisonRow; maxPanelCount: number; isSelected: boolean; onPress: () => void };
 
-export function CompareRow({ row, currentWp, maxWp, isSelected, onPress }: Props): ReactElement {
-  const localizer = useLocalizer();
-  const { title, description } = row;
+export function CompareRow({ row, maxPanelCount, isSelected, onPress }: Props): ReactElement {
+  const { t } = useLocalizer();
+  const { title, description, panelCount, problem } = row;
   if (!row.isValid) {
     return (
       <OptionRow label={`${title}, ${description}`} isSelected={false} isDisabled onPress={onPress}>
@@ -29,36 +24,37 @@ export function CompareRow({ row, currentWp, maxWp, isSelected, onPress }: Props
     );
   }
 
-  const { arrayWp } = row.result;
-  const arraySize = localizer.formatQuantity(arrayWp, 'arrayPower');
-  const change = row.isCurrent
-    ? localizer.t('compare.current')
-    : formatArrayChange({ arrayWp, currentWp }, localizer);
+  const panels = panelCount === null ? null : t('plan.panelCount', { count: panelCount });
+  const badge = row.isCurrent ? t('compare.current') : row.change;
   return (
     <OptionRow
-      label={[title, arraySize, change, description].join(', ')}
+      label={[title, panels, badge, problem?.label, description].filter(Boolean).join(', ')}
       isSelected={isSelected}
       onPress={onPress}
     >
       <View style={layoutStyles.spreadRow}>
         <FlexibleCell style={[layoutStyles.spreadRow, styles.title]}>
-          <AppText variant="title" color={colors.cardText}>
-            {title}
-          </AppText>
-          <Badge tone="neutral" label={change} />
+          <AppText variant="title">{title}</AppText>
+          {badge && <Badge tone="neutral" label={badge} />}
         </FlexibleCell>
-        <AppText variant="title" color={colors.cardText}>
-          {arraySize}
-        </AppText>
+        <AppText variant="title">{panels}</AppText>
       </View>
-      <View style={styles.track}>
-        <View
-          style={[styles.bar, { width: `${(arrayWp / maxWp) * 100}%` }, isSelected && styles.selectedBar]}
-        />
-      </View>
-      <AppText variant="caption" color={colors.cardTextSecondary}>
+      {panelCount !== null && (
+        <View style={styles.track}>
+          <View
+            style={[
+              styles.bar,
+              { width: `${(panelCount / maxPanelCount) * 100}%` },
+              problem && styles.problemBar,
+              isSelected && styles.selectedBar,
+            ]}
+          />
+        </View>
+      )}
+      <AppText variant="caption" tone="secondary">
         {description}
       </AppText>
+      {problem && <StatusLine {...problem} />}
     </OptionRow>
   );
 }
@@ -67,5 +63,6 @@ const styles = StyleSheet.create({
   title: { justifyContent: 'flex-start' },
   track: { borderRadius: radii.round, backgroundColor: colors.cardDivider },
   bar: { height: 8, minWidth: 8, borderRadius: radii.round, backgroundColor: colors.water },
+  problemBar: { backgroundColor: colors.textMuted },
   selectedBar: { backgroundColor: colors.cardText },
 });

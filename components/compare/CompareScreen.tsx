@@ -9,8 +9,10 @@ import { BackButton, Header } from '@/components/ui/Header';
 import { OperationErrorBanner } from '@/components/ui/OperationErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import { isCrop } from '@/domain/demand/cropDemand';
+import { hasPumpOrPanelOverride } from '@/domain/equipment';
 import type { Project } from '@/types/project';
 import { useProjectRevision } from '@/hooks/useProjectRevision';
 import {
@@ -26,7 +28,7 @@ type Tab = (typeof TABS)[number];
 function ProjectComparison({ project }: { project: Project }): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const revision = useProjectRevision(project, () => router.dismissTo(`/projects/${project.id}`));
+  const revision = useProjectRevision(project);
   const [tab, setTab] = useState<Tab>('month');
   const [pressedRow, setPressedRow] = useState<ComparisonRow | null>(null);
 
@@ -37,41 +39,46 @@ function ProjectComparison({ project }: { project: Project }): ReactElement {
         : describeIrrigationComparison(project, localizer),
     [tab, project, localizer],
   );
-  const chosenRow = rows.find((row) => row === pressedRow && !row.isCurrent);
-  const maxWp = Math.max(...rows.filter((row) => row.isValid).map((row) => row.result.arrayWp));
+  const selectedRow = rows.find((row) => row === pressedRow && !row.isCurrent);
+  const maxPanelCount = Math.max(...rows.filter((row) => row.isValid).map((row) => row.panelCount ?? 0));
 
   const footer = (
     <>
       {revision.isError && <OperationErrorBanner operation="reviseProject" />}
       <Button
-        label={chosenRow?.actionLabel ?? t('compare.useThis')}
-        isDisabled={!chosenRow}
+        label={selectedRow?.actionLabel ?? t('compare.useThis')}
+        isDisabled={!selectedRow}
         isBusy={revision.isPending}
-        onPress={() => chosenRow && revision.mutate(chosenRow.changes)}
+        onPress={() =>
+          selectedRow &&
+          revision.mutate(selectedRow.changes, {
+            onSuccess: () => router.dismissTo(`/projects/${project.id}`),
+          })
+        }
       />
     </>
   );
 
   return (
     <Screen header={<Header title={t('compare.title')} leading={<BackButton />} />} footer={footer}>
-      {project.input.demandMethod === 'crop' && (
+      {project.input.demands.some(isCrop) && (
         <SegmentedTabs
           tabs={TABS.map((value) => ({ value, label: t(`compare.tabs.${value}`) }))}
           value={tab}
           onChange={setTab}
         />
       )}
-      <AppText variant="help" color={colors.textSecondary}>
-        {introduction}
+      <AppText variant="help" tone="secondary">
+        {introduction} {t('compare.automaticNote')}
+        {hasPumpOrPanelOverride(project.input.equipment) && ` ${t('compare.replacesOwnNote')}`}
       </AppText>
       <Card style={styles.card}>
         {rows.map((row) => (
           <CompareRow
             key={row.title}
             row={row}
-            currentWp={project.result.arrayWp}
-            maxWp={maxWp}
-            isSelected={chosenRow ? row === chosenRow : row.isCurrent}
+            maxPanelCount={maxPanelCount}
+            isSelected={selectedRow ? row === selectedRow : row.isCurrent}
             onPress={() => setPressedRow(row)}
           />
         ))}

@@ -1,37 +1,33 @@
 import { useMemo, type ReactElement } from 'react';
-import { Columns, FIELD_COLUMN_WIDTH } from '@/components/ui/Columns';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { NumberField } from '@/components/ui/NumberField';
 import { SelectField } from '@/components/ui/SelectField';
-import { CROP_KC, CROP_TYPES, type CropType } from '@/constants/crops';
+import { NAMED_CROP_TYPES } from '@/constants/crops';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { IRRIGATION_METHODS } from '@/types/project';
-import type { Region } from '@/types/region';
-import { createNumberEntry } from '@/utils/numberEntry';
 import { useDraftForm } from '@/draft/useDraftForm';
 import { useFormField } from '@/hooks/useFormField';
+import { IRRIGATION_METHODS } from '@/types/demand';
+import type { Region } from '@/types/region';
 import { sortByLabel } from '@/utils/text';
 import { CropWaterUseCard } from './CropWaterUseCard';
-import { IrrigationMonthsField } from './IrrigationMonthsField';
+import { MonthsField } from './MonthsField';
 
-type Props = { region: Region };
+type Props = { index: number; region: Region };
 
-export function CropFields({ region }: Props): ReactElement {
-  const { t, inputFormat } = useLocalizer();
-  const { control, setValue, clearErrors } = useDraftForm();
-  const crop = useFormField({ control, name: 'demand.cropType' });
-  const irrigation = useFormField({ control, name: 'demand.irrigationMethod' });
+export function CropFields({ index, region }: Props): ReactElement {
+  const { t } = useLocalizer();
+  const { control } = useDraftForm();
+  const path = `demands.${index}.crop` as const;
+  const crop = useFormField({ control, name: `${path}.cropType` });
+  const irrigation = useFormField({ control, name: `${path}.irrigationMethod` });
+  const irrigationHelp = t('demand.crop.irrigationHelp');
 
   const cropOptions = useMemo(() => {
-    const namedCrops = CROP_TYPES.filter((type) => type !== 'other');
-    const namedOptions = sortByLabel(namedCrops.map((value) => ({ value, label: t(`crops.${value}`) })));
+    const namedOptions = sortByLabel(
+      NAMED_CROP_TYPES.map((value) => ({ value, label: t(`crops.${value}`) })),
+    );
     return [...namedOptions, { value: 'other' as const, label: t('crops.other') }];
   }, [t]);
-
-  function changeCrop(cropType: CropType): void {
-    setValue('demand.cropKc', createNumberEntry(CROP_KC[cropType], 'cropKc', inputFormat));
-    clearErrors('demand.cropKc.text');
-    crop.changeValue(cropType);
-  }
 
   return (
     <>
@@ -40,14 +36,14 @@ export function CropFields({ region }: Props): ReactElement {
         placeholder={t('demand.crop.placeholder')}
         options={cropOptions}
         value={crop.value}
-        onChange={changeCrop}
+        onChange={crop.changeValue}
         error={crop.error && t('validation.cropRequired')}
       />
-      {crop.value === 'other' && <NumberField parentPath="demand" field="cropKc" />}
-      <Columns minColumnWidth={FIELD_COLUMN_WIDTH}>
-        <NumberField parentPath="demand" field="cropAreaHa" showsHelp={false} />
+      <FieldRow helpTexts={[t('fields.cropAreaHa.help'), irrigationHelp]}>
+        <NumberField parentPath={path} field="cropAreaHa" />
         <SelectField
           label={t('demand.crop.irrigation')}
+          help={irrigationHelp}
           options={IRRIGATION_METHODS.map((value) => ({
             value,
             label: t(`irrigationMethods.${value}.name`),
@@ -55,9 +51,10 @@ export function CropFields({ region }: Props): ReactElement {
           value={irrigation.value}
           onChange={irrigation.changeValue}
         />
-      </Columns>
-      <IrrigationMonthsField />
-      <CropWaterUseCard region={region} />
+      </FieldRow>
+      {crop.value === 'other' && <NumberField parentPath={path} field="cropKc" />}
+      <MonthsField name={`${path}.activeMonths`} />
+      <CropWaterUseCard index={index} region={region} />
     </>
   );
 }

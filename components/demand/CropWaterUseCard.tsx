@@ -6,29 +6,35 @@ import { Card, Divider } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { DetailList } from '@/components/ui/DetailList';
 import { PlaceholderCard } from '@/components/ui/PlaceholderCard';
-import { colors } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import type { Region } from '@/types/region';
+import { isCrop } from '@/domain/demand/cropDemand';
+import { findCriticalMonth } from '@/domain/demand/designMonth';
 import { useDemandPreview } from '@/draft/useDraftForm';
-import { describeCropWaterUse } from '@/presenters/designPoint';
+import { describeCropWaterUse } from '@/presenters/demand';
+import type { Region } from '@/types/region';
 
-type Props = { region: Region };
+type Props = { index: number; region: Region };
 
-export function CropWaterUseCard({ region }: Props): ReactElement {
+export function CropWaterUseCard({ index, region }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, formatMonth } = localizer;
   const preview = useDemandPreview(region);
-  if (!preview) return <PlaceholderCard icon={Sprout} message={t('demand.crop.waterUsePlaceholder')} />;
+  const crop = preview?.input.demands[index];
+  if (!crop || !isCrop(crop))
+    return <PlaceholderCard icon={Sprout} message={t('demand.crop.waterUsePlaceholder')} />;
 
+  const { usedMonth } = preview.designDemand;
+  const isActiveInDesignMonth = crop.activeMonths.includes(usedMonth);
+  const month = isActiveInDesignMonth ? usedMonth : findCriticalMonth([crop], region);
   return (
     <Card>
       <CardHeader
-        title={t('demand.crop.waterUse', { month: formatMonth(preview.designDemand.usedMonth) })}
-        trailing={<Badge tone="accent" label={t('designMonth.label')} />}
+        title={t('demand.crop.waterUse', { month: formatMonth(month) })}
+        trailing={isActiveInDesignMonth && <Badge tone="accent" label={t('designMonth.label')} />}
       />
       <Divider />
-      <DetailList details={describeCropWaterUse(preview.input, preview.designDemand, localizer)} />
-      <AppText variant="caption" color={colors.cardTextSecondary}>
+      <DetailList details={describeCropWaterUse({ crop, region, month }, localizer)} />
+      <AppText variant="caption" tone="secondary">
         {t('demand.crop.assumptions')}
       </AppText>
     </Card>

@@ -1,107 +1,106 @@
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
+import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorMessage } from '@/components/ui/ErrorMessage';
 import { Figure } from '@/components/ui/Figure';
-import { layoutStyles } from '@/components/ui/layoutStyles';
-import { INPUT_RANGES } from '@/constants/limits';
-import { colors } from '@/constants/theme';
+import { TotalBar } from '@/components/ui/TotalBar';
+import { MONTHS } from '@/constants/months';
+import { DAILY_VOLUME_RANGE } from '@/constants/numberFields';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useNotice } from '@/contexts/NoticeContext';
+import { computeTotalVolumeM3 } from '@/domain/demand/dailyVolume';
 import { computeDesignDemand } from '@/domain/demand/designDemand';
-import { findCriticalMonth, findLowestSunMonth, resolveDesignMonthMode } from '@/domain/demand/designMonth';
+import { findLowestSunMonth, resolveDesignMonthMode } from '@/domain/demand/designMonth';
 import { isWithinRange } from '@/domain/math/ranges';
-import type { DesignMonthMode } from '@/types/project';
+import { buildCriticalMonthAnswer, needsCriticalMonthAnswer } from '@/draft/criticalMonthQuestion';
+import { syncDemands } from '@/draft/hydraulicsUpdates';
+import {
+  useDemandPreview,
+  useDraftForm,
+  useHydraulicsUpdate,
+  type DemandPreview,
+} from '@/draft/useDraftForm';
+import { describeVolumeError } from '@/presenters/demand';
+import type { DemandInput, DesignMonthMode } from '@/types/project';
 import type { Region } from '@/types/region';
-import { useDemandPreview, useDraftForm, type DemandPreview } from '@/draft/useDraftForm';
-import { describeVolumeError } from '@/presenters/numberError';
 import { CriticalMonthSheet } from './CriticalMonthSheet';
 
 type Props = { region: Region };
 
-/** The running total and Next, which resolves a crop's design month before it checks the total. */
+/** The running total and Next, which resolves the design month before it checks the total. */
 export function DemandFooter({ region }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, formatMonth } = localizer;
   const { showNotice } = useNotice();
   const { getValues, setValue, trigger } = useDraftForm();
+  const updateHydraulics = useHydraulicsUpdate();
   const preview = useDemandPreview(region);
   const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
   const volumeError = preview && describeVolumeError(preview.designDemand, localizer);
 
-  function continueWithMode({ input }: DemandPreview, designMonthMode: DesignMonthMode): void {
+  function continueWithMode(input: DemandInput, designMonthMode: DesignMonthMode): void {
     setValue('site.designMonthMode', designMonthMode);
     const { dailyVolumeM3 } = computeDesignDemand({ ...input, designMonthMode }, region);
-    if (isWithinRange(dailyVolumeM3, INPUT_RANGES.dailyVolumeM3)) router.navigate('/draft/hydraulics');
+    if (!isWithinRange(dailyVolumeM3, DAILY_VOLUME_RANGE)) return;
+
+    updateHydraulics((values, format) => syncDemands(values, input.demands, format));
+    router.navigate('/draft/hydraulics');
   }
 
-  function confirmDesignMonthMode(currentPreview: DemandPreview, designMonthMode: DesignMonthMode): void {
+  function confirmDesignMonthMode(input: DemandInput, designMonthMode: DesignMonthMode): void {
     setIsMonthSheetOpen(false);
-    setValue('hasAnsweredCriticalMonth', true);
-    continueWithMode(currentPreview, designMonthMode);
+    setValue('criticalMonthAnswer', buildCriticalMonthAnswer(input.demands, region));
+    continueWithMode(input, designMonthMode);
   }
 
   async function submitStep(): Promise<void> {
     Keyboard.dismiss();
-    await trigger('demand', { shouldFocus: true });
+    await trigger('demands', { shouldFocus: true });
     if (!preview) return;
 
-    const mode = resolveDesignMonthMode(preview.input, region);
-    const lowestMonth = findLowestSunMonth(region);
-    const criticalMonth = findCriticalMonth(preview.input, region);
-    if (mode === 'lowest' && criticalMonth !== lowestMonth && !getValues('hasAnsweredCriticalMonth')) {
-      setIsMonthSheetOpen(true);
-      return;
+    const { input, designDemand } = preview;
+    if (needsCriticalMonthAnswer(input, region, getValues('criticalMonthAnswer')))
+      return setIsMonthSheetOpen(true);
+
+    const mode = resolveDesignMonthMode(input, region);
+    if (mode !== input.designMonthMode && !volumeError) {
+      const months = {
+        lowest: formatMonth(findLowestSunMonth(region)),
+        critical: formatMonth(designDemand.usedMonth),
+      };
+      showNotice(t('criticalMonth.switched', months), '/draft/hydraulics');
     }
-    if (mode !== preview.input.designMonthMode) {
-      showNotice(
-        t('criticalMonth.switched', {
-          lowest: formatMonth(lowestMonth),
-          critical: formatMonth(criticalMonth),
-        }),
-      );
-    }
-    continueWithMode(preview, mode);
+    continueWithMode(input, mode);
+  }
+
+  function describeTotal({ input, designDemand: { dailyVolumeM3, usedMonth } }: DemandPreview): string {
+    const isConstant = MONTHS.every(
+      (month) => computeTotalVolumeM3(input.demands, region, month) === dailyVolumeM3,
+    );
+    return isConstant
+      ? t('figures.waterNeeded')
+      : t('figures.waterNeededIn', { month: formatMonth(usedMonth) });
   }
 
   return (
     <>
       {volumeError && <ErrorMessage message={volumeError} />}
-      <View style={layoutStyles.spreadRow}>
-        <View accessible>
-          <AppText variant="help" color={colors.textSecondary}>
-            {t('figures.waterNeeded')}
-          </AppText>
-          {preview ? (
-            <Figure value={preview.designDemand.dailyVolumeM3} kind="dailyVolume" isOnDark />
-          ) : (
-            <AppText variant="figure" color={colors.textMuted}>
-              —
-            </AppText>
-          )}
-        </View>
-        <Button
-          label={t('common.next')}
-          trailingIcon={ArrowRight}
-          onPress={submitStep}
-          style={styles.button}
-        />
-      </View>
+      <TotalBar
+        label={preview ? describeTotal(preview) : t('figures.waterNeeded')}
+        total={<Figure value={preview?.designDemand.dailyVolumeM3 ?? null} kind="dailyVolume" />}
+      >
+        <Button label={t('common.next')} trailingIcon={ArrowRight} onPress={submitStep} />
+      </TotalBar>
       {isMonthSheetOpen && preview && (
         <CriticalMonthSheet
-          demand={preview.input}
+          demands={preview.input.demands}
           region={region}
-          onConfirm={(mode) => confirmDesignMonthMode(preview, mode)}
+          onConfirm={(mode) => confirmDesignMonthMode(preview.input, mode)}
           onClose={() => setIsMonthSheetOpen(false)}
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { minWidth: '42%' },
-});

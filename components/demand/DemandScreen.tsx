@@ -1,61 +1,43 @@
 import { Redirect } from 'expo-router';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StepScreen } from '@/components/draft/StepScreen';
-import { AlertBanner } from '@/components/ui/AlertBanner';
-import { DEMAND_METHOD_ICONS } from '@/components/ui/icons';
-import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
-import { DEFAULT_STORAGE_DAYS } from '@/constants/defaults';
+import { AppText } from '@/components/ui/AppText';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { TextButton } from '@/components/ui/TextButton';
+import { MAX_DEMAND_COUNT } from '@/constants/limits';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { hasEt0 } from '@/domain/demand/designMonth';
-import { DEMAND_METHODS, type DemandMethod } from '@/types/project';
-import { createNumberEntry, getValidValue } from '@/utils/numberEntry';
+import { useDemandList } from '@/draft/useDemandList';
 import { useDraftForm } from '@/draft/useDraftForm';
-import { CropFields } from './CropFields';
+import { CollapsedDemands } from './CollapsedDemands';
+import { DemandFields } from './DemandFields';
 import { DemandFooter } from './DemandFooter';
-import { DirectFields } from './DirectFields';
-import { LivestockFields } from './LivestockFields';
+import { OpenDemandHeader } from './OpenDemandHeader';
 
 export function DemandScreen(): ReactElement {
-  const { t, inputFormat } = useLocalizer();
-  const { control, getValues, setValue, clearErrors } = useDraftForm();
-  const [region, method] = useWatch({ control, name: ['site.region', 'demand.demandMethod'] });
+  const { t } = useLocalizer();
+  const { control } = useDraftForm();
+  const region = useWatch({ control, name: 'site.region' });
+  const { demandCount, openIndex, openKey, addDemand, openDemand, removeOpenDemand } = useDemandList();
   if (!region) return <Redirect href="/draft/site" />;
 
-  const isCropAvailable = hasEt0(region);
-  const tabs = DEMAND_METHODS.map((value) => ({
-    value,
-    label: t(`demandMethods.${value}`),
-    icon: DEMAND_METHOD_ICONS[value],
-    isDisabled: value === 'crop' && !isCropAvailable,
-  }));
-
-  function changeMethod(nextMethod: DemandMethod): void {
-    // The days of storage follow the method's default until the user sets another figure.
-    const storageDays = getValidValue(getValues('hydraulics.storageDays'), 'storageDays', inputFormat);
-    if (storageDays === DEFAULT_STORAGE_DAYS[method]) {
-      setValue(
-        'hydraulics.storageDays',
-        createNumberEntry(DEFAULT_STORAGE_DAYS[nextMethod], 'storageDays', inputFormat),
-      );
-    }
-    setValue('demand.demandMethod', nextMethod);
-    clearErrors('demand');
-  }
-
   return (
-    <StepScreen step="demand" footer={<DemandFooter region={region} />}>
-      <SegmentedTabs tabs={tabs} value={method} onChange={changeMethod} />
-      {!isCropAvailable && (
-        <AlertBanner
-          severity={method === 'crop' ? 'error' : 'info'}
-          title={t('demand.noEt0.title')}
-          message={t('demand.noEt0.message')}
-        />
+    <StepScreen step="demand" contentKey={openKey} footer={<DemandFooter region={region} />}>
+      {demandCount > 1 && (
+        <>
+          <CollapsedDemands region={region} openIndex={openIndex} onOpen={openDemand} />
+          <OpenDemandHeader index={openIndex} onRemove={removeOpenDemand} />
+        </>
       )}
-      {method === 'direct' && <DirectFields />}
-      {method === 'livestock' && <LivestockFields />}
-      {method === 'crop' && isCropAvailable && <CropFields region={region} />}
+      <DemandFields index={openIndex} region={region} />
+      {demandCount < MAX_DEMAND_COUNT ? (
+        <TextButton label={t('demand.add')} icon={ListPlus} isCentered onPress={addDemand} />
+      ) : (
+        <AppText variant="help" tone="secondary" style={layoutStyles.centeredText}>
+          {t('demand.full', { max: MAX_DEMAND_COUNT })}
+        </AppText>
+      )}
     </StepScreen>
   );
 }

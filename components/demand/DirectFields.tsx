@@ -1,48 +1,49 @@
-import Droplets from 'lucide-react-native/icons/droplets';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { HeroNumber } from '@/components/ui/HeroNumber';
-import { IconDisc } from '@/components/ui/IconDisc';
+import { Button } from '@/components/ui/Button';
 import { NumberField } from '@/components/ui/NumberField';
-import { PlaceholderCard } from '@/components/ui/PlaceholderCard';
-import { colors, spacing } from '@/constants/theme';
+import { LITRES_PER_M3 } from '@/constants/conversions';
+import { DAILY_VOLUME_RANGE } from '@/constants/numberFields';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { getValidValue } from '@/utils/numberEntry';
+import { isWithinRange } from '@/domain/math/ranges';
 import { useDraftForm } from '@/draft/useDraftForm';
+import { parseNumberEntry } from '@/utils/numberEntry';
+import { CollapsibleMonthsField } from './MonthsField';
 
-export function DirectFields(): ReactElement {
+/** From this volume up, a figure typed as m³ is likely to be litres. */
+const MIN_SUSPECT_VOLUME_M3 = 200;
+
+type Props = { index: number };
+
+export function DirectFields({ index }: Props): ReactElement {
   const { t, inputFormat, formatMagnitude } = useLocalizer();
-  const { control } = useDraftForm();
-  const volumeM3 = getValidValue(
-    useWatch({ control, name: 'demand.directVolumeM3' }),
-    'directVolumeM3',
-    inputFormat,
-  );
+  const { control, setValue } = useDraftForm();
+  const path = `demands.${index}.direct` as const;
+  const entry = useWatch({ control, name: `${path}.directVolumeM3` });
+  const result = parseNumberEntry(entry, 'directVolumeM3', inputFormat);
+  const typedM3 = entry.unitSymbol === 'm3PerDay' && 'value' in result ? result.value : null;
+  const mayBeLitres =
+    typedM3 !== null &&
+    typedM3 >= MIN_SUSPECT_VOLUME_M3 &&
+    isWithinRange(typedM3 / LITRES_PER_M3, DAILY_VOLUME_RANGE);
+  const help =
+    typedM3 === null
+      ? t('fields.directVolumeM3.help')
+      : t('demand.direct.litresPreview', { litres: formatMagnitude(typedM3, 'volumeInLitres') });
 
   return (
     <>
-      <NumberField parentPath="demand" field="directVolumeM3" />
-      {volumeM3 === null ? (
-        <PlaceholderCard icon={Droplets} message={t(`demand.direct.${inputFormat.unitSystem}.placeholder`)} />
-      ) : (
-        <Card style={styles.echo}>
-          <IconDisc icon={Droplets} />
-          <View accessible style={styles.amount}>
-            <HeroNumber text={formatMagnitude(volumeM3, 'volumeInLitres')} />
-            <AppText color={colors.cardTextSecondary}>
-              {t(`demand.direct.${inputFormat.unitSystem}.caption`)}
-            </AppText>
-          </View>
-        </Card>
+      <NumberField parentPath={path} field="directVolumeM3" help={help} />
+      {mayBeLitres && (
+        <Button
+          label={t('demand.direct.meantLitres', {
+            litres: formatMagnitude(typedM3 / LITRES_PER_M3, 'volumeInLitres'),
+          })}
+          variant="light"
+          onPress={() => setValue(`${path}.directVolumeM3`, { ...entry, unitSymbol: 'litresPerDay' })}
+        />
       )}
+      <CollapsibleMonthsField name={`${path}.activeMonths`} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  echo: { alignItems: 'center', gap: spacing.small },
-  amount: { alignItems: 'center' },
-});

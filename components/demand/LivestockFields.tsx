@@ -1,42 +1,35 @@
 import { randomUUID } from 'expo-crypto';
 import Plus from 'lucide-react-native/icons/plus';
-import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
-import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ErrorMessage } from '@/components/ui/ErrorMessage';
 import { ANIMAL_ICONS } from '@/components/ui/icons';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { PlaceholderCard } from '@/components/ui/PlaceholderCard';
 import { MAX_LIVESTOCK_LINE_COUNT } from '@/constants/limits';
-import { DEFAULT_LITRES_PER_HEAD } from '@/constants/livestock';
-import { colors, sizes } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { ANIMAL_TYPES } from '@/types/project';
-import { createNumberEntry } from '@/utils/numberEntry';
+import { createLivestockLineValues } from '@/draft/demandValues';
 import { useDraftForm } from '@/draft/useDraftForm';
+import { ANIMAL_TYPES } from '@/types/demand';
+import type { Region } from '@/types/region';
+import { HeatAllowanceField } from './HeatAllowanceField';
 import { LivestockRow } from './LivestockRow';
+import { CollapsibleMonthsField } from './MonthsField';
 
-const LINES_PATH = 'demand.livestockLines';
+type Props = { index: number; region: Region };
 
-export function LivestockFields(): ReactElement {
+export function LivestockFields({ index, region }: Props): ReactElement {
   const { t, inputFormat } = useLocalizer();
   const { control, getValues } = useDraftForm();
-  const { fields: lines, append, remove } = useFieldArray({ control, name: LINES_PATH });
-  const { errors } = useFormState({ control, name: LINES_PATH });
+  const linesPath = `demands.${index}.livestock.livestockLines` as const;
+  const { fields: lines, append, remove } = useFieldArray({ control, name: linesPath });
+  const { errors } = useFormState({ control, name: linesPath });
   const isFull = lines.length >= MAX_LIVESTOCK_LINE_COUNT;
 
   function addLine(): void {
-    const usedTypes = getValues(LINES_PATH).map((line) => line.animalType);
+    const usedTypes = getValues(linesPath).map((line) => line.animalType);
     const animalType = ANIMAL_TYPES.find((type) => !usedTypes.includes(type)) ?? 'other';
-    append({
-      id: randomUUID(),
-      animalType,
-      headCount: createNumberEntry(null, 'headCount', inputFormat),
-      litresPerHead: createNumberEntry(DEFAULT_LITRES_PER_HEAD[animalType], 'litresPerHead', inputFormat),
-    });
+    append(createLivestockLineValues({ id: randomUUID(), animalType }, inputFormat));
   }
 
   return (
@@ -44,11 +37,11 @@ export function LivestockFields(): ReactElement {
       {lines.length === 0 && (
         <PlaceholderCard icon={ANIMAL_ICONS.dairy} message={t('demand.livestock.empty')} />
       )}
-      {lines.length === 0 && errors.demand?.livestockLines && (
+      {lines.length === 0 && errors.demands?.[index]?.livestock?.livestockLines && (
         <ErrorMessage message={t('validation.animalRequired')} />
       )}
-      {lines.map((line, index) => (
-        <LivestockRow key={line.id} index={index} onRemove={remove} />
+      {lines.map((line, lineIndex) => (
+        <LivestockRow key={line.id} demandIndex={index} lineIndex={lineIndex} onRemove={remove} />
       ))}
       <Button
         label={
@@ -59,12 +52,8 @@ export function LivestockFields(): ReactElement {
         isDisabled={isFull}
         onPress={addLine}
       />
-      <View style={layoutStyles.row}>
-        <ThermometerSun size={sizes.icon} color={colors.textSecondary} />
-        <AppText variant="help" color={colors.textSecondary} style={layoutStyles.fill}>
-          {t('fields.litresPerHead.help')}
-        </AppText>
-      </View>
+      <HeatAllowanceField index={index} region={region} />
+      <CollapsibleMonthsField name={`demands.${index}.livestock.activeMonths`} />
     </>
   );
 }

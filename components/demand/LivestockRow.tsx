@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Columns } from '@/components/ui/Columns';
+import { Columns, SHORT_FIELD_WIDTH } from '@/components/ui/Columns';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
@@ -13,28 +13,34 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { NumberField } from '@/components/ui/NumberField';
 import { SelectField } from '@/components/ui/SelectField';
 import { DEFAULT_LITRES_PER_HEAD } from '@/constants/livestock';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { computeLivestockVolumeM3 } from '@/domain/demand/designDemand';
-import { ANIMAL_TYPES, type AnimalType } from '@/types/project';
-import { createNumberEntry, getValidValue } from '@/utils/numberEntry';
+import { computeLivestockVolumeM3 } from '@/domain/demand/dailyVolume';
+import { ANIMAL_TYPES, type AnimalType } from '@/types/demand';
+import { createAutomaticEntry, getValidValue, isEntryReplaceable } from '@/utils/numberEntry';
 import { useDraftForm } from '@/draft/useDraftForm';
 
-type Props = { index: number; onRemove: (index: number) => void };
+type Props = { demandIndex: number; lineIndex: number; onRemove: (lineIndex: number) => void };
 
-export const LivestockRow = memo(function LivestockRow({ index, onRemove }: Props): ReactElement {
+export const LivestockRow = memo(function LivestockRow({
+  demandIndex,
+  lineIndex,
+  onRemove,
+}: Props): ReactElement {
   const { t, inputFormat, formatQuantity } = useLocalizer();
   const { control, setValue, clearErrors } = useDraftForm();
-  const path = `demand.livestockLines.${index}` as const;
+  const path = `demands.${demandIndex}.livestock.livestockLines.${lineIndex}` as const;
   const line = useWatch({ control, name: path });
   const headCount = getValidValue(line.headCount, 'headCount', inputFormat);
   const litresPerHead = getValidValue(line.litresPerHead, 'litresPerHead', inputFormat);
 
   function changeAnimalType(animalType: AnimalType): void {
     setValue(`${path}.animalType`, animalType);
+    if (!isEntryReplaceable(line.litresPerHead)) return;
+
     setValue(
       `${path}.litresPerHead`,
-      createNumberEntry(DEFAULT_LITRES_PER_HEAD[animalType], 'litresPerHead', inputFormat),
+      createAutomaticEntry(DEFAULT_LITRES_PER_HEAD[animalType], 'litresPerHead', inputFormat),
     );
     clearErrors(`${path}.litresPerHead.text`);
   }
@@ -52,23 +58,22 @@ export const LivestockRow = memo(function LivestockRow({ index, onRemove }: Prop
             onChange={changeAnimalType}
           />
           {headCount !== null && litresPerHead !== null && (
-            <AppText variant="caption" color={colors.cardTextSecondary}>
+            <AppText variant="caption" tone="secondary">
               {formatQuantity(computeLivestockVolumeM3([{ headCount, litresPerHead }]), 'dailyVolume')}
             </AppText>
           )}
         </View>
-        <DoubleTapGuard resetKey={index}>
+        <DoubleTapGuard resetKey={lineIndex}>
           <IconButton
             label={t('demand.livestock.remove', { animal: t(`animals.${line.animalType}`) })}
             icon={Trash}
-            isOnCard
-            onPress={() => onRemove(index)}
+            onPress={() => onRemove(lineIndex)}
           />
         </DoubleTapGuard>
       </View>
-      <Columns minColumnWidth={120}>
-        <NumberField parentPath={path} field="headCount" isOnCard showsHelp={false} />
-        <NumberField parentPath={path} field="litresPerHead" isOnCard showsHelp={false} />
+      <Columns minColumnWidth={SHORT_FIELD_WIDTH}>
+        <NumberField parentPath={path} field="headCount" showsHelp={false} />
+        <NumberField parentPath={path} field="litresPerHead" showsHelp={false} />
       </Columns>
     </Card>
   );

@@ -29,12 +29,7 @@ export function StepHeader({ step }: Props): ReactElement {
         )
       }
       trailing={
-        <AppText
-          variant="help"
-          color={colors.textSecondary}
-          accessibilityLabel={stepLabel}
-          style={styles.stepCount}
-        >
+        <AppText variant="help" tone="secondary" accessibilityLabel={stepLabel} style={styles.stepCount}>
           {hasLargeText ? `${stepIndex + 1}/${DRAFT_STEPS.length}` : stepLabel}
         </AppText>
       }

@@ -1,19 +1,16 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import Animated, { FadeIn } from 'react-native-reanimated';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { layoutStyles } from '@/components/ui/layoutStyles';
+import { memo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { NumberField } from '@/components/ui/NumberField';
-import { colors, MOTION_DURATION_MS, sizes, spacing } from '@/constants/theme';
+import { ExpandableCard } from '@/components/ui/SettingCard';
+import { NUMBER_FIELDS } from '@/constants/numberFields';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import type { HydraulicsField } from '@/types/draft';
-import type { SourceType } from '@/types/project';
-import { AdvancedSummary } from './AdvancedSummary';
+import { syncWellGeometry } from '@/draft/hydraulicsUpdates';
+import { useDraftForm, useHydraulicsUpdate } from '@/draft/useDraftForm';
+import type { Localizer } from '@/i18n/localizer';
+import { describeField } from '@/presenters/fieldText';
+import type { HydraulicsField, HydraulicsValues } from '@/types/draft';
+import { getValidValue } from '@/utils/numberEntry';
 
 export const ADVANCED_FIELDS: HydraulicsField[] = [
   'efficiency',
@@ -25,44 +22,67 @@ export const ADVANCED_FIELDS: HydraulicsField[] = [
   'storageDays',
 ];
 
-type Props = { sourceType: SourceType; isOpen: boolean; onToggle: () => void };
-
-export function AdvancedFields({ sourceType, isOpen, onToggle }: Props): ReactElement {
-  const { t } = useLocalizer();
-  const Chevron = isOpen ? ChevronUp : ChevronDown;
-  const fields = ADVANCED_FIELDS.filter((field) => field !== 'wellYieldM3h' || sourceType === 'borehole');
-
-  return (
-    <Card variant="dark" style={styles.card}>
-      <TouchableRipple
-        role="button"
-        accessibilityLabel={t('hydraulics.advanced')}
-        aria-expanded={isOpen}
-        onPress={onToggle}
-        rippleColor={colors.rippleOnDark}
-      >
-        <View style={[layoutStyles.row, styles.header]}>
-          <SlidersHorizontal size={sizes.icon} color={colors.accent} />
-          <View style={layoutStyles.fill}>
-            <AppText variant="title">{t('hydraulics.advanced')}</AppText>
-            {!isOpen && <AdvancedSummary fields={fields} />}
-          </View>
-          <Chevron size={sizes.icon} color={colors.text} />
-        </View>
-      </TouchableRipple>
-      {isOpen && (
-        <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.fields}>
-          {fields.map((field) => (
-            <NumberField key={field} parentPath="hydraulics" field={field} />
-          ))}
-        </Animated.View>
-      )}
-    </Card>
-  );
+/** Null for a field at its default. */
+function formatChangedValue(
+  values: HydraulicsValues,
+  field: HydraulicsField,
+  localizer: Localizer,
+): string | null {
+  const { kind, defaultValue } = NUMBER_FIELDS[field];
+  const value = getValidValue(values[field], field, localizer.inputFormat);
+  // The default of `storageDays` depends on the demands.
+  const isDefault = field === 'storageDays' ? values[field].isAutomatic : value === defaultValue;
+  if (value === null || isDefault) return null;
+  return `${describeField(field, values, localizer).label}: ${localizer.formatEnteredQuantity(value, kind)}`;
 }
 
-const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0, overflow: 'hidden' },
-  header: { padding: spacing.gutter },
-  fields: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: 0 },
+const AdvancedField = memo(function AdvancedField({
+  field,
+  ...texts
+}: {
+  field: HydraulicsField;
+  label: string;
+  help: string;
+}): ReactElement {
+  const { setValue } = useDraftForm();
+  const updateHydraulics = useHydraulicsUpdate();
+
+  function updateDependentValues(): void {
+    if (field === 'drawdownM') updateHydraulics(syncWellGeometry);
+    // A typed efficiency is not undone by a later reset of the pump.
+    if (field === 'efficiency') setValue('equipment.replacedEfficiency', undefined);
+  }
+
+  return <NumberField parentPath="hydraulics" field={field} {...texts} onEdit={updateDependentValues} />;
 });
+
+type Props = { isOpen: boolean; onToggle: () => void };
+
+/** While closed, it lists the values that differ from their defaults, so that it hides nothing that changes the result. */
+export function AdvancedFields({ isOpen, onToggle }: Props): ReactElement {
+  const localizer = useLocalizer();
+  const { control } = useDraftForm();
+  const [values, tankVolumeM3] = useWatch({ control, name: ['hydraulics', 'equipment.tankVolumeM3'] });
+  const hasAutomaticTank = values.outletType === 'tank' && tankVolumeM3 === null;
+  const fields = ADVANCED_FIELDS.filter(
+    (field) =>
+      field !== 'storageDays' ||
+      hasAutomaticTank ||
+      getValidValue(values[field], field, localizer.inputFormat) === null,
+  );
+  const changedValues = fields.flatMap((field) => formatChangedValue(values, field, localizer) ?? []);
+
+  return (
+    <ExpandableCard
+      icon={SlidersHorizontal}
+      title={localizer.t('hydraulics.advanced')}
+      summary={isOpen ? undefined : changedValues.join('\n')}
+      isOpen={isOpen}
+      onToggle={onToggle}
+    >
+      {fields.map((field) => (
+        <AdvancedField key={field} field={field} {...describeField(field, values, localizer)} />
+      ))}
+    </ExpandableCard>
+  );
+}

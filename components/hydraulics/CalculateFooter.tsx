@@ -1,87 +1,104 @@
-import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { OperationErrorBanner } from '@/components/ui/OperationErrorBanner';
+import { QuestionSheet } from '@/components/ui/QuestionSheet';
 import { TextButton } from '@/components/ui/TextButton';
-import { colors, spacing } from '@/constants/theme';
-import { useDraftStore } from '@/contexts/DraftContext';
+import { alertColors, colors, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import type { HydraulicsField } from '@/types/draft';
-import type { Project } from '@/types/project';
-import type { ValidDraft } from '@/draft/draftSchema';
-import { playLightHaptic } from '@/utils/haptics';
-import { useSaveProject } from '@/hooks/projectQueries';
+import { EQUIPMENT_CHOICES, useCalculate } from '@/draft/useCalculate';
 import { useDraftForm, useDraftSchemas } from '@/draft/useDraftForm';
-import { sizeProject } from '@/utils/projects';
+import { usePipePreview, type PipePreview } from '@/draft/usePipePreview';
+import type { HydraulicsField } from '@/types/draft';
+import type { Region } from '@/types/region';
 
-type Props = { onRevealField: (field: HydraulicsField) => void };
+type Props = { region: Region; onRevealField: (field: HydraulicsField) => void };
 
-function useFirstIssue(): { field: HydraulicsField; isEmpty: boolean } | null {
+function useFirstIssue({ diameterMm }: PipePreview): { field: HydraulicsField; isEmpty: boolean } | null {
   const { control } = useDraftForm();
   const { error } = useDraftSchemas().hydraulics.safeParse(useWatch({ control, name: 'hydraulics' }));
-  if (!error) return null;
+  if (!error) return diameterMm === null ? { field: 'pipeDiameterMm', isEmpty: true } : null;
+
   const [{ path, message }] = error.issues;
   return { field: path[0] as HydraulicsField, isEmpty: message === 'empty' };
 }
 
-/** An earlier step can be invalid only when a link opened this one directly. */
-function returnToSite(): void {
-  router.dismissTo('/draft/site');
-}
+export function CalculateFooter({ region, onRevealField }: Props): ReactElement {
+  const { t, formatQuantity } = useLocalizer();
+  const { calculate, isSaving, hasFailed, needsEquipmentChoice, cancelEquipmentChoice } = useCalculate();
+  const preview = usePipePreview(region);
+  const firstIssue = useFirstIssue(preview);
 
-export function CalculateFooter({ onRevealField }: Props): ReactElement {
-  const { t } = useLocalizer();
-  const { handleSubmit } = useDraftForm();
-  const draftStore = useDraftStore();
-  const saveMutation = useSaveProject(openResults);
-  const firstIssue = useFirstIssue();
-
-  function openResults(project: Project): void {
-    const { draft, discardDraft } = draftStore.getState();
-    // After a double tap, the first save has already closed the draft.
-    if (!draft) return;
-
-    playLightHaptic();
-    // Returns to Results after an edit; otherwise Results replaces the steps.
-    router.dismissTo(`/projects/${project.id}`);
-    discardDraft();
-  }
-
-  function saveDraft(validDraft: ValidDraft): void {
-    const { draft } = draftStore.getState();
-    Keyboard.dismiss();
-    if (draft)
-      saveMutation.mutate(sizeProject({ ...validDraft, id: draft.projectId, createdAt: draft.createdAt }));
+  function renderStatusLine({ duty, assessment }: PipePreview): ReactElement | null {
+    if (firstIssue) {
+      const { field, isEmpty } = firstIssue;
+      return (
+        <TextButton
+          label={t(isEmpty ? 'hydraulics.enterField' : 'hydraulics.checkField', {
+            field: t(`fields.${field}.label`),
+          })}
+          color={isEmpty ? colors.textSecondary : colors.textError}
+          isCentered
+          onPress={() => onRevealField(field)}
+          style={styles.statusButton}
+        />
+      );
+    }
+    if (duty && duty.pipeLengthM < duty.staticHeadM) {
+      return (
+        <TextButton
+          label={t('hydraulics.shortPipe', { length: formatQuantity(duty.pipeLengthM, 'length') })}
+          icon={TriangleAlert}
+          color={alertColors.warning.text}
+          isCentered
+          onPress={() => onRevealField('pipeLengthM')}
+          style={styles.statusButton}
+        />
+      );
+    }
+    return (
+      assessment && (
+        <AppText variant="label" tone="secondary" style={styles.totalHead}>
+          {t('hydraulics.totalHead', { head: formatQuantity(assessment.tdhM, 'head') })}
+        </AppText>
+      )
+    );
   }
 
   return (
     <>
-      {saveMutation.isError && <OperationErrorBanner operation="saveProject" />}
-      {firstIssue && (
-        <TextButton
-          label={t(firstIssue.isEmpty ? 'hydraulics.enterField' : 'hydraulics.checkField', {
-            field: t(`fields.${firstIssue.field}.label`),
-          })}
-          color={firstIssue.isEmpty ? colors.textSecondary : colors.textError}
-          isCentered
-          onPress={() => onRevealField(firstIssue.field)}
-          style={styles.invalidFieldLine}
-        />
-      )}
+      {hasFailed && <OperationErrorBanner operation="saveProject" />}
+      {renderStatusLine(preview)}
       <Button
-        label={t(saveMutation.isPending ? 'hydraulics.saving' : 'hydraulics.calculate')}
+        label={t(isSaving ? 'hydraulics.saving' : 'hydraulics.calculate')}
         icon={Calculator}
         isDisabled={firstIssue !== null}
-        isBusy={saveMutation.isPending}
-        onPress={handleSubmit(saveDraft, returnToSite)}
+        isBusy={isSaving}
+        onPress={calculate}
       />
+      {needsEquipmentChoice && (
+        <QuestionSheet
+          title={t('equipment.question.title')}
+          message={t('equipment.question.message')}
+          options={EQUIPMENT_CHOICES.map((value) => ({
+            value,
+            title: t(`equipment.question.${value}.title`),
+            description: t(`equipment.question.${value}.description`),
+          }))}
+          onConfirm={calculate}
+          onClose={cancelEquipmentChoice}
+        />
+      )}
     </>
   );
 }
 
+// Both lines take the same height, so that the footer does not move when one replaces the other.
 const styles = StyleSheet.create({
-  invalidFieldLine: { marginVertical: -spacing.gap },
+  statusButton: { marginVertical: -spacing.gap },
+  totalHead: { paddingVertical: 2, textAlign: 'center' },
 });

@@ -1,43 +1,43 @@
 import type { ReactElement } from 'react';
-import { Columns, FIELD_COLUMN_WIDTH } from '@/components/ui/Columns';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { NumberField } from '@/components/ui/NumberField';
 import { SelectField } from '@/components/ui/SelectField';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { PIPE_MATERIALS, type PipeMaterial } from '@/types/project';
+import { changePipeMaterial } from '@/draft/hydraulicsUpdates';
+import { useHydraulicsUpdate } from '@/draft/useDraftForm';
+import { usePipePreview } from '@/draft/usePipePreview';
+import { PIPE_MATERIALS } from '@/types/project';
 import type { Region } from '@/types/region';
-import { useDraftForm } from '@/draft/useDraftForm';
-import { useFormField } from '@/hooks/useFormField';
 import { PipeSizeCard } from './PipeSizeCard';
 
 type Props = { region: Region };
 
 export function PipeFields({ region }: Props): ReactElement {
   const { t } = useLocalizer();
-  const { control, setValue } = useDraftForm();
-  const material = useFormField({ control, name: 'hydraulics.pipeMaterial' });
-
-  function clearPipeSize(): void {
-    setValue('hydraulics.pipeSizeId', null);
-  }
-
-  function changeMaterial(pipeMaterial: PipeMaterial): void {
-    clearPipeSize();
-    material.changeValue(pipeMaterial);
-  }
+  const updateHydraulics = useHydraulicsUpdate();
+  const preview = usePipePreview(region);
+  const { selection, recommendedSize } = preview;
 
   return (
     <>
-      <Columns minColumnWidth={FIELD_COLUMN_WIDTH}>
+      <FieldRow helpTexts={[t('hydraulics.materialHelp'), t('fields.pipeDiameterMm.help')]}>
         <SelectField
           label={t('hydraulics.material')}
           help={t('hydraulics.materialHelp')}
           options={PIPE_MATERIALS.map((value) => ({ value, label: t(`pipeMaterials.${value}`) }))}
-          value={material.value}
-          onChange={changeMaterial}
+          value={selection.pipeMaterial}
+          onChange={(material) =>
+            updateHydraulics((values, format) => changePipeMaterial(values, material, format))
+          }
         />
-        <NumberField parentPath="hydraulics" field="pipeDiameterMm" onEdit={clearPipeSize} />
-      </Columns>
-      <PipeSizeCard region={region} />
+        <NumberField
+          parentPath="hydraulics"
+          field="pipeDiameterMm"
+          placeholderValue={recommendedSize?.innerDiameterMm}
+          onEdit={() => updateHydraulics((values) => ({ ...values, pipeSizeId: null }))}
+        />
+      </FieldRow>
+      <PipeSizeCard preview={preview} />
     </>
   );
 }

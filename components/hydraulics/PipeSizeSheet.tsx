@@ -1,68 +1,90 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Badge, type BadgeProps } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
+import { Badge } from '@/components/ui/Badge';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { ErrorMessage } from '@/components/ui/ErrorMessage';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
-import { colors } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import type { PipeDuty } from '@/domain/hydraulics/pipeHydraulics';
 import { assessPipe } from '@/domain/hydraulics/pipeAdvice';
-import { listPipeSeries, type PipeSelection } from '@/domain/hydraulics/pipeCatalog';
-import type { PipeSize } from '@/types/pipe';
+import { listPipeSeries } from '@/domain/hydraulics/pipeCatalog';
+import { selectPipeSize } from '@/draft/hydraulicsUpdates';
+import { useHydraulicsUpdate } from '@/draft/useDraftForm';
+import type { PipePreview } from '@/draft/usePipePreview';
 import { joinPhrases } from '@/presenters/detail';
 import {
+  describeMissingRecommendation,
   formatInnerDiameter,
   formatPipeSeries,
   formatPipeSize,
-  formatRatedPipeSize,
 } from '@/presenters/pipe';
-import { buildPipeStatusBadge } from './pipeStatusBadge';
+import type { PipeSize } from '@/types/pipe';
+import { buildPipeBadge } from './pipeBadge';
 
-type Props = {
-  selection: PipeSelection;
-  duty: PipeDuty | null;
-  recommendedSize: PipeSize | null;
-  onSelect: (size: PipeSize) => void;
-  onClose: () => void;
-};
+type Props = { preview: PipePreview; onClose: () => void };
 
-export function PipeSizeSheet({ selection, duty, recommendedSize, onSelect, onClose }: Props): ReactElement {
+/** Opens at the recommended size. */
+export function PipeSizeSheet({
+  preview: { selection, duty, recommendedSize, size: currentSize },
+  onClose,
+}: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, formatQuantity } = localizer;
+  const updateHydraulics = useHydraulicsUpdate();
   const seriesList = listPipeSeries(selection);
-  const [seriesId, setSeriesId] = useState(seriesList[0].id);
+  const [seriesId, setSeriesId] = useState(recommendedSize?.seriesId ?? seriesList[0].id);
+  const [recommendedY, setRecommendedY] = useState(0);
   const sizes = seriesList.flatMap((series) => (series.id === seriesId ? series.sizes : []));
 
+  function selectSize(size: PipeSize): void {
+    updateHydraulics((values, format) => selectPipeSize(values, size, format));
+    onClose();
+  }
+
   function renderSize(size: PipeSize): ReactElement {
+    const isRecommended = size === recommendedSize;
     const assessment = duty && assessPipe(duty, size);
+    const badge = assessment && buildPipeBadge(assessment, isRecommended, t);
     const title = formatPipeSize(size, localizer);
     const subtitle = joinPhrases([
       formatInnerDiameter(size.innerDiameterMm, localizer),
       assessment && formatQuantity(assessment.velocityMs, 'velocity'),
     ]);
-    const badge: BadgeProps | null =
-      size === recommendedSize
-        ? { label: t('common.recommended'), tone: 'accent' }
-        : assessment && buildPipeStatusBadge(assessment.pipeStatus, t);
     return (
-      <OptionRow
+      <View
         key={size.id}
-        label={[title, subtitle, badge?.label].filter(Boolean).join(', ')}
-        isSelected={size.id === selection.pipeSizeId}
-        onPress={() => onSelect(size)}
+        onLayout={isRecommended ? (event) => setRecommendedY(event.nativeEvent.layout.y) : undefined}
       >
-        <CardHeader title={title} subtitle={subtitle} trailing={badge && <Badge {...badge} />} />
-      </OptionRow>
+        <OptionRow
+          label={[title, subtitle, badge?.label].filter(Boolean).join(', ')}
+          isSelected={size === currentSize}
+          onPress={() => selectSize(size)}
+        >
+          <CardHeader title={title} subtitle={subtitle} trailing={badge && <Badge {...badge} />} />
+        </OptionRow>
+      </View>
     );
   }
 
+  const seriesField = (
+    <SelectField
+      label={t('pipes.series')}
+      options={seriesList.map((series) => ({ value: series.id, label: formatPipeSeries(series, localizer) }))}
+      value={seriesId}
+      onChange={setSeriesId}
+    />
+  );
+
   return (
-    <Sheet title={t('pipes.title')} onClose={onClose}>
-      <AppText variant="help" color={colors.cardTextSecondary}>
+    <Sheet
+      title={t('pipes.title')}
+      header={seriesField}
+      scrollTargetY={seriesId === recommendedSize?.seriesId ? recommendedY : 0}
+      onClose={onClose}
+    >
+      <AppText variant="help" tone="secondary">
         {duty
           ? t('pipes.duty', {
               flow: formatQuantity(duty.flowM3h, 'flow'),
@@ -70,22 +92,8 @@ export function PipeSizeSheet({ selection, duty, recommendedSize, onSelect, onCl
             })
           : t('pipes.dutyMissing')}
       </AppText>
-      <SelectField
-        label={t('pipes.series')}
-        isOnCard
-        options={seriesList.map((series) => ({
-          value: series.id,
-          label: formatPipeSeries(series, localizer),
-        }))}
-        value={seriesId}
-        onChange={setSeriesId}
-      />
-      {duty && !recommendedSize && <ErrorMessage message={t('pipes.noRecommendation')} isOnCard />}
-      {recommendedSize && recommendedSize.seriesId !== seriesId && (
-        <Button
-          label={t('pipes.useRecommended', { size: formatRatedPipeSize(recommendedSize, localizer) })}
-          onPress={() => onSelect(recommendedSize)}
-        />
+      {duty && !recommendedSize && (
+        <ErrorMessage message={describeMissingRecommendation({ ...duty, ...selection }, localizer)} />
       )}
       {sizes.map(renderSize)}
     </Sheet>

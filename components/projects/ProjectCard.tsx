@@ -5,10 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { IconDisc } from '@/components/ui/IconDisc';
-import { ANIMAL_ICONS, DEMAND_METHOD_ICONS } from '@/components/ui/icons';
+import { getDemandIcon } from '@/components/ui/icons';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { StatusLine } from '@/components/ui/StatusLine';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import { listSeriousWarnings } from '@/domain/warnings';
+import { describeMainProblem } from '@/presenters/supplyStatus';
 import type { ProjectSummary } from '@/types/project';
 import { formatLocation } from '@/presenters/site';
 
@@ -25,14 +28,13 @@ export function ProjectCard({ summary, onPress, onDeleteAction }: Props): ReactE
   const { name, arrayWp, firstAnimalType } = summary;
   const location = formatLocation(summary.location, localizer);
   const date = formatDate(new Date(summary.updatedAt), 'medium');
-  const icon = firstAnimalType ? ANIMAL_ICONS[firstAnimalType] : DEMAND_METHOD_ICONS[summary.demandMethod];
+  const icon = getDemandIcon(summary.demandMethod, firstAnimalType);
+  const problem = describeMainProblem(summary, listSeriousWarnings(summary), localizer);
 
   const arraySize = (
     <View style={styles.arraySize}>
-      <AppText variant="figure" color={colors.cardText}>
-        {formatMagnitude(arrayWp, 'arrayPowerInKwp')}
-      </AppText>
-      <AppText variant="caption" color={colors.cardTextSecondary}>
+      <AppText variant="figure">{formatMagnitude(arrayWp, 'arrayPowerInKwp')}</AppText>
+      <AppText variant="caption" tone="secondary">
         {formatUnit('arrayPowerInKwp')}
       </AppText>
     </View>
@@ -42,7 +44,9 @@ export function ProjectCard({ summary, onPress, onDeleteAction }: Props): ReactE
     <Card variant="rows">
       <TouchableRipple
         role="button"
-        accessibilityLabel={[name, location, date, formatQuantity(arrayWp, 'arrayPowerInKwp')].join(', ')}
+        accessibilityLabel={[name, location, date, formatQuantity(arrayWp, 'arrayPowerInKwp'), problem?.label]
+          .filter(Boolean)
+          .join(', ')}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={onDeleteAction}
         onPress={onPress}
@@ -50,8 +54,9 @@ export function ProjectCard({ summary, onPress, onDeleteAction }: Props): ReactE
       >
         <View style={[layoutStyles.row, styles.content]}>
           <IconDisc icon={icon} diameter={sizes.touchTarget} />
-          <View style={layoutStyles.fill}>
+          <View style={[layoutStyles.fill, styles.text]}>
             <CardHeader title={name} subtitle={`${location}\n${date}`} trailing={arraySize} />
+            {problem && <StatusLine {...problem} />}
           </View>
         </View>
       </TouchableRipple>
@@ -61,5 +66,6 @@ export function ProjectCard({ summary, onPress, onDeleteAction }: Props): ReactE
 
 const styles = StyleSheet.create({
   content: { padding: spacing.gutter },
+  text: { gap: spacing.tiny },
   arraySize: { alignItems: 'flex-end' },
 });

@@ -35,6 +35,7 @@ export function ProjectsBanners({ countriesQuery, unreadableCount }: Props): Rea
           action={{ label: t('draft.discard'), onPress: discardDraft }}
         />
       )}
+      {failedDraftOperation === 'save' && <AlertBanner severity="warning" message={t('errors.draft.save')} />}
       {hasUnfinishedDraft && <UnfinishedDraftCard />}
     </>
   );

@@ -61,7 +61,7 @@ export function ProjectsScreen(): ReactElement {
       )}
       {listQuery.isSuccess && !hasProjects && (
         <StatusMessage
-          illustration={<SchematicCard schematic={{ layout: 'borehole' }} />}
+          illustration={<SchematicCard schematic={{ layout: 'borehole', outlet: 'raisedTank' }} />}
           title={t('projects.empty.title')}
           message={t('projects.empty.message')}
         >

@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Divider } from '@/components/ui/Card';
+import { StyleSheet } from 'react-native';
+import { Card, Divider } from '@/components/ui/Card';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { colors, radii, sizes } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
@@ -29,23 +30,23 @@ export const RegionRow = memo(function RegionRow({
   const localizer = useLocalizer();
   const isPoint = entry.division === null;
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <Card variant="rows" style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       {!isFirst && <Divider isInset />}
       <InfoRow
         {...describeRegionEntry(entry, localizer)}
         icon={isPoint ? Crosshair : MapPin}
         trailing={isSelected && <Check size={sizes.iconLarge} color={colors.cardText} />}
         trailingLabel={isSelected ? localizer.t('common.selected') : undefined}
-        hasChevron={isPoint && !isSelected}
+        actionIcon={isPoint && !isSelected ? ChevronRight : null}
         onPress={() => onSelect(entry)}
       />
-    </View>
+    </Card>
   );
 });
 
 const styles = StyleSheet.create({
   // The overlap hides the hairline that rounding to physical pixels leaves between list cells.
-  row: { overflow: 'hidden', marginBottom: -1, backgroundColor: colors.card },
+  row: { marginBottom: -1, borderRadius: 0 },
   firstRow: { borderTopLeftRadius: radii.control, borderTopRightRadius: radii.control },
   lastRow: { borderBottomLeftRadius: radii.control, borderBottomRightRadius: radii.control },
 });

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
 import { MAX_REGION_QUERY_LENGTH } from '@/constants/regions';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import type { RegionIndexEntry } from '@/utils/regions/regionIndex';
@@ -52,7 +52,7 @@ export function RegionSearch({ divisions, regionIndex, selectedRegionId, onSelec
       <DivisionField divisions={divisions} divisionId={divisionId} onChange={setDivisionId} />
       <SearchField label={t('region.search')} query={query} onChange={changeQuery} autoFocus />
       {isHelpVisible && (
-        <AppText variant="help" color={colors.textSecondary}>
+        <AppText variant="help" tone="secondary">
           {t('region.help')}
         </AppText>
       )}

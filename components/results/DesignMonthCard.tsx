@@ -5,16 +5,22 @@ import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { DetailList } from '@/components/ui/DetailList';
 import { InfoRow } from '@/components/ui/InfoRow';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Project } from '@/types/project';
+import { describeHeatPeak } from '@/presenters/demand';
 import { describeClimate } from '@/presenters/designPoint';
 
 type Props = { project: Project };
 
-export function DesignMonthCard({ project: { input, result } }: Props): ReactElement {
+export function DesignMonthCard({ project: { input, region, result } }: Props): ReactElement {
   const localizer = useLocalizer();
-  const { t, formatMonth } = localizer;
+  const { t, formatMonth, formatQuantity } = localizer;
+  const details = [
+    ...describeClimate(result, localizer),
+    { label: t('figures.waterNeeded'), value: formatQuantity(result.dailyVolumeM3, 'dailyVolume') },
+    ...describeHeatPeak(input.demands, region, localizer),
+  ];
 
   return (
     <Card variant="rows">
@@ -25,8 +31,8 @@ export function DesignMonthCard({ project: { input, result } }: Props): ReactEle
       />
       <Divider isInset />
       <View style={styles.details}>
-        <DetailList details={describeClimate(result, localizer)} />
-        <AppText variant="caption" color={colors.cardTextSecondary}>
+        <DetailList details={details} />
+        <AppText variant="caption" tone="secondary">
           {t('designMonth.glossary')}
         </AppText>
       </View>

@@ -21,6 +21,7 @@ export function HeadCard({ project }: Props): ReactElement {
     <Card>
       <CardHeader
         title={localizer.t('head.total')}
+        subtitle={localizer.t('head.help')}
         trailing={<Figure value={project.result.tdhM} kind="head" />}
       />
       <SvgXml xml={buildHeadBarSvg(components, width)} width={width} height={HEAD_BAR_HEIGHT} />

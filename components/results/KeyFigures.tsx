@@ -33,7 +33,7 @@ export function KeyFigures({ result }: Props): ReactElement {
       <Card key={name} style={styles.tile}>
         <View style={styles.label}>
           <Icon size={16} color={colors.cardTextSecondary} />
-          <AppText variant="caption" color={colors.cardTextSecondary} style={layoutStyles.fill}>
+          <AppText variant="caption" tone="secondary" style={layoutStyles.fill}>
             {t(`figures.${name}`)}
           </AppText>
         </View>

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
 import { InfoRow } from '@/components/ui/InfoRow';
-import { colors, fonts, spacing } from '@/constants/theme';
+import { fonts, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { isOutsideRange } from '@/domain/warnings';
 import type { Project } from '@/types/project';
@@ -21,7 +21,7 @@ export function PumpCard({ project }: Props): ReactElement {
   const power = (
     <View accessible style={styles.power}>
       <Figure value={pumpKw} kind="power" />
-      <AppText variant="caption" color={colors.cardTextSecondary}>
+      <AppText variant="caption" tone="secondary">
         {formatQuantity(pumpHp, 'horsepower')}
       </AppText>
     </View>
@@ -37,15 +37,15 @@ export function PumpCard({ project }: Props): ReactElement {
       />
       {!isOutsideRange(project.result) && (
         <View style={styles.notes}>
-          <AppText variant="help" color={colors.cardTextSecondary}>
+          <AppText variant="help" tone="secondary">
             {t('pump.request')}{' '}
-            <AppText variant="help" color={colors.cardText} style={styles.dutyPoint}>
+            <AppText variant="help" style={styles.dutyPoint}>
               {formatDutyPoint(project.result, localizer)}
             </AppText>
             .
           </AppText>
           {describePumpNotes(project, localizer).map((note) => (
-            <AppText key={note} variant="help" color={colors.cardTextSecondary}>
+            <AppText key={note} variant="help" tone="secondary">
               {note}
             </AppText>
           ))}

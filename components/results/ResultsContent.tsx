@@ -1,34 +1,40 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { SchematicCard } from '@/components/ui/SchematicCard';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { colors } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { isOutsideRange } from '@/domain/warnings';
-import type { Project } from '@/types/project';
+import { getInstallationPlan } from '@/domain/plan/supplyStatus';
+import { listSeriousWarnings } from '@/domain/warnings';
 import { joinPhrases } from '@/presenters/detail';
 import { describeSchematic } from '@/presenters/schematic';
 import { formatLocation } from '@/presenters/site';
-import { ArrayCard } from './ArrayCard';
+import type { Project } from '@/types/project';
 import { DesignMonthCard } from './DesignMonthCard';
+import { DuplicateButton } from './DuplicateButton';
+import { GravityFeedBanner } from './GravityFeedBanner';
 import { HeadCard } from './HeadCard';
 import { InstallationCard } from './InstallationCard';
 import { KeyFigures } from './KeyFigures';
+import { MatchedPumpCard } from './MatchedPumpCard';
+import { MinimumArrayCard } from './MinimumArrayCard';
+import { PanelsCard } from './PanelsCard';
+import { ProjectLinks } from './ProjectLinks';
 import { PumpCard } from './PumpCard';
-import { SecondaryActions } from './SecondaryActions';
 import { SupplyCard } from './SupplyCard';
 import { Warnings } from './Warnings';
 
 type Props = { project: Project };
 
-export function ResultsContent({ project }: Props): ReactElement {
+/** The cards that start in the viewport. */
+const Recommendation = memo(function Recommendation({ project }: Props): ReactElement {
   const localizer = useLocalizer();
-  const { t, formatQuantity, formatMonthLabel } = localizer;
-  const { input, region, result } = project;
-  const plan = result.installationPlan;
-  const leadsWithWarnings = isOutsideRange(result);
+  const { formatQuantity, formatMonthLabel } = localizer;
+  const { region, result } = project;
+  const plan = getInstallationPlan(result);
   const summary = joinPhrases([
     formatLocation(region, localizer),
     formatQuantity(result.dailyVolumeM3, 'dailyVolume'),
@@ -39,27 +45,55 @@ export function ResultsContent({ project }: Props): ReactElement {
     <>
       <View style={styles.summary}>
         <MapPin size={16} color={colors.textSecondary} />
-        <AppText variant="help" color={colors.textSecondary} style={layoutStyles.fill}>
+        <AppText variant="help" tone="secondary" style={layoutStyles.fill}>
           {summary}
         </AppText>
       </View>
-      {leadsWithWarnings && <Warnings project={project} />}
-      <ArrayCard project={project} />
-      {!leadsWithWarnings && <Warnings project={project} />}
+      {plan && <PanelsCard project={project} plan={plan} />}
+      <Warnings project={project} codes={listSeriousWarnings(result)} />
+      <GravityFeedBanner project={project} />
+      {!plan && <MinimumArrayCard arrayWp={result.arrayWp} />}
       <PumpCard project={project} />
+    </>
+  );
+});
+
+function Details({ project }: Props): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const plan = getInstallationPlan(project.result);
+
+  return (
+    <>
+      <MatchedPumpCard project={project} />
+      {plan && <SupplyCard system={project} plan={plan} />}
+      <ProjectLinks project={project} />
       <SchematicCard schematic={describeSchematic(project, localizer)} />
-      <KeyFigures result={result} />
+      {plan && <SectionTitle title={t('results.installation')} />}
+      {plan && <InstallationCard project={project} plan={plan} />}
+      <Warnings project={project} codes={['lowVelocity']} />
+      <SectionTitle title={t('results.calculation')} />
+      <KeyFigures result={project.result} />
       <HeadCard project={project} />
       <DesignMonthCard project={project} />
-      {plan && <SupplyCard project={project} plan={plan} />}
-      {plan && <InstallationCard input={input} plan={plan} />}
-      <SecondaryActions project={project} />
-      <AppText variant="help" color={colors.textSecondary} style={layoutStyles.centeredText}>
+      <DuplicateButton project={project} />
+      <AppText variant="help" tone="secondary" style={layoutStyles.centeredText}>
         {t('disclaimer.title')}. {t('disclaimer.message')}
       </AppText>
     </>
   );
 }
+
+export const ResultsContent = memo(function ResultsContent({ project }: Props): ReactElement {
+  // The first paint waits neither for `matchPump` nor for the cards below the viewport.
+  const hasPainted = useDeferredValue(true, false);
+  return (
+    <>
+      <Recommendation project={project} />
+      {hasPainted && <Details project={project} />}
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -1,49 +1,28 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
+import { memo, type ReactElement } from 'react';
 import { ChartCard } from '@/components/ui/ChartCard';
-import { badgeColors, fonts, radii, sizes, spacing } from '@/constants/theme';
+import { StatusBox } from '@/components/ui/StatusLine';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { buildSupplyChart } from '@/graphics/monthlyCharts';
-import type { Project } from '@/types/project';
+import { describeSupplyStatus, explainSupplyStatus } from '@/presenters/supplyStatus';
+import type { SizedSystem } from '@/types/project';
 import type { InstallationPlan } from '@/types/sizingResult';
-import { describeCoverage } from '@/presenters/plan';
 
-type Props = { project: Project; plan: InstallationPlan };
+type Props = { system: SizedSystem; plan: InstallationPlan };
 
-export function SupplyCard({ project, plan }: Props): ReactElement {
+export const SupplyCard = memo(function SupplyCard({ system, plan }: Props): ReactElement {
   const localizer = useLocalizer();
-  const { hasDeficit, sentence } = describeCoverage(project, plan, localizer);
-  const { background, text } = badgeColors[hasDeficit ? 'error' : 'success'];
-  const Icon = hasDeficit ? CircleAlert : CircleCheck;
+  const { usedMonth, warnings } = system.result;
 
   return (
     <ChartCard
       title={localizer.t('supply.title')}
-      height={148}
-      buildChart={(frame) =>
-        buildSupplyChart({ plan, designMonth: project.result.usedMonth }, frame, localizer)
-      }
+      height={136}
+      buildChart={(frame) => buildSupplyChart({ plan, designMonth: usedMonth }, frame, localizer)}
     >
-      <View style={[styles.coverage, { backgroundColor: background }]}>
-        <Icon size={sizes.icon} color={text} />
-        <AppText variant="help" color={text} style={styles.sentence}>
-          {sentence}
-        </AppText>
-      </View>
+      <StatusBox
+        {...describeSupplyStatus(plan, warnings, localizer)}
+        explanation={explainSupplyStatus(system, plan, localizer)}
+      />
     </ChartCard>
   );
-}
-
-const styles = StyleSheet.create({
-  coverage: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.small,
-    padding: 10,
-    borderRadius: radii.inner,
-  },
-  sentence: { flex: 1, fontFamily: fonts.medium },
 });

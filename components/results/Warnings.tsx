@@ -2,42 +2,35 @@ import type { ReactElement } from 'react';
 import { AlertBanner, type Action } from '@/components/ui/AlertBanner';
 import { OperationErrorBanner } from '@/components/ui/OperationErrorBanner';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { useNotice } from '@/contexts/NoticeContext';
 import type { PipeSize } from '@/types/pipe';
 import type { Project } from '@/types/project';
+import type { WarningCode } from '@/types/sizingResult';
 import { useProjectRevision } from '@/hooks/useProjectRevision';
-import { formatPipeSpecification, formatRatedPipeSize } from '@/presenters/pipe';
+import { formatPipeSpecification, formatStandardPipe } from '@/presenters/pipe';
 import { describeWarnings } from '@/presenters/warnings';
 
-type Props = { project: Project };
+type Props = { project: Project; codes: WarningCode[] };
 
-export function Warnings({ project }: Props): ReactElement {
+/** The project's warnings that are among `codes`. */
+export function Warnings({ project, codes }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, formatQuantity } = localizer;
-  const { showNotice } = useNotice();
-  const revision = useProjectRevision(project, reportPipeChange);
+  const revision = useProjectRevision(project, describePipeChange);
 
-  function reportPipeChange({ input, result }: Project): void {
-    const message =
-      result.arrayWp === project.result.arrayWp ? 'pipes.changedWithSameArray' : 'pipes.changed';
-    showNotice(
-      t(message, {
-        pipe: formatPipeSpecification(input, localizer),
-        before: formatQuantity(project.result.arrayWp, 'arrayPower'),
-        after: formatQuantity(result.arrayWp, 'arrayPower'),
-      }),
-      // The user may have left this route while the project was being saved.
-      `/projects/${project.id}`,
-    );
+  function describePipeChange({ input, result }: Project): string {
+    return t(result.arrayWp === project.result.arrayWp ? 'pipes.changedWithSameArray' : 'pipes.changed', {
+      pipe: formatPipeSpecification(input, localizer),
+      before: formatQuantity(project.result.arrayWp, 'arrayPower'),
+      after: formatQuantity(result.arrayWp, 'arrayPower'),
+    });
   }
 
   function buildFixAction(size: PipeSize): Action {
     return {
-      label: t('pipes.use', { size: formatRatedPipeSize(size, localizer) }),
+      label: t('pipes.use', { size: formatStandardPipe(size, localizer) }),
       isBusy: revision.isPending,
       onPress: () =>
         revision.mutate({
-          pipeMaterial: project.input.pipeMaterial,
           pipeSizeId: size.id,
           pipeDiameterMm: size.innerDiameterMm,
         }),
@@ -47,13 +40,15 @@ export function Warnings({ project }: Props): ReactElement {
   return (
     <>
       {revision.isError && <OperationErrorBanner operation="reviseProject" />}
-      {describeWarnings(project, localizer).map(({ code, recommendedSize, ...warning }) => (
-        <AlertBanner
-          key={code}
-          {...warning}
-          action={recommendedSize ? buildFixAction(recommendedSize) : undefined}
-        />
-      ))}
+      {describeWarnings(project, localizer)
+        .filter(({ code }) => codes.includes(code))
+        .map(({ code, recommendedSize, ...warning }) => (
+          <AlertBanner
+            key={code}
+            {...warning}
+            action={recommendedSize ? buildFixAction(recommendedSize) : undefined}
+          />
+        ))}
     </>
   );
 }

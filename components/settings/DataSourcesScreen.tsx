@@ -10,7 +10,7 @@ import { BackButton, Header } from '@/components/ui/Header';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { Screen } from '@/components/ui/Screen';
 import { DATA_SOURCES } from '@/constants/dataSources';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 
 const ICONS = { power: Satellite, fao: Leaf, geoNames: MapPin, pipes: Ruler };
@@ -19,7 +19,7 @@ export function DataSourcesScreen(): ReactElement {
   const { t } = useLocalizer();
   return (
     <Screen header={<Header title={t('dataSources.title')} leading={<BackButton />} />}>
-      <AppText color={colors.textSecondary}>{t('dataSources.introduction')}</AppText>
+      <AppText tone="secondary">{t('dataSources.introduction')}</AppText>
       {DATA_SOURCES.map((name) => (
         <Card key={name} variant="rows">
           <InfoRow
@@ -27,7 +27,7 @@ export function DataSourcesScreen(): ReactElement {
             title={t(`dataSources.${name}.name`)}
             description={t(`dataSources.${name}.subject`)}
           />
-          <AppText variant="help" color={colors.cardTextSecondary} style={styles.credit}>
+          <AppText variant="help" tone="secondary" style={styles.credit}>
             {t(`dataSources.${name}.credit`)}
           </AppText>
         </Card>

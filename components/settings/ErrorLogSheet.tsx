@@ -23,14 +23,12 @@ export function ErrorLogSheet({ onClose }: Props): ReactElement {
   return (
     <Sheet title={t('errorLog.title')} onClose={onClose}>
       {error ? (
-        <ErrorMessage message={t('errorLog.unreadable')} isOnCard />
+        <ErrorMessage message={t('errorLog.unreadable')} />
       ) : (
-        <AppText color={colors.cardTextSecondary}>
-          {t(entries === '' ? 'errorLog.empty' : 'errorLog.help')}
-        </AppText>
+        <AppText tone="secondary">{t(entries === '' ? 'errorLog.empty' : 'errorLog.help')}</AppText>
       )}
       {Boolean(details) && (
-        <AppText selectable variant="caption" color={colors.cardText} style={styles.details}>
+        <AppText selectable variant="caption" style={styles.details}>
           {details}
         </AppText>
       )}

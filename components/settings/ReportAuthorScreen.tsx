@@ -10,7 +10,6 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import { colors } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { buildLogoSvg } from '@/graphics/buildLogoSvg';
@@ -32,16 +31,16 @@ function AuthorPreview({ businessName, phone }: ReportAuthor): ReactElement | nu
     <Card style={layoutStyles.row}>
       <SvgXml xml={buildLogoSvg()} width={44} height={44} />
       <View accessible style={layoutStyles.fill}>
-        <AppText variant="caption" color={colors.cardTextSecondary} style={styles.previewLine}>
+        <AppText variant="caption" tone="secondary" style={styles.previewLine}>
           {t('report.preparedBy')}
         </AppText>
         {businessName !== '' && (
-          <AppText variant="title" color={colors.cardText} style={styles.previewLine}>
+          <AppText variant="title" style={styles.previewLine}>
             {businessName}
           </AppText>
         )}
         {phone !== '' && (
-          <AppText variant="caption" color={colors.cardTextSecondary} style={styles.previewLine}>
+          <AppText variant="caption" tone="secondary" style={styles.previewLine}>
             {phone}
           </AppText>
         )}
@@ -78,7 +77,7 @@ function ReportAuthorForm(): ReactElement {
       }
     >
       <SettingsErrorBanner />
-      <AppText color={colors.textSecondary}>{t('reportAuthor.help')}</AppText>
+      <AppText tone="secondary">{t('reportAuthor.help')}</AppText>
       <TextField
         label={t('reportAuthor.businessName')}
         value={texts.businessName}

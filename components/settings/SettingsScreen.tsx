@@ -14,7 +14,7 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { LANGUAGES, UNIT_SYSTEMS, type Language } from '@/types/settings';
@@ -28,7 +28,7 @@ const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español'
 function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="label" color={colors.textSecondary} style={styles.sectionText}>
+      <AppText role="heading" variant="label" tone="secondary" style={styles.sectionText}>
         {title}
       </AppText>
       {children}
@@ -58,7 +58,7 @@ export function SettingsScreen(): ReactElement {
           value={settings.unitSystem}
           onChange={(unitSystem) => updateSettings({ unitSystem })}
         />
-        <AppText variant="help" color={colors.textSecondary} style={styles.sectionText}>
+        <AppText variant="help" tone="secondary" style={styles.sectionText}>
           {t(`unitSystems.${settings.unitSystem}.note`)}
         </AppText>
       </Section>
@@ -96,7 +96,7 @@ export function SettingsScreen(): ReactElement {
         </Card>
       </Section>
       <AlertBanner severity="info" title={t('disclaimer.title')} message={t('disclaimer.message')} />
-      <AppText variant="caption" color={colors.textSecondary} style={layoutStyles.centeredText}>
+      <AppText variant="caption" tone="secondary" style={layoutStyles.centeredText}>
         Noria {Constants.expoConfig?.version}
       </AppText>
       {isErrorLogOpen && <ErrorLogSheet onClose={() => setIsErrorLogOpen(false)} />}

@@ -7,6 +7,8 @@ import { StepScreen } from '@/components/draft/StepScreen';
 import { Button } from '@/components/ui/Button';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useDraftForm } from '@/draft/useDraftForm';
+import { useRegionTemperatures } from '@/draft/useRegionTemperatures';
+import { useStepRestoration } from '@/draft/useStepRestoration';
 import { DesignMonthField } from './DesignMonthField';
 import { LocationFields } from './LocationFields';
 import { NameField } from './NameField';
@@ -15,6 +17,8 @@ import { SunChartCard } from './SunChartCard';
 export function SiteScreen(): ReactElement {
   const { t } = useLocalizer();
   const { trigger } = useDraftForm();
+  useStepRestoration();
+  useRegionTemperatures();
 
   async function submitStep(): Promise<void> {
     Keyboard.dismiss();

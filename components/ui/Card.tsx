@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, spacing } from '@/constants/theme';
+import { SurfaceContext } from '@/contexts/SurfaceContext';
 
 type Props = {
   children: ReactNode;
@@ -10,7 +11,19 @@ type Props = {
 };
 
 export function Card({ children, variant = 'white', style }: Props): ReactElement {
-  return <View style={[styles.card, styles[variant], style]}>{children}</View>;
+  return (
+    <SurfaceContext value={variant === 'dark' ? 'dark' : 'light'}>
+      <View style={[styles.card, styles[variant], style]}>{children}</View>
+    </SurfaceContext>
+  );
+}
+
+/** A `rows` card with a divider between its children. */
+export function RowsCard({ children }: Pick<Props, 'children'>): ReactElement {
+  const rows = Children.toArray(children).flatMap((row, index) =>
+    index === 0 ? [row] : [<Divider key={index} isInset />, row],
+  );
+  return <Card variant="rows">{rows}</Card>;
 }
 
 export function Divider({ isInset = false }: { isInset?: boolean }): ReactElement {

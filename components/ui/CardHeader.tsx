@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { colors } from '@/constants/theme';
 import { AppText } from './AppText';
 import { FlexibleCell } from './FlexibleCell';
 import { layoutStyles } from './layoutStyles';
@@ -12,11 +11,9 @@ export function CardHeader({ title, subtitle, trailing }: Props): ReactElement {
   return (
     <View style={layoutStyles.spreadRow}>
       <FlexibleCell>
-        <AppText variant="title" color={colors.cardText}>
-          {title}
-        </AppText>
+        <AppText variant="title">{title}</AppText>
         {subtitle ? (
-          <AppText variant="caption" color={colors.cardTextSecondary}>
+          <AppText variant="caption" tone="secondary">
             {subtitle}
           </AppText>
         ) : null}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import type { ChartFrame } from '@/graphics/buildBarChartSvg';
 import type { Chart } from '@/graphics/monthlyCharts';
 import { useCardContentWidth } from '@/hooks/useContentWidth';
@@ -33,7 +33,7 @@ export function ChartCard({ title, height, buildChart, badge, children }: Props)
           {legend.map(({ swatchSvg, label }) => (
             <View key={label} style={styles.legendItem}>
               <SvgXml xml={swatchSvg} width={16} height={16} />
-              <AppText variant="caption" color={colors.cardTextSecondary} style={layoutStyles.shrink}>
+              <AppText variant="caption" tone="secondary" style={layoutStyles.shrink}>
                 {label}
               </AppText>
             </View>

@@ -2,8 +2,8 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 
-/** Two fields fit side by side on a 360 dp phone, and stack on a narrower one. */
-export const FIELD_COLUMN_WIDTH = 156;
+/** Two fields with short labels fit side by side in a card on a 320 dp phone. */
+export const SHORT_FIELD_WIDTH = 120;
 
 type Props = {
   children: ReactNode;

@@ -39,11 +39,11 @@ export function ConfirmDialog({ title, message, confirm, cancel, alternative }: 
             />
           )}
           <FontScaleLimit>
-            <AppText role="heading" variant="header" color={colors.cardText}>
+            <AppText role="heading" variant="header">
               {title}
             </AppText>
           </FontScaleLimit>
-          <AppText color={colors.cardTextSecondary}>{message}</AppText>
+          <AppText tone="secondary">{message}</AppText>
         </ScrollView>
         <FontScaleLimit>
           <View style={styles.content}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import type { Detail } from '@/presenters/detail';
 import { AppText } from './AppText';
 import { FlexibleCell } from './FlexibleCell';
@@ -15,13 +15,9 @@ export function DetailList({ details }: Props): ReactElement {
         <View key={label} accessible style={layoutStyles.spreadRow}>
           <FlexibleCell style={styles.label}>
             {color && <View style={[styles.swatch, { backgroundColor: color }]} />}
-            <AppText color={colors.cardText} style={layoutStyles.shrink}>
-              {label}
-            </AppText>
+            <AppText style={layoutStyles.shrink}>{label}</AppText>
           </FlexibleCell>
-          <AppText variant="label" color={colors.cardText}>
-            {value}
-          </AppText>
+          <AppText variant="label">{value}</AppText>
         </View>
       ))}
     </View>

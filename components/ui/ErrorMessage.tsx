@@ -1,15 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '@/constants/theme';
+import { useSurfaceColors } from '@/contexts/SurfaceContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 
-type Props = { message: string; isOnCard?: boolean };
+type Props = { message: string };
 
-export function ErrorMessage({ message, isOnCard = false }: Props): ReactElement {
-  const color = isOnCard ? colors.cardTextError : colors.textError;
+export function ErrorMessage({ message }: Props): ReactElement {
+  const color = useSurfaceColors().error;
   useAnnouncement(message);
 
   return (

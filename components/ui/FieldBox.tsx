@@ -1,32 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, sizes } from '@/constants/theme';
+import { radii, sizes } from '@/constants/theme';
+import { useSurfaceColors } from '@/contexts/SurfaceContext';
 
 const RING_OFFSET = 4;
 
 type Props = {
   children: ReactNode;
-  isOnCard?: boolean;
   isFocused?: boolean;
   hasError?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 /** The filled box of a control, with a ring for focus or an error. */
-export function FieldBox({
-  children,
-  isOnCard = false,
-  isFocused = false,
-  hasError = false,
-  style,
-}: Props): ReactElement {
-  const focusColor = isOnCard ? colors.cardText : colors.accent;
-  const errorColor = isOnCard ? colors.cardTextError : colors.textError;
+export function FieldBox({ children, isFocused = false, hasError = false, style }: Props): ReactElement {
+  const { field, error, focusRing } = useSurfaceColors();
   return (
-    <View style={[styles.box, { backgroundColor: isOnCard ? colors.cardField : colors.card }, style]}>
+    <View style={[styles.box, { backgroundColor: field }, style]}>
       {children}
       {(isFocused || hasError) && (
-        <View style={[styles.ring, { borderColor: hasError ? errorColor : focusColor }]} />
+        <View style={[styles.ring, { borderColor: hasError ? error : focusRing }]} />
       )}
     </View>
   );

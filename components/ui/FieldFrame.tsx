@@ -1,25 +1,36 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, fonts } from '@/constants/theme';
+import { fonts } from '@/constants/theme';
+import { SurfaceContext } from '@/contexts/SurfaceContext';
 import { AppText } from './AppText';
 import { ErrorMessage } from './ErrorMessage';
 
-export type FieldProps = { label: string; help?: string; error?: string; isOnCard?: boolean };
+/** True inside a `FieldRow` that shows the help of its fields in one line. */
+export const HasSharedHelpContext = createContext(false);
+
+export type FieldProps = {
+  label: string;
+  help?: string;
+  /** When false, `help` is only the screen reader's hint. */
+  showsHelp?: boolean;
+  error?: string;
+};
 
 type Props = FieldProps & { children: ReactNode };
 
 /** The label above a control, and its error or help under it. */
-export function FieldFrame({ label, help, error, isOnCard = false, children }: Props): ReactElement {
-  const secondaryColor = isOnCard ? colors.cardTextSecondary : colors.textSecondary;
+export function FieldFrame({ label, help, showsHelp = true, error, children }: Props): ReactElement {
+  const isOnCard = useContext(SurfaceContext) === 'light';
+  const hasSharedHelp = useContext(HasSharedHelpContext);
   return (
     <View style={styles.frame}>
       <AppText variant="label" style={isOnCard && styles.cardLabel}>
         {label}
       </AppText>
       {children}
-      {error && <ErrorMessage message={error} isOnCard={isOnCard} />}
-      {help && !error && (
-        <AppText variant="help" color={secondaryColor}>
+      {error && <ErrorMessage message={error} />}
+      {help && showsHelp && !hasSharedHelp && !error && (
+        <AppText variant="help" tone="secondary">
           {help}
         </AppText>
       )}
@@ -29,5 +40,5 @@ export function FieldFrame({ label, help, error, isOnCard = false, children }: P
 
 const styles = StyleSheet.create({
   frame: { gap: 6 },
-  cardLabel: { color: colors.cardText, fontFamily: fonts.medium, fontSize: 14 },
+  cardLabel: { fontFamily: fonts.medium, fontSize: 14 },
 });

@@ -1,23 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, typography } from '@/constants/theme';
+import { typography } from '@/constants/theme';
 import type { QuantityKind } from '@/constants/units';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { AppText } from './AppText';
 
-type Props = { value: number; kind: QuantityKind; isOnDark?: boolean };
+type Props = { value: number | null; kind: QuantityKind };
 
-/** A large number with a small unit. */
-export function Figure({ value, kind, isOnDark = false }: Props): ReactElement {
+/** A large number with a small unit. A null `value` shows as a dash. */
+export function Figure({ value, kind }: Props): ReactElement {
   const { formatMagnitude, formatUnit } = useLocalizer();
   return (
-    <AppText variant="figure" color={isOnDark ? colors.text : colors.cardText}>
-      {formatMagnitude(value, kind)}{' '}
-      <AppText
-        variant="caption"
-        color={isOnDark ? colors.textSecondary : colors.cardTextSecondary}
-        style={styles.unit}
-      >
+    <AppText variant="figure">
+      {value === null ? '–' : formatMagnitude(value, kind)}{' '}
+      <AppText variant="caption" tone="secondary" style={styles.unit}>
         {formatUnit(kind)}
       </AppText>
     </AppText>

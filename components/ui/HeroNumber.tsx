@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { colors, typography } from '@/constants/theme';
+import { typography } from '@/constants/theme';
 import { fitFontSize } from '@/graphics/svg';
 import { useCardContentWidth } from '@/hooks/useContentWidth';
 import { AppText } from './AppText';
@@ -11,7 +11,7 @@ export function HeroNumber({ text }: Props): ReactElement {
   const width = useCardContentWidth();
   const fontSize = fitFontSize({ characterCount: text.length, width, maxFontSize: typography.hero.fontSize });
   return (
-    <AppText variant="hero" color={colors.cardText} allowFontScaling={false} style={{ fontSize }}>
+    <AppText variant="hero" allowFontScaling={false} style={{ fontSize }}>
       {text}
     </AppText>
   );

@@ -1,19 +1,22 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors, radii, sizes } from '@/constants/theme';
+import { SurfaceContext, useSurfaceColors } from '@/contexts/SurfaceContext';
 import type { IconComponent } from './icons';
 
-type Props = { label: string; icon: IconComponent; onPress: () => void; isOnCard?: boolean };
+type Props = { label: string; icon: IconComponent; onPress: () => void };
 
-export function IconButton({ label, icon: Icon, onPress, isOnCard = false }: Props): ReactElement {
+export function IconButton({ label, icon: Icon, onPress }: Props): ReactElement {
+  const isOnCard = useContext(SurfaceContext) === 'light';
+  const { ripple } = useSurfaceColors();
   return (
     <TouchableRipple
       borderless
       role="button"
       accessibilityLabel={label}
       onPress={() => onPress()}
-      rippleColor={isOnCard ? colors.rippleOnLight : colors.rippleOnDark}
+      rippleColor={ripple}
       style={styles.button}
     >
       {isOnCard ? (

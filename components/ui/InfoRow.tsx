@@ -16,7 +16,8 @@ type Props = {
   /** What `trailing` shows, for screen readers, when the row can be pressed. */
   trailingLabel?: string;
   onPress?: () => void;
-  hasChevron?: boolean;
+  /** Shown at the end of the row. The default is a chevron when the row can be pressed. */
+  actionIcon?: IconComponent | null;
 };
 
 /** A row of a `rows` card. */
@@ -27,7 +28,7 @@ export function InfoRow({
   trailing,
   trailingLabel,
   onPress,
-  hasChevron = Boolean(onPress),
+  actionIcon: ActionIcon = onPress && ChevronRight,
 }: Props): ReactElement {
   const content = (
     <View style={[layoutStyles.row, styles.row]}>
@@ -35,8 +36,10 @@ export function InfoRow({
       <View style={layoutStyles.fill}>
         <CardHeader title={title} subtitle={description} trailing={trailing} />
       </View>
-      {hasChevron && (
-        <ChevronRight size={sizes.icon} color={colors.cardTextSecondary} style={styles.chevron} />
+      {ActionIcon && (
+        <View style={styles.actionIcon}>
+          <ActionIcon size={sizes.icon} color={colors.cardTextSecondary} />
+        </View>
       )}
     </View>
   );
@@ -56,5 +59,5 @@ export function InfoRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.gutter, paddingVertical: 14 },
-  chevron: { marginHorizontal: -spacing.tiny },
+  actionIcon: { marginHorizontal: -spacing.tiny },
 });

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'reac
 import { Modal, Portal } from 'react-native-paper';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useOverlays } from '@/contexts/OverlayContext';
+import { SurfaceContext } from '@/contexts/SurfaceContext';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { DoubleTapGuard } from './DoubleTapGuard';
 
@@ -44,7 +45,9 @@ export function Overlay({ children, onClose, width, style }: Props): ReactElemen
         contentContainerStyle={{ width }}
       >
         <View aria-hidden={isCovered} collapsable={false}>
-          <DoubleTapGuard>{children}</DoubleTapGuard>
+          <SurfaceContext value="light">
+            <DoubleTapGuard>{children}</DoubleTapGuard>
+          </SurfaceContext>
         </View>
       </Modal>
     </Portal>
@@ -52,7 +55,7 @@ export function Overlay({ children, onClose, width, style }: Props): ReactElemen
 }
 
 /** A view that screen readers skip while an overlay is open. Paper's modal arranges this only on iOS. */
-export function CoverableView({ children, style }: Pick<Props, 'children' | 'style'>): ReactElement {
+export function ModalBackgroundView({ children, style }: Pick<Props, 'children' | 'style'>): ReactElement {
   const { overlayIds } = useOverlays();
   return (
     <View aria-hidden={overlayIds.length > 0} collapsable={false} style={style}>

@@ -14,7 +14,7 @@ export function PlaceholderCard({ icon, message }: Props): ReactElement {
   return (
     <Card variant="dark" style={styles.card}>
       <IconDisc icon={icon} diameter={56} color={colors.textMuted} backgroundColor={colors.surfaceRaised} />
-      <AppText variant="help" color={colors.textSecondary} style={layoutStyles.centeredText}>
+      <AppText variant="help" tone="secondary" style={layoutStyles.centeredText}>
         {message}
       </AppText>
     </Card>

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
+import { FocusOrderProvider } from '@/contexts/FocusOrderContext';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { FontScaleLimit } from './FontScaleLimit';
 import { layoutStyles } from './layoutStyles';
 import { NoticeBar } from './NoticeBar';
-import { CoverableView } from './Overlay';
+import { ModalBackgroundView } from './Overlay';
 
 /** Space under the caret for the rest of its field and the field's help or error. */
 const FIELD_CLEARANCE = 72;
@@ -22,6 +23,8 @@ type Props = {
   hasList?: boolean;
   /** Set when the tab bar already covers the bottom inset. */
   hasTabBar?: boolean;
+  /** A change remounts the content, scrolled to its top. */
+  contentKey?: string;
 };
 
 /** Owns the background, the safe-area insets and keyboard avoidance. */
@@ -31,6 +34,7 @@ export function Screen({
   footer,
   hasList = false,
   hasTabBar = false,
+  contentKey,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -39,7 +43,7 @@ export function Screen({
   const contentBottomInset = footer ? 0 : bottomInset;
 
   return (
-    <CoverableView
+    <ModalBackgroundView
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -51,6 +55,7 @@ export function Screen({
           <View style={[layoutStyles.fill, layoutStyles.contentColumn]}>{children}</View>
         ) : (
           <KeyboardAwareScrollView
+            key={contentKey}
             bottomOffset={footerHeight + FIELD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
@@ -59,7 +64,7 @@ export function Screen({
               { paddingBottom: spacing.gutter + contentBottomInset },
             ]}
           >
-            {children}
+            <FocusOrderProvider>{children}</FocusOrderProvider>
           </KeyboardAwareScrollView>
         )}
         <NoticeBar bottomInset={contentBottomInset} />
@@ -79,7 +84,7 @@ export function Screen({
           </DoubleTapGuard>
         </KeyboardStickyView>
       )}
-    </CoverableView>
+    </ModalBackgroundView>
   );
 }
 

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import { SurfaceContext } from '@/contexts/SurfaceContext';
 import { isInputTruncated } from '@/utils/inputLength';
 import { BareTextInput } from './BareTextInput';
 import { ErrorMessage } from './ErrorMessage';
@@ -43,12 +44,9 @@ export function SearchField({ label, query, onChange, isDark = false, autoFocus 
           returnKeyType="search"
         />
         {query !== '' && (
-          <IconButton
-            label={t('common.clearSearch')}
-            icon={X}
-            isOnCard={!isDark}
-            onPress={() => onChange('')}
-          />
+          <SurfaceContext value={isDark ? 'dark' : 'light'}>
+            <IconButton label={t('common.clearSearch')} icon={X} onPress={() => onChange('')} />
+          </SurfaceContext>
         )}
       </FieldBox>
       {isInputTruncated(query) && <ErrorMessage message={t('errors.inputTruncated')} />}

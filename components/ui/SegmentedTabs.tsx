@@ -3,11 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 import { colors, fonts, radii, sizes, spacing } from '@/constants/theme';
 import { useContentWidth } from '@/hooks/useContentWidth';
+import { AppText } from './AppText';
 import type { IconComponent } from './icons';
 
 /** Segment widths at the default font size. Paper truncates labels, so narrower segments drop the icon, then stack. */
 const MIN_WIDTH_WITH_ICON = 112;
 const MIN_WIDTH_IN_ROW = 90;
+const MIN_WIDTH_WITH_ICON_ABOVE = 62;
+/** With more tabs, each icon sits above a smaller label. */
+const MAX_INLINE_TAB_COUNT = 3;
 
 /** Paper pads each segment by a fixed 16 dp. A label may extend this far into that padding. */
 const LABEL_OVERFLOW = 12;
@@ -21,18 +25,25 @@ type Tab<Value> = { value: Value; label: string; icon?: IconComponent; isDisable
 
 type Props<Value extends string> = { tabs: Tab<Value>[]; value: Value; onChange: (value: Value) => void };
 
+type Layout = 'iconBeside' | 'iconAbove' | 'labelOnly' | 'stacked';
+
+function selectLayout(segmentWidth: number, tabCount: number): Layout {
+  if (segmentWidth >= MIN_WIDTH_WITH_ICON) return 'iconBeside';
+  if (tabCount > MAX_INLINE_TAB_COUNT && segmentWidth >= MIN_WIDTH_WITH_ICON_ABOVE) return 'iconAbove';
+  return segmentWidth >= MIN_WIDTH_IN_ROW ? 'labelOnly' : 'stacked';
+}
+
 export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: Props<Value>): ReactElement {
   const { fontScale } = useWindowDimensions();
   const segmentWidth = useContentWidth() / tabs.length / fontScale;
-  const showsIcons = segmentWidth >= MIN_WIDTH_WITH_ICON;
-  const isStacked = segmentWidth < MIN_WIDTH_IN_ROW;
+  const layout = selectLayout(segmentWidth, tabs.length);
+  const isStacked = layout === 'stacked';
 
-  const buttons = tabs.map(({ icon, ...tab }) => ({
+  const buttons = tabs.map((tab) => ({
     value: tab.value,
-    label: tab.label,
+    ...buildContent(tab, layout),
     accessibilityLabel: tab.label,
     disabled: tab.isDisabled,
-    icon: icon && showsIcons ? ({ color }: { color: string }) => renderIcon(icon, color) : undefined,
     checkedColor: colors.cardText,
     uncheckedColor: colors.text,
     labelStyle: styles.label,
@@ -54,12 +65,27 @@ export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: P
   );
 }
 
-function renderIcon(Icon: IconComponent, color: string): ReactElement {
-  return (
-    <View style={styles.icon}>
-      <Icon size={18} color={color} />
-    </View>
-  );
+/** Paper puts the icon beside the label, so for `iconAbove` the icon slot draws both. */
+function buildContent(
+  { label, icon: Icon }: Tab<string>,
+  layout: Layout,
+): { label?: string; icon?: (props: { color: string }) => ReactElement } {
+  if (!Icon || layout === 'labelOnly' || layout === 'stacked') return { label };
+
+  const isIconAbove = layout === 'iconAbove';
+  return {
+    label: isIconAbove ? undefined : label,
+    icon: ({ color }) => (
+      <View style={isIconAbove ? styles.iconAbove : styles.icon}>
+        <Icon size={18} color={color} />
+        {isIconAbove && (
+          <AppText variant="badge" color={color}>
+            {label}
+          </AppText>
+        )}
+      </View>
+    ),
+  };
 }
 
 const styles = StyleSheet.create({
@@ -72,6 +98,7 @@ const styles = StyleSheet.create({
   },
   stackedTrack: { flexDirection: 'column' },
   segment: {
+    minWidth: 0,
     borderWidth: 0,
     borderColor: colors.transparent,
     // Paper squares the corners between segments, with both the shorthand and the single-corner properties.
@@ -90,5 +117,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -LABEL_OVERFLOW,
     maxWidth: sizes.maxContentWidth,
   },
+  iconAbove: { alignItems: 'center', marginHorizontal: -spacing.gutter, marginVertical: -2 },
   icon: { marginLeft: -LABEL_OVERFLOW, marginRight: LABEL_OVERFLOW },
 });

@@ -32,7 +32,7 @@ export function SelectField<Value extends string>({
   isInline,
   ...fieldProps
 }: Props<Value>): ReactElement {
-  const { label, error, isOnCard } = fieldProps;
+  const { label, error } = fieldProps;
   const pickerRef = useRef<Picker<string>>(null);
   const [isOpen, setIsOpen] = useState(false);
   const usesWheel = Platform.OS === 'ios';
@@ -87,7 +87,7 @@ export function SelectField<Value extends string>({
 
   return (
     <FieldFrame {...fieldProps}>
-      <FieldBox isOnCard={isOnCard} isFocused={isOpen} hasError={Boolean(error)}>
+      <FieldBox isFocused={isOpen} hasError={Boolean(error)}>
         {control}
       </FieldBox>
     </FieldFrame>

@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type HostInstance } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MOTION_DURATION_MS, sizes, spacing } from '@/constants/theme';
+import { FocusOrderProvider } from '@/contexts/FocusOrderContext';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { AppText } from './AppText';
 import { FontScaleLimit } from './FontScaleLimit';
@@ -14,12 +15,32 @@ import { Overlay } from './Overlay';
 
 /** Space above a focused input for its label. */
 const LABEL_CLEARANCE = 32;
+/** Space above `scrollTargetY` for the row before it. */
+const TARGET_CLEARANCE = 104;
+
+type Props = {
+  title: string;
+  children: ReactNode;
+  /** Stays under the title while `children` scroll. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** The position of a child to scroll into view. */
+  scrollTargetY?: number;
+  onClose: () => void;
+};
 
 /** Keeps the focused input in view when the keyboard shrinks the sheet. */
-function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+function SheetScrollView({
+  children,
+  scrollTargetY = 0,
+}: Pick<Props, 'children' | 'scrollTargetY'>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedInputRef = useRef<HostInstance>(null);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, scrollTargetY - TARGET_CLEARANCE), animated: false });
+  }, [scrollTargetY]);
 
   function scrollToFocusedInput(): void {
     if (!contentRef.current) return;
@@ -43,16 +64,14 @@ function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
         }}
         style={styles.content}
       >
-        {children}
+        <FocusOrderProvider>{children}</FocusOrderProvider>
       </View>
     </ScrollView>
   );
 }
 
-type Props = { title: string; children: ReactNode; footer?: ReactNode; onClose: () => void };
-
 /** A white bottom sheet, open while mounted. Its content scrolls and stays above the keyboard. */
-export function Sheet({ title, children, footer, onClose }: Props): ReactElement {
+export function Sheet({ title, children, header, footer, scrollTargetY, onClose }: Props): ReactElement {
   const { t } = useLocalizer();
   const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -70,16 +89,17 @@ export function Sheet({ title, children, footer, onClose }: Props): ReactElement
       >
         <FontScaleLimit>
           <View style={styles.header}>
-            <AppText role="heading" variant="header" color={colors.cardText} style={layoutStyles.fill}>
+            <AppText role="heading" variant="header" style={layoutStyles.fill}>
               {title}
             </AppText>
-            <IconButton label={t('common.close')} icon={X} isOnCard onPress={onClose} />
+            <IconButton label={t('common.close')} icon={X} onPress={onClose} />
           </View>
+          {header && <View style={styles.fixedContent}>{header}</View>}
         </FontScaleLimit>
-        <SheetScrollView>{children}</SheetScrollView>
+        <SheetScrollView scrollTargetY={scrollTargetY}>{children}</SheetScrollView>
         {footer && (
           <FontScaleLimit>
-            <View style={styles.footer}>{footer}</View>
+            <View style={styles.fixedContent}>{footer}</View>
           </FontScaleLimit>
         )}
       </Animated.View>
@@ -98,7 +118,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.tiny,
   },
   content: { gap: spacing.gap, padding: spacing.gutter, paddingTop: spacing.tiny },
-  footer: {
+  fixedContent: {
     gap: spacing.gap,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.tiny,

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
 import type { IconComponent } from './icons';
@@ -25,7 +25,7 @@ export function StatusMessage({ title, message, icon, illustration, children }: 
         <AppText role="heading" variant="figure" style={layoutStyles.centeredText}>
           {title}
         </AppText>
-        <AppText color={colors.textSecondary} style={layoutStyles.centeredText}>
+        <AppText tone="secondary" style={layoutStyles.centeredText}>
           {message}
         </AppText>
       </View>

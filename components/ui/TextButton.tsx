@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
+import { useSurfaceColors } from '@/contexts/SurfaceContext';
 import { AppText } from './AppText';
+import type { IconComponent } from './icons';
 import { layoutStyles } from './layoutStyles';
 
 type Props = {
   label: string;
+  /** For a `label` that is unclear without its surroundings. */
+  accessibilityLabel?: string;
   onPress: () => void;
+  icon?: IconComponent;
   color?: string;
   isCentered?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -14,19 +19,32 @@ type Props = {
 
 export function TextButton({
   label,
+  accessibilityLabel = label,
   onPress,
-  color = colors.accent,
+  icon: Icon,
+  color,
   isCentered = false,
   style,
 }: Props): ReactElement {
+  const { action } = useSurfaceColors();
   return (
     <Pressable
       role="button"
-      accessibilityLabel={label}
+      accessibilityLabel={accessibilityLabel}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed, style]}
+      style={({ pressed }) => [
+        styles.button,
+        isCentered && styles.centered,
+        pressed && styles.pressed,
+        style,
+      ]}
     >
-      <AppText variant="label" color={color} style={isCentered && layoutStyles.centeredText}>
+      {Icon && <Icon size={sizes.icon} color={color ?? action} />}
+      <AppText
+        variant="label"
+        color={color ?? action}
+        style={[layoutStyles.shrink, isCentered && layoutStyles.centeredText]}
+      >
         {label}
       </AppText>
     </Pressable>
@@ -34,6 +52,13 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.small },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.small,
+  },
+  centered: { justifyContent: 'center' },
   pressed: { opacity: 0.6 },
 });

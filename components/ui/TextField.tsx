@@ -1,32 +1,39 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { colors, fonts, spacing } from '@/constants/theme';
+import { useNextInputRef } from '@/contexts/FocusOrderContext';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { AppText } from './AppText';
 import { BareTextInput, type BareTextInputProps } from './BareTextInput';
 import { FieldBox } from './FieldBox';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
-type Props = FieldProps &
-  Omit<BareTextInputProps, 'onFocus' | 'onBlur'> & {
+export type TextFieldProps = FieldProps &
+  Omit<BareTextInputProps, 'ref' | 'onFocus' | 'onBlur'> & {
+    ref?: Ref<{ focus: () => void }>;
     unit?: string;
-    /** When false, `help` is only the screen reader's hint. */
-    showsHelp?: boolean;
+    /** Shown instead of `unit`, which the screen reader still speaks. */
+    unitControl?: ReactNode;
     onFocusChange?: (isFocused: boolean) => void;
   };
 
 export function TextField({
+  ref,
   label,
   help,
+  showsHelp,
   error,
-  isOnCard,
   unit,
-  showsHelp = true,
+  unitControl,
   onFocusChange,
   ...inputProps
-}: Props): ReactElement {
+}: TextFieldProps): ReactElement {
   const { t } = useLocalizer();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const nextInputRef = useNextInputRef(inputRef);
+  const returnKeyType = nextInputRef ? 'next' : 'done';
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
 
   function changeFocus(nextIsFocused: boolean): void {
     setIsFocused(nextIsFocused);
@@ -34,21 +41,26 @@ export function TextField({
   }
 
   return (
-    <FieldFrame label={label} help={showsHelp ? help : undefined} error={error} isOnCard={isOnCard}>
-      <FieldBox isOnCard={isOnCard} isFocused={isFocused} hasError={Boolean(error)}>
+    <FieldFrame label={label} help={help} showsHelp={showsHelp} error={error}>
+      <FieldBox isFocused={isFocused} hasError={Boolean(error)}>
         <BareTextInput
+          ref={inputRef}
           accessibilityLabel={label}
           accessibilityHint={[unit, error ?? help].filter(Boolean).join('. ')}
-          returnKeyType="done"
+          returnKeyType={returnKeyType}
           // The iOS number pads have no return key; React Native adds a bar with this button above them.
-          inputAccessoryViewButtonLabel={t('common.done')}
+          inputAccessoryViewButtonLabel={t(`common.${returnKeyType}`)}
+          submitBehavior={nextInputRef ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={() => nextInputRef?.current?.focus()}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
           {...inputProps}
         />
-        <AppText aria-hidden variant="help" color={colors.cardTextSecondary} style={styles.unit}>
-          {unit}
-        </AppText>
+        {unitControl ?? (
+          <AppText aria-hidden variant="help" color={colors.cardTextSecondary} style={styles.unit}>
+            {unit}
+          </AppText>
+        )}
       </FieldBox>
     </FieldFrame>
   );

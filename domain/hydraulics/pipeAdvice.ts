@@ -1,24 +1,27 @@
 import { MAX_VELOCITY_MS, MIN_VELOCITY_MS } from '../../constants/limits';
 import type { PipeSize, PipeStatus } from '../../types/pipe';
-import { computePipeHydraulics, type PipeDuty, type PipeHydraulics } from './pipeHydraulics';
+import { PIPE_MATERIALS, type PipeMaterial } from '../../types/project';
 import { getPipeRatingBar, listPipeSeries, type PipeSelection } from './pipeCatalog';
+import { computePipeHydraulics, type PipeDuty, type PipeHydraulics } from './pipeHydraulics';
 
 const MAX_LOSS_FRACTION = 0.1;
 const ALWAYS_ACCEPTABLE_LOSS_M = 1;
 const SURGE_FACTOR = 1.2;
-const FAILING_STATUSES: PipeStatus[] = ['overpressure', 'highVelocity', 'highFriction'];
+const PRESSURE_STATUSES: PipeStatus[] = ['overpressure', 'riserOverpressure', 'lowSurgeMargin'];
 
-export type PipeAssessment = { velocityMs: number; pipeStatus: PipeStatus };
+export type PipeAssessment = PipeHydraulics & { pipeStatus: PipeStatus };
 
 export function exceedsRating(pressureBar: number, ratingBar: number | null): boolean {
   return ratingBar !== null && pressureBar > ratingBar;
 }
 
 function selectPipeStatus(hydraulics: PipeHydraulics, ratingBar: number | null): PipeStatus {
-  const { velocityMs, pressureBar, frictionM, minorLossM, nonFrictionHeadM } = hydraulics;
+  const { velocityMs, pressureBar, wellheadPressureBar, frictionM, minorLossM, nonFrictionHeadM } =
+    hydraulics;
   const maxLossM = Math.max(MAX_LOSS_FRACTION * nonFrictionHeadM, ALWAYS_ACCEPTABLE_LOSS_M);
 
-  if (exceedsRating(pressureBar, ratingBar)) return 'overpressure';
+  if (exceedsRating(wellheadPressureBar, ratingBar)) return 'overpressure';
+  if (exceedsRating(pressureBar, ratingBar)) return 'riserOverpressure';
   if (velocityMs > MAX_VELOCITY_MS) return 'highVelocity';
   if (frictionM + minorLossM > maxLossM) return 'highFriction';
   if (exceedsRating(pressureBar * SURGE_FACTOR, ratingBar)) return 'lowSurgeMargin';
@@ -31,18 +34,14 @@ export function assessPipe(
   pipe: Pick<PipeSize, 'innerDiameterMm' | 'ratingBar'>,
 ): PipeAssessment {
   const hydraulics = computePipeHydraulics(duty, pipe.innerDiameterMm);
-  return { velocityMs: hydraulics.velocityMs, pipeStatus: selectPipeStatus(hydraulics, pipe.ratingBar) };
+  return { ...hydraulics, pipeStatus: selectPipeStatus(hydraulics, pipe.ratingBar) };
 }
 
-/** A typed plastic bore has no known rating, so it is not called suitable where the weakest standard pipe would not be. */
-export function assessChosenPipe(duty: PipeDuty & PipeSelection, innerDiameterMm: number): PipeAssessment {
+/** The rating of a typed bore is assumed, so each status that depends on it becomes `unknownRating`. */
+export function assessSelectedPipe(duty: PipeDuty & PipeSelection, innerDiameterMm: number): PipeAssessment {
   const assessment = assessPipe(duty, { innerDiameterMm, ratingBar: getPipeRatingBar(duty) });
-  if (duty.pipeSizeId !== null || FAILING_STATUSES.includes(assessment.pipeStatus)) return assessment;
-
-  const { pressureBar } = computePipeHydraulics(duty, innerDiameterMm);
-  const sizes = listPipeSeries(duty).flatMap((series) => series.sizes);
-  const mayExceedRating = sizes.some((size) => exceedsRating(pressureBar * SURGE_FACTOR, size.ratingBar));
-  return mayExceedRating ? { ...assessment, pipeStatus: 'unknownRating' } : assessment;
+  const isRatingUnknown = duty.pipeSizeId === null && PRESSURE_STATUSES.includes(assessment.pipeStatus);
+  return isRatingUnknown ? { ...assessment, pipeStatus: 'unknownRating' } : assessment;
 }
 
 /** The smallest size that passes the velocity, loss and surge limits, in the first series that has one. */
@@ -53,4 +52,9 @@ export function recommendPipeSize(duty: PipeDuty & PipeSelection): PipeSize | nu
     return pipeStatus === 'suitable' || pipeStatus === 'lowVelocity';
   });
   return recommendedSize ?? null;
+}
+
+/** The first material that has a recommended size for `duty`. */
+export function findSuitableMaterial(duty: PipeDuty & PipeSelection): PipeMaterial | null {
+  return PIPE_MATERIALS.find((pipeMaterial) => recommendPipeSize({ ...duty, pipeMaterial }) !== null) ?? null;
 }

@@ -1,16 +1,27 @@
 import { METRIC_PIPE_COUNTRIES, PIPE_SERIES } from '../../constants/pipes';
 import type { PipeSeries, PipeSize } from '../../types/pipe';
-import type { ProjectInput } from '../../types/project';
+import type { PipeMaterial, ProjectInput } from '../../types/project';
 
-/** The rating assumed for a plastic pipe that is known only by its bore. */
-const ASSUMED_PLASTIC_RATING_BAR = 10;
-
-const PIPE_SIZES = PIPE_SERIES.flatMap((series) => series.sizes);
+const PIPE_SIZES_BY_ID = new Map(
+  PIPE_SERIES.flatMap((series) => series.sizes).map((size) => [size.id, size]),
+);
 
 export type PipeSelection = Pick<ProjectInput, 'pipeMaterial' | 'pipeSizeId' | 'countryCode'>;
 
+function findLowestRatingBar(material: PipeMaterial): number {
+  const sizes = PIPE_SERIES.flatMap((series) => (series.material === material ? series.sizes : []));
+  return Math.min(...sizes.flatMap((size) => size.ratingBar ?? []));
+}
+
+/** The rating assumed for a pipe that is known only by its bore. */
+const ASSUMED_RATING_BAR: Record<PipeMaterial, number | null> = {
+  pvc: findLowestRatingBar('pvc'),
+  hdpe: findLowestRatingBar('hdpe'),
+  steel: null,
+};
+
 export function findPipeSize(pipeSizeId: string | null): PipeSize | null {
-  return PIPE_SIZES.find((size) => size.id === pipeSizeId) ?? null;
+  return pipeSizeId === null ? null : (PIPE_SIZES_BY_ID.get(pipeSizeId) ?? null);
 }
 
 /** Null for steel, which passes every pressure check. */
@@ -18,18 +29,23 @@ export function getPipeRatingBar({
   pipeMaterial,
   pipeSizeId,
 }: Omit<PipeSelection, 'countryCode'>): number | null {
-  if (pipeMaterial === 'steel') return null;
-  return findPipeSize(pipeSizeId)?.ratingBar ?? ASSUMED_PLASTIC_RATING_BAR;
+  return findPipeSize(pipeSizeId)?.ratingBar ?? ASSUMED_RATING_BAR[pipeMaterial];
 }
 
-/** The material's series, led by that of the chosen size or, without one, by the country's usual series. */
+/** The material's series in order of preference: the selected size's, the country's default, its unit, the rest. */
 export function listPipeSeries({ pipeMaterial, pipeSizeId, countryCode }: PipeSelection): PipeSeries[] {
   const materialSeries = PIPE_SERIES.filter((series) => series.material === pipeMaterial);
-  const chosenSeriesId = findPipeSize(pipeSizeId)?.seriesId;
+  const offeredSeries = materialSeries.filter(
+    (series) => (series.exclusiveCountry ?? countryCode) === countryCode,
+  );
+  const selectedSeriesId = findPipeSize(pipeSizeId)?.seriesId;
   const countryUnit = METRIC_PIPE_COUNTRIES.includes(countryCode) ? 'mm' : 'in';
-  const preferredSeries =
-    materialSeries.find((series) => series.id === chosenSeriesId) ??
-    materialSeries.find((series) => series.nominalUnit === countryUnit) ??
-    materialSeries[0];
-  return [preferredSeries, ...materialSeries.filter((series) => series !== preferredSeries)];
+  return [
+    ...new Set([
+      ...materialSeries.filter((series) => series.id === selectedSeriesId),
+      ...offeredSeries.filter((series) => series.defaultCountry === countryCode),
+      ...offeredSeries.filter((series) => series.nominalUnit === countryUnit),
+      ...offeredSeries,
+    ]),
+  ];
 }

@@ -1,13 +1,21 @@
 import { BAR_PER_M, MM_PER_M, SECONDS_PER_HOUR } from '../../constants/conversions';
 import { ROUGHNESS_COEFFICIENT } from '../../constants/pipes';
 import type { HydraulicsInput } from '../../types/project';
+import { computePumpingDepthM, getBorehole } from './wellGeometry';
 
 type PipeFlow = { flowM3h: number; lengthM: number; diameterMm: number; roughnessCoefficient: number };
 
-/** What a pipe has to do, whatever its diameter. */
+/** Flow, heads, length and material: every input of `computePipeHydraulics` except `diameterMm`. */
 export type PipeDuty = { flowM3h: number } & Pick<
   HydraulicsInput,
-  'staticHeadM' | 'drawdownM' | 'outletHeadM' | 'pipeLengthM' | 'pipeMaterial' | 'minorLossPct'
+  | 'staticHeadM'
+  | 'drawdownM'
+  | 'outletHeadM'
+  | 'pipeLengthM'
+  | 'pipeMaterial'
+  | 'minorLossPct'
+  | 'sourceType'
+  | 'wellGeometry'
 >;
 
 export type PipeHydraulics = {
@@ -19,6 +27,8 @@ export type PipeHydraulics = {
   tdhM: number;
   /** The pressure at the pump's outlet. */
   pressureBar: number;
+  /** The pressure where the pipe leaves a borehole. Equal to `pressureBar` when the depth is unknown. */
+  wellheadPressureBar: number;
 };
 
 function computeVelocityMs({ flowM3h, diameterMm }: Pick<PipeFlow, 'flowM3h' | 'diameterMm'>): number {
@@ -54,6 +64,8 @@ export function computePipeHydraulics(duty: PipeDuty, diameterMm: number): PipeH
   const minorLossM = (frictionM * duty.minorLossPct) / 100;
   const nonFrictionHeadM = duty.staticHeadM + duty.drawdownM + duty.outletHeadM;
   const tdhM = nonFrictionHeadM + frictionM + minorLossM;
+  const borehole = getBorehole(duty);
+  const riserHeadM = borehole ? computePumpingDepthM(borehole) : 0;
   return {
     velocityMs: computeVelocityMs({ flowM3h, diameterMm }),
     frictionM,
@@ -61,5 +73,6 @@ export function computePipeHydraulics(duty: PipeDuty, diameterMm: number): PipeH
     nonFrictionHeadM,
     tdhM,
     pressureBar: computePressureBar(tdhM),
+    wellheadPressureBar: computePressureBar(tdhM - riserHeadM),
   };
 }

@@ -1,109 +1,105 @@
 import { MONTHS } from '../../constants/months';
-import type { ProjectInput } from '../../types/project';
 import type { Region } from '../../types/region';
-import type { InstallationPlan, SizingResult } from '../../types/sizingResult';
-import { computeMonthlyDemandM3Day } from '../demand/designDemand';
+import type { InstallationPlan } from '../../types/sizingResult';
+import { isCrop } from '../demand/cropDemand';
 import { resolveDesignMonthMode } from '../demand/designMonth';
+import { computeMonthlyDemandM3Day } from '../demand/heatAllowance';
 import { computePressureBar } from '../hydraulics/pipeHydraulics';
-import { roundUpToTwoSignificantDigits } from '../math/rounding';
-import {
-  computeSupplyM3Day,
-  sampleMonthlySky,
-  transposeSamples,
-  type PlaneSamples,
-  type PumpSystem,
-  type SkySamples,
-} from './simulateSupply';
+import { findLowestInteger } from '../math/bisect';
+import { removeFloatingPointError, roundUpToTwoSignificantDigits } from '../math/rounding';
+import { computeMean, computeSum, findMaxBy } from '../math/statistics';
 import { selectAzimuthDeg } from '../solar/solarGeometry';
+import { CENTRIFUGAL_CURVE } from './pumpCurve';
+import { buildPumpSystem, simulateDailySuppliesM3 } from './simulateSupply';
+import {
+  meetsShortageLimit,
+  meetsSupplyRatio,
+  simulateMonthlyShortageDays,
+  simulateMonthlySupplyM3Day,
+  type Installation,
+  type SimulationContext,
+} from './waterBalance';
 
 const CANDIDATE_TILTS_DEG = [10, 15, 20, 25, 30, 35, 40, 45, 50];
-/** Supply ÷ demand. The margin is for the simulation's optimism under lasting overcast. */
-const REQUIRED_SUPPLY_RATIO = 1.1;
-/** Beyond this multiple of the minimum count the pump is saturated, so more panels add little water. */
-const MAX_PANEL_COUNT_FACTOR = 2;
+/** The tilt is selected for this multiple of `arrayWp` on one curve, so that the panel count cannot change it. */
+const TILT_ARRAY_FACTOR = 1.25;
+/** Beyond this multiple of the minimum count the pump is saturated, so more panels add little supply. */
+export const MAX_PANEL_COUNT_FACTOR = 2;
 
-type Sizing = Pick<SizingResult, 'usedMonth' | 'flowM3h' | 'tdhM' | 'pumpKw' | 'arrayWp'>;
+type Targets = Pick<Installation, 'targetMonths' | 'monthlyDemandM3Day'>;
 
-/** A target month. `demandM3Day` is above 0. */
-type Target<Samples> = { samples: Samples; demandM3Day: number };
-
-function isSizedForOneMonth(input: ProjectInput, region: Region): boolean {
+function selectTargets({ input, sizing }: SimulationContext, region: Region): Targets {
   const mode = resolveDesignMonthMode(input, region);
-  return mode === 'fixed' || (mode === 'lowest' && input.demandMethod === 'crop');
-}
-
-function transposeTargets(targets: Target<SkySamples>[], tiltDeg: number): Target<PlaneSamples>[] {
-  return targets.map(({ samples, demandM3Day }) => ({
-    samples: transposeSamples(samples, tiltDeg),
-    demandM3Day,
-  }));
-}
-
-function computeSupplyRatio({ samples, demandM3Day }: Target<PlaneSamples>, system: PumpSystem): number {
-  return computeSupplyM3Day(samples, system) / demandM3Day;
-}
-
-/** Maximizes the worst month's supply ÷ demand. Ties go to the lower tilt. */
-function selectTiltDeg(targets: Target<SkySamples>[], system: PumpSystem): number {
-  const ratios = CANDIDATE_TILTS_DEG.map((tiltDeg) =>
-    Math.min(...transposeTargets(targets, tiltDeg).map((target) => computeSupplyRatio(target, system))),
-  );
-  return CANDIDATE_TILTS_DEG[ratios.indexOf(Math.max(...ratios))];
-}
-
-/** Bisects for the lowest count that satisfies the monotonic `isSufficient`. Returns the cap when none does. */
-function findPanelCount(minimumPanelCount: number, isSufficient: (panelCount: number) => boolean): number {
-  let lowerBound = minimumPanelCount;
-  let upperBound = minimumPanelCount * MAX_PANEL_COUNT_FACTOR;
-  while (lowerBound < upperBound) {
-    const midpoint = Math.floor((lowerBound + upperBound) / 2);
-    if (isSufficient(midpoint)) upperBound = midpoint;
-    else lowerBound = midpoint + 1;
-  }
-  return lowerBound;
-}
-
-export function planInstallation(input: ProjectInput, region: Region, sizing: Sizing): InstallationPlan {
-  const { panelWp, derate } = input;
-  const { arrayWp, pumpKw, flowM3h } = sizing;
-  const system = { arrayWp, derate, pumpKw, flowM3h };
-
-  const monthlyDemandM3Day = computeMonthlyDemandM3Day(input, region);
-  const monthlySky = sampleMonthlySky({ latitudeDeg: region.lat, monthlyPsh: region.psh });
-  const candidateMonths = isSizedForOneMonth(input, region) ? [sizing.usedMonth] : MONTHS;
-  const targetMonths = candidateMonths.filter((month) => monthlyDemandM3Day[month - 1] > 0);
-  const targets = targetMonths.map((month) => ({
-    samples: monthlySky[month - 1],
-    demandM3Day: monthlyDemandM3Day[month - 1],
-  }));
-
-  const tiltDeg = selectTiltDeg(targets, system);
-  const tiltedTargets = transposeTargets(targets, tiltDeg);
-  const minimumPanelCount = Math.ceil(arrayWp / panelWp);
-
-  function meetsDemand(target: Target<PlaneSamples>, count: number): boolean {
-    return computeSupplyRatio(target, { ...system, arrayWp: count * panelWp }) >= REQUIRED_SUPPLY_RATIO;
-  }
-
-  // Supply never falls as panels are added, so the search can leave out the months that the minimum already meets.
-  const unmetTargets = tiltedTargets.filter((target) => !meetsDemand(target, minimumPanelCount));
-  const panelCount = findPanelCount(minimumPanelCount, (count) =>
-    unmetTargets.every((target) => meetsDemand(target, count)),
-  );
-
-  const installedSystem = { ...system, arrayWp: panelCount * panelWp };
-  const peakDemandM3Day = Math.max(0, ...targets.map((target) => target.demandM3Day));
+  const isSizedForOneMonth = mode === 'fixed' || (mode === 'lowest' && input.demands.every(isCrop));
+  const candidateMonths = isSizedForOneMonth ? [sizing.usedMonth] : MONTHS;
+  const monthlyDemandM3Day = computeMonthlyDemandM3Day(input.demands, region);
   return {
-    panelCount,
-    minimumPanelCount,
-    tiltDeg,
-    azimuthDeg: selectAzimuthDeg(region.lat),
-    tankVolumeM3: roundUpToTwoSignificantDigits(input.storageDays * peakDemandM3Day),
-    pipePressureBar: computePressureBar(sizing.tdhM),
-    targetMonths,
-    monthlySupplyM3Day: monthlySky.map((samples) =>
-      computeSupplyM3Day(transposeSamples(samples, tiltDeg), installedSystem),
-    ),
     monthlyDemandM3Day,
+    targetMonths: candidateMonths.filter((month) => monthlyDemandM3Day[month - 1] > 0),
+  };
+}
+
+/** Maximizes the lowest supply ÷ demand of the target months. Ties go to the lower tilt. */
+function selectTiltDeg({ input, sizing, samplePlane }: SimulationContext, targets: Targets): number {
+  const equivalentPanelCount = (TILT_ARRAY_FACTOR * sizing.arrayWp) / input.panelWp;
+  const system = { ...buildPumpSystem(input, sizing, equivalentPanelCount), curve: CENTRIFUGAL_CURVE };
+
+  return findMaxBy(CANDIDATE_TILTS_DEG, (tiltDeg) => {
+    const monthlySamples = samplePlane(tiltDeg);
+    const supplyRatios = targets.targetMonths.map(
+      (month) =>
+        computeMean(simulateDailySuppliesM3(monthlySamples[month - 1], system)) /
+        targets.monthlyDemandM3Day[month - 1],
+    );
+    return Math.min(...supplyRatios);
+  });
+}
+
+function selectTankVolumeM3(
+  { input }: SimulationContext,
+  { targetMonths, monthlyDemandM3Day }: Targets,
+): number | null {
+  if (input.outletType === 'emitters') return null;
+  const peakDemandM3Day = Math.max(0, ...targetMonths.map((month) => monthlyDemandM3Day[month - 1]));
+  return input.equipment.tankVolumeM3 ?? roundUpToTwoSignificantDigits(input.storageDays * peakDemandM3Day);
+}
+
+/** The lowest count that meets the supply ratio and the shortage limit, or the maximum count when none does. */
+function selectPanelCount(
+  context: SimulationContext,
+  layout: Omit<Installation, 'panelCount'>,
+  minimumPanelCount: number,
+): number {
+  const max = minimumPanelCount * MAX_PANEL_COUNT_FACTOR;
+  const supplyPanelCount = findLowestInteger({ min: minimumPanelCount, max }, (panelCount) =>
+    meetsSupplyRatio(context, { ...layout, panelCount }),
+  );
+  // The tank balance is the slower test, and this count usually passes it.
+  if (meetsShortageLimit(context, { ...layout, panelCount: supplyPanelCount })) return supplyPanelCount;
+  return findLowestInteger({ min: supplyPanelCount, max }, (panelCount) =>
+    meetsShortageLimit(context, { ...layout, panelCount }),
+  );
+}
+
+export function planInstallation(context: SimulationContext, region: Region): InstallationPlan {
+  const { equipment, panelWp } = context.input;
+  const targets = selectTargets(context, region);
+  const layout = {
+    ...targets,
+    tiltDeg: equipment.tiltDeg ?? selectTiltDeg(context, targets),
+    tankVolumeM3: selectTankVolumeM3(context, targets),
+  };
+  const minimumPanelCount = Math.ceil(context.sizing.arrayWp / panelWp);
+  const panelCount = equipment.panelCount ?? selectPanelCount(context, layout, minimumPanelCount);
+
+  const installation = { ...layout, panelCount };
+  const monthlyShortageDays = simulateMonthlyShortageDays(context, installation);
+  return {
+    ...installation,
+    minimumPanelCount,
+    azimuthDeg: selectAzimuthDeg(region.lat),
+    pipePressureBar: computePressureBar(context.sizing.tdhM),
+    monthlySupplyM3Day: simulateMonthlySupplyM3Day(context, installation),
+    shortageDaysPerYear: monthlyShortageDays && removeFloatingPointError(computeSum(monthlyShortageDays)),
   };
 }

@@ -1,14 +1,21 @@
-const STALL_LOAD_RATIO = 0.25;
-const MAX_LOAD_RATIO = 1.15;
-const FLOW_EXPONENT = 0.7;
+import type { PumpClass } from '../../types/sizingResult';
 
-/** The electrical input and the flow at the design point. */
-export type PumpRating = { pumpKw: number; flowM3h: number };
+/** Flow at part load and constant head. Load is the available power ÷ the power at the design point. */
+export type PumpCurve = { startLoad: number; exponent: number };
 
-/** Flow at part load and constant head: Noria's own fit to six submersible centrifugal pumps of one maker. */
-export function computePumpFlowM3h({ pumpKw, flowM3h }: PumpRating, availableKw: number): number {
-  // Compared before dividing, because pumpKw and availableKw can both be 0.
-  if (availableKw <= STALL_LOAD_RATIO * pumpKw) return 0;
-  const loadRatio = Math.min(availableKw / pumpKw, MAX_LOAD_RATIO);
-  return flowM3h * ((loadRatio - STALL_LOAD_RATIO) / (1 - STALL_LOAD_RATIO)) ** FLOW_EXPONENT;
+/** Fitted to 52 data-sheet curves of five Grundfos SQFlex models. */
+const HELICAL_ROTOR_CURVE: PumpCurve = { startLoad: 0.19, exponent: 0.8 };
+
+/** Fitted to 99 data-sheet curves of 44 Grundfos and SunPumps models. */
+export const CENTRIFUGAL_CURVE: PumpCurve = { startLoad: 0.3, exponent: 0.74 };
+
+export function getPumpCurve(pumpClass: PumpClass): PumpCurve {
+  return pumpClass === 'helicalRotor' ? HELICAL_ROTOR_CURVE : CENTRIFUGAL_CURVE;
+}
+
+/** Flow ÷ design flow, from 0 to 1. */
+export function computeFlowFraction({ startLoad, exponent }: PumpCurve, load: number): number {
+  if (load >= 1) return 1;
+  // Also false for a load of 0 ÷ 0.
+  return load > startLoad ? ((load - startLoad) / (1 - startLoad)) ** exponent : 0;
 }

@@ -6,9 +6,10 @@ const MIN_MEAN_CLEARNESS = 0.1;
 const MAX_MEAN_CLEARNESS = 0.85;
 /** The midpoints of five equally likely classes of day, from overcast to clear. */
 const DAY_PROBABILITIES = [0.1, 0.3, 0.5, 0.7, 0.9];
+export const DAY_CLASS_COUNT = DAY_PROBABILITIES.length;
 
 type ClearnessQuery = { meanClearness: number; probability: number };
-type MonthlyIrradiation = { psh: number; extraterrestrialKwhM2: number };
+type MonthlyIrradiation = { psh: number; extraterrestrialKwhM2: number; latitudeDeg: number };
 
 /**
  * The daily clearness index that the fraction `probability` of a month's days stays below: the inverse of the
@@ -23,8 +24,17 @@ export function computeClearnessQuantile({ meanClearness, probability }: Clearne
   return MIN_DAILY_CLEARNESS + Math.log1p(probability * Math.expm1(gamma * clearnessRange)) / gamma;
 }
 
+/** Observed ÷ Bendt's day-to-day spread, which is twice too wide in the tropics. Fitted to daily records of 45 sites. */
+export function computeSpreadFactor(latitudeDeg: number): number {
+  return Math.min(0.95, 0.42 + 0.015 * Math.abs(latitudeDeg));
+}
+
 /** The irradiation on a level surface of five equally likely days, in ascending order, whose mean is `psh`. */
-export function listDailyIrradiationsKwhM2({ psh, extraterrestrialKwhM2 }: MonthlyIrradiation): number[] {
+export function listDailyIrradiationsKwhM2({
+  psh,
+  extraterrestrialKwhM2,
+  latitudeDeg,
+}: MonthlyIrradiation): number[] {
   const meanClearness = Math.min(
     Math.max(psh / extraterrestrialKwhM2, MIN_MEAN_CLEARNESS),
     MAX_MEAN_CLEARNESS,
@@ -32,5 +42,8 @@ export function listDailyIrradiationsKwhM2({ psh, extraterrestrialKwhM2 }: Month
   const quantiles = DAY_PROBABILITIES.map((probability) =>
     computeClearnessQuantile({ meanClearness, probability }),
   );
-  return scaleToTotal(quantiles, psh * quantiles.length);
+  const spreadFactor = computeSpreadFactor(latitudeDeg);
+  return scaleToTotal(quantiles, psh * quantiles.length).map(
+    (dayKwhM2) => psh + spreadFactor * (dayKwhM2 - psh),
+  );
 }

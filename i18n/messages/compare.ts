@@ -5,17 +5,18 @@ const en = {
     monthIntroduction:
       'The same project, sized for each month. A smaller system costs less, but may supply fewer months.',
     tankIntroduction:
-      '%{area}, sized for %{month}. All three fill a tank, with no outlet pressure; sprinklers need extra pressure after it.',
-    pressureIntroduction:
-      '%{area}, sized for %{month}. All three use the same outlet pressure, %{pressure}; sprinklers need more than drippers.',
-    suppliedMonths: {
-      one: 'supplies %{supplied} of 1 month',
-      other: 'supplies %{supplied} of %{count} months',
-    },
+      '%{area} under each method. All three fill a tank; drippers and sprinklers need pressure after it.',
     pump: 'pump %{power}',
     current: 'Current',
     useThis: 'Use this',
     useMonth: 'Use %{month}',
+    description: 'Design months',
+    cropDescription: 'Design months and irrigation',
+    emittersIntroduction:
+      '%{area} under each method, each with the pressure that it needs. Furrows need none, and are fed from a tank.',
+    automaticNote: 'Each row uses an automatic pump and panel count.',
+    replacesOwnNote: 'Using one replaces the pump and panel count that you chose.',
+    minimumArray: 'min. %{power}',
   },
 };
 
@@ -26,14 +27,18 @@ const es: typeof en = {
     monthIntroduction:
       'El mismo proyecto, calculado para cada mes. Un sistema más pequeño cuesta menos, pero puede abastecer menos meses.',
     tankIntroduction:
-      '%{area}, con cálculo para %{month}. Los tres llenan un tanque, sin presión de salida; los aspersores necesitan presión adicional.',
-    pressureIntroduction:
-      '%{area}, con cálculo para %{month}. Los tres usan la misma presión de salida, %{pressure}; los aspersores necesitan más que los goteros.',
-    suppliedMonths: { one: 'abastece %{supplied} de 1 mes', other: 'abastece %{supplied} de %{count} meses' },
+      '%{area} con cada método. Los tres llenan un tanque; los goteros y aspersores necesitan presión después de él.',
     pump: 'bomba de %{power}',
     current: 'Actual',
     useThis: 'Usar esta opción',
     useMonth: 'Usar %{month}',
+    description: 'Meses de diseño',
+    cropDescription: 'Meses de diseño y riego',
+    emittersIntroduction:
+      '%{area} con cada método, cada uno con la presión que necesita. Los surcos no necesitan presión y se riegan desde un tanque.',
+    automaticNote: 'Cada opción usa bomba y cantidad de paneles automáticas.',
+    replacesOwnNote: 'Al usar una, se reemplazan la bomba y la cantidad de paneles que eligió.',
+    minimumArray: 'mín. %{power}',
   },
 };
 
@@ -44,14 +49,18 @@ const pt: typeof en = {
     monthIntroduction:
       'O mesmo projeto, dimensionado para cada mês. Um sistema menor custa menos, mas pode atender menos meses.',
     tankIntroduction:
-      '%{area}, com cálculo para %{month}. Os três enchem um reservatório, sem pressão na saída; aspersores precisam de pressão extra.',
-    pressureIntroduction:
-      '%{area}, com cálculo para %{month}. Os três usam a mesma pressão na saída, %{pressure}; aspersores precisam de mais que gotejadores.',
-    suppliedMonths: { one: 'atende %{supplied} de 1 mês', other: 'atende %{supplied} de %{count} meses' },
+      '%{area} com cada método. Os três enchem um reservatório; gotejadores e aspersores precisam de pressão depois dele.',
     pump: 'bomba de %{power}',
     current: 'Atual',
     useThis: 'Usar esta opção',
     useMonth: 'Usar %{month}',
+    description: 'Meses de projeto',
+    cropDescription: 'Meses de projeto e irrigação',
+    emittersIntroduction:
+      '%{area} com cada método, cada um com a pressão de que precisa. Os sulcos não precisam de pressão e saem de um reservatório.',
+    automaticNote: 'Cada opção usa bomba e número de painéis automáticos.',
+    replacesOwnNote: 'Usar uma delas substitui a bomba e o número de painéis que você escolheu.',
+    minimumArray: 'mín. %{power}',
   },
 };
 

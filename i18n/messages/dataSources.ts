@@ -21,7 +21,7 @@ const en = {
       name: 'Pipe standards',
       subject: 'Diameters and pressure ratings',
       credit:
-        'ASTM D1785, ASTM D2239, ASME B36.10M, ISO 4427 and NBR 5648. Check the rating printed on the pipe you buy.',
+        'ASTM D1785, ASTM D2239, ASME B36.10M, ISO 1452, ISO 4427, AS/NZS 4130 and NBR 5648. Check the rating printed on the pipe you buy.',
     },
   },
 };
@@ -49,7 +49,7 @@ const es: typeof en = {
       name: 'Normas de tubería',
       subject: 'Diámetros y presiones nominales',
       credit:
-        'ASTM D1785, ASTM D2239, ASME B36.10M, ISO 4427 y NBR 5648. Revise la presión impresa en el tubo que compre.',
+        'ASTM D1785, ASTM D2239, ASME B36.10M, ISO 1452, ISO 4427, AS/NZS 4130 y NBR 5648. Revise la presión impresa en el tubo que compre.',
     },
   },
 };
@@ -78,7 +78,7 @@ const pt: typeof en = {
       name: 'Normas de tubos',
       subject: 'Diâmetros e pressões nominais',
       credit:
-        'ASTM D1785, ASTM D2239, ASME B36.10M, ISO 4427 e NBR 5648. Confira a pressão impressa no tubo que comprar.',
+        'ASTM D1785, ASTM D2239, ASME B36.10M, ISO 1452, ISO 4427, AS/NZS 4130 e NBR 5648. Confira a pressão impressa no tubo que comprar.',
     },
   },
 };

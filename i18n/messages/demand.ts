@@ -1,5 +1,5 @@
 const en = {
-  demandMethods: { direct: 'Direct', livestock: 'Livestock', crop: 'Crop' },
+  demandMethods: { direct: 'Direct', livestock: 'Livestock', crop: 'Crop', people: 'People' },
   animals: {
     dairy: 'Dairy cattle',
     beef: 'Beef cattle',
@@ -8,6 +8,7 @@ const en = {
     sheepGoat: 'Sheep and goats',
     horse: 'Horses',
     other: 'Other animals',
+    cowCalf: 'Cow-calf pairs',
   },
   irrigationMethods: {
     drip: { name: 'Drip', efficiency: 'Drip efficiency', use: 'Use drip' },
@@ -19,13 +20,6 @@ const en = {
     noEt0: {
       title: 'No evapotranspiration data for this region',
       message: 'For a crop, enter its daily volume under Direct, or choose another town.',
-    },
-    direct: {
-      metric: {
-        placeholder: 'Enter cubic metres: one is a thousand litres. The litres will show here.',
-        caption: 'litres a day',
-      },
-      us: { placeholder: 'Enter the US gallons you need in a day.', caption: 'US gallons a day' },
     },
     livestock: {
       animal: 'Kind of animal',
@@ -42,25 +36,63 @@ const en = {
       waterUse: 'Water use in %{month}',
       waterUsePlaceholder: 'Choose the crop and enter its area to see how much water it uses.',
       assumptions: 'For a fully grown crop, with no rain counted.',
+      summary: '%{area} of %{crop}, %{method}',
+      unnamed: 'crops',
+      irrigationHelp: 'Drip wastes the least water, and furrows the most.',
+    },
+    add: 'Add another use',
+    full: 'A project can have up to %{max} uses.',
+    position: 'Use %{position}',
+    incomplete: 'Press to complete it',
+    volumeRange: '%{min} to %{max}',
+    remove: {
+      label: 'Remove use %{position}',
+      title: 'Remove use %{position}?',
+      message: 'What you typed for it will be lost. The other uses stay.',
+    },
+    direct: { litresPreview: 'That is %{litres} litres a day.', meantLitres: 'I meant %{litres} litres' },
+    heat: {
+      label: 'Allow for heat',
+      help: 'Animals drink more in hot months',
+      off: 'The same amount in every month',
+      none: 'No month here is hot enough to add any',
+      peak: 'Up to %{volume} in %{month}',
+      peakLabel: 'In the heat of %{month}',
+    },
+    people: {
+      summary: { one: '1 person', other: '%{formattedCount} people' },
+      guide: {
+        metric: 'About 50 litres with one tap in the yard, 100 with taps indoors, 300 with a garden.',
+        us: 'About 13 gallons with one tap in the yard, 26 with taps indoors, 77 for a typical US home.',
+      },
     },
   },
   fields: {
     directVolumeM3: { label: 'Daily volume', help: 'All the water you use in one day.' },
     headCount: { label: 'Animals', help: 'How many animals of this kind drink here.' },
-    litresPerHead: {
-      label: 'Each drinks',
-      help: 'In hot weather or in milk, animals can drink twice as much. Raise the amount to match.',
-    },
+    litresPerHead: { label: 'Each drinks', help: 'What one animal drinks on a mild day.' },
     cropKc: {
       label: 'Crop factor (Kc)',
       help: 'The grown crop’s water use compared with grass: 1.2 means 20% more.',
     },
     cropAreaHa: { label: 'Area', help: 'The land that this pump irrigates.' },
+    personCount: { label: 'People', help: 'Everyone who takes water from here.' },
+    litresPerPerson: { label: 'Each uses', help: 'For drinking, cooking and washing.' },
+  },
+  animalCounts: {
+    dairy: { one: '1 dairy cow', other: '%{formattedCount} dairy cattle' },
+    beef: { one: '1 head of beef cattle', other: '%{formattedCount} beef cattle' },
+    cowCalf: { one: '1 cow-calf pair', other: '%{formattedCount} cow-calf pairs' },
+    pig: { one: '1 pig', other: '%{formattedCount} pigs' },
+    poultry: { one: '1 bird', other: '%{formattedCount} birds' },
+    sheepGoat: { one: '1 sheep or goat', other: '%{formattedCount} sheep and goats' },
+    horse: { one: '1 horse', other: '%{formattedCount} horses' },
+    other: { one: '1 animal', other: '%{formattedCount} animals' },
   },
 };
 
 const es: typeof en = {
-  demandMethods: { direct: 'Directo', livestock: 'Ganado', crop: 'Cultivo' },
+  demandMethods: { direct: 'Directo', livestock: 'Ganado', crop: 'Cultivo', people: 'Personas' },
   animals: {
     dairy: 'Ganado lechero',
     beef: 'Ganado de carne',
@@ -69,6 +101,7 @@ const es: typeof en = {
     sheepGoat: 'Ovejas y cabras',
     horse: 'Caballos',
     other: 'Otros animales',
+    cowCalf: 'Vacas con cría',
   },
   irrigationMethods: {
     drip: { name: 'Goteo', efficiency: 'Eficiencia del goteo', use: 'Usar goteo' },
@@ -80,16 +113,6 @@ const es: typeof en = {
     noEt0: {
       title: 'No hay datos de evapotranspiración para esta región',
       message: 'Para un cultivo, ingrese su volumen diario en Directo o elija otra localidad.',
-    },
-    direct: {
-      metric: {
-        placeholder: 'Ingrese metros cúbicos: uno equivale a mil litros. Aquí verá los litros.',
-        caption: 'litros al día',
-      },
-      us: {
-        placeholder: 'Ingrese los galones de EE. UU. que necesita al día.',
-        caption: 'galones de EE. UU. al día',
-      },
     },
     livestock: {
       animal: 'Tipo de animal',
@@ -106,25 +129,63 @@ const es: typeof en = {
       waterUse: 'Consumo en %{month}',
       waterUsePlaceholder: 'Elija el cultivo e ingrese la superficie para ver cuánta agua usa.',
       assumptions: 'Para un cultivo en pleno desarrollo, sin contar la lluvia.',
+      summary: '%{area} de %{crop}, %{method}',
+      unnamed: 'cultivo',
+      irrigationHelp: 'El goteo pierde menos agua; los surcos, más.',
+    },
+    add: 'Agregar otro uso',
+    full: 'Un proyecto admite hasta %{max} usos.',
+    position: 'Uso %{position}',
+    incomplete: 'Toque para completarlo',
+    volumeRange: '%{min} a %{max}',
+    remove: {
+      label: 'Quitar el uso %{position}',
+      title: '¿Quitar el uso %{position}?',
+      message: 'Se perderá lo que escribió en él. Los demás usos se conservan.',
+    },
+    direct: { litresPreview: 'Son %{litres} litros al día.', meantLitres: 'Quise decir %{litres} litros' },
+    heat: {
+      label: 'Considerar el calor',
+      help: 'Los animales beben más en los meses calurosos',
+      off: 'La misma cantidad todos los meses',
+      none: 'Aquí ningún mes es tan caluroso como para sumar agua',
+      peak: 'Hasta %{volume} en %{month}',
+      peakLabel: 'Con el calor de %{month}',
+    },
+    people: {
+      summary: { one: '1 persona', other: '%{formattedCount} personas' },
+      guide: {
+        metric: 'Unos 50 litros con una llave en el patio, 100 con agua dentro de la casa y 300 con jardín.',
+        us: 'Unos 13 galones con una llave en el patio, 26 con agua dentro de la casa y 77 en un hogar típico de EE. UU.',
+      },
     },
   },
   fields: {
     directVolumeM3: { label: 'Volumen diario', help: 'Toda el agua que usa en un día.' },
     headCount: { label: 'Animales', help: 'Cuántos animales de este tipo beben aquí.' },
-    litresPerHead: {
-      label: 'Cada uno bebe',
-      help: 'Con calor o en lactancia, los animales pueden beber el doble. Aumente la cantidad si es su caso.',
-    },
+    litresPerHead: { label: 'Cada uno bebe', help: 'Lo que bebe un animal en un día templado.' },
     cropKc: {
       label: 'Coeficiente del cultivo (Kc)',
       help: 'Cuánta agua usa el cultivo ya crecido frente al pasto, que vale 1.',
     },
     cropAreaHa: { label: 'Superficie', help: 'El terreno que riega esta bomba.' },
+    personCount: { label: 'Personas', help: 'Todas las personas que usan esta agua.' },
+    litresPerPerson: { label: 'Cada una usa', help: 'Para beber, cocinar y lavar.' },
+  },
+  animalCounts: {
+    dairy: { one: '1 vaca lechera', other: '%{formattedCount} vacas lecheras' },
+    beef: { one: '1 bovino de carne', other: '%{formattedCount} bovinos de carne' },
+    cowCalf: { one: '1 vaca con cría', other: '%{formattedCount} vacas con cría' },
+    pig: { one: '1 cerdo', other: '%{formattedCount} cerdos' },
+    poultry: { one: '1 ave', other: '%{formattedCount} aves' },
+    sheepGoat: { one: '1 oveja o cabra', other: '%{formattedCount} ovejas y cabras' },
+    horse: { one: '1 caballo', other: '%{formattedCount} caballos' },
+    other: { one: '1 animal', other: '%{formattedCount} animales' },
   },
 };
 
 const pt: typeof en = {
-  demandMethods: { direct: 'Direto', livestock: 'Rebanho', crop: 'Cultura' },
+  demandMethods: { direct: 'Direto', livestock: 'Rebanho', crop: 'Cultura', people: 'Pessoas' },
   animals: {
     dairy: 'Gado de leite',
     beef: 'Gado de corte',
@@ -133,6 +194,7 @@ const pt: typeof en = {
     sheepGoat: 'Ovelhas e cabras',
     horse: 'Cavalos',
     other: 'Outros animais',
+    cowCalf: 'Vacas com bezerro',
   },
   irrigationMethods: {
     drip: { name: 'Gotejamento', efficiency: 'Eficiência do gotejamento', use: 'Usar gotejamento' },
@@ -144,16 +206,6 @@ const pt: typeof en = {
     noEt0: {
       title: 'Sem dados de evapotranspiração para esta região',
       message: 'Para uma cultura, informe o volume diário em Direto ou escolha outra cidade.',
-    },
-    direct: {
-      metric: {
-        placeholder: 'Informe metros cúbicos: um equivale a mil litros. Os litros aparecem aqui.',
-        caption: 'litros por dia',
-      },
-      us: {
-        placeholder: 'Informe os galões americanos de que precisa por dia.',
-        caption: 'galões americanos por dia',
-      },
     },
     livestock: {
       animal: 'Tipo de animal',
@@ -170,20 +222,59 @@ const pt: typeof en = {
       waterUse: 'Consumo em %{month}',
       waterUsePlaceholder: 'Escolha a cultura e informe a área para ver quanta água ela usa.',
       assumptions: 'Para uma cultura em pleno desenvolvimento, sem contar a chuva.',
+      summary: '%{area} de %{crop}, %{method}',
+      unnamed: 'cultura',
+      irrigationHelp: 'O gotejamento perde menos água; os sulcos, mais.',
+    },
+    add: 'Adicionar outro uso',
+    full: 'Um projeto pode ter até %{max} usos.',
+    position: 'Uso %{position}',
+    incomplete: 'Toque para completar',
+    volumeRange: '%{min} a %{max}',
+    remove: {
+      label: 'Remover o uso %{position}',
+      title: 'Remover o uso %{position}?',
+      message: 'O que você digitou nele será perdido. Os outros usos continuam.',
+    },
+    direct: { litresPreview: 'São %{litres} litros por dia.', meantLitres: 'Eu quis dizer %{litres} litros' },
+    heat: {
+      label: 'Considerar o calor',
+      help: 'Os animais bebem mais nos meses quentes',
+      off: 'A mesma quantidade em todos os meses',
+      none: 'Aqui nenhum mês é quente a ponto de somar água',
+      peak: 'Até %{volume} em %{month}',
+      peakLabel: 'No calor de %{month}',
+    },
+    people: {
+      summary: { one: '1 pessoa', other: '%{formattedCount} pessoas' },
+      guide: {
+        metric:
+          'Cerca de 50 litros com uma torneira no quintal, 100 com água dentro de casa e 300 com jardim.',
+        us: 'Cerca de 13 galões com uma torneira no quintal, 26 com água dentro de casa e 77 em uma casa típica dos EUA.',
+      },
     },
   },
   fields: {
     directVolumeM3: { label: 'Volume diário', help: 'Toda a água que você usa em um dia.' },
     headCount: { label: 'Animais', help: 'Quantos animais deste tipo bebem aqui.' },
-    litresPerHead: {
-      label: 'Cada um bebe',
-      help: 'No calor ou em lactação, os animais podem beber o dobro. Aumente a quantidade se for o caso.',
-    },
+    litresPerHead: { label: 'Cada um bebe', help: 'O que um animal bebe em um dia ameno.' },
     cropKc: {
       label: 'Coeficiente da cultura (Kc)',
       help: 'Quanta água a cultura adulta usa em relação à grama, que vale 1.',
     },
     cropAreaHa: { label: 'Área', help: 'A área que esta bomba irriga.' },
+    personCount: { label: 'Pessoas', help: 'Todas as pessoas que usam esta água.' },
+    litresPerPerson: { label: 'Cada uma usa', help: 'Para beber, cozinhar e lavar.' },
+  },
+  animalCounts: {
+    dairy: { one: '1 vaca leiteira', other: '%{formattedCount} vacas leiteiras' },
+    beef: { one: '1 bovino de corte', other: '%{formattedCount} bovinos de corte' },
+    cowCalf: { one: '1 vaca com bezerro', other: '%{formattedCount} vacas com bezerro' },
+    pig: { one: '1 suíno', other: '%{formattedCount} suínos' },
+    poultry: { one: '1 ave', other: '%{formattedCount} aves' },
+    sheepGoat: { one: '1 ovelha ou cabra', other: '%{formattedCount} ovelhas e cabras' },
+    horse: { one: '1 cavalo', other: '%{formattedCount} cavalos' },
+    other: { one: '1 animal', other: '%{formattedCount} animais' },
   },
 };
 

@@ -12,7 +12,7 @@ const en = {
     },
     critical: {
       name: 'Hardest month',
-      help: 'Sizes for the month that needs the most water per hour of sun. Best for crops.',
+      help: 'Sizes for the month that needs the most water per hour of sun. Best for crops and seasonal use.',
       reason: 'The most water needed per hour of sun',
       month: '%{month} (hardest)',
     },
@@ -24,10 +24,11 @@ const en = {
   },
   criticalMonth: {
     title: '%{critical} is the hardest month',
-    message: 'A system sized for %{lowest} would give this crop only %{percent} of its water in %{critical}.',
-    switched: 'You do not irrigate in %{lowest}, so Noria sizes for %{critical}, your hardest month.',
-    critical: { title: 'Size for %{critical}', description: 'Covers all your months' },
-    lowest: { title: 'Keep %{lowest}', description: 'The lowest-sun month' },
+    message:
+      'You need more water for each hour of sun in %{critical} than in %{lowest}. A pump sized for %{lowest} may fall short then.',
+    switched: 'You need no water in %{lowest}, so Noria sizes for %{critical}, your hardest month.',
+    critical: { title: 'Size for %{critical}', description: '%{volume} · covers all your months' },
+    lowest: { title: 'Keep %{lowest}', description: '%{volume} · the lowest-sun month' },
   },
 };
 
@@ -45,7 +46,7 @@ const es: typeof en = {
     },
     critical: {
       name: 'Mes más exigente',
-      help: 'Calcula para el mes que pide más agua por hora de sol. Ideal para cultivos.',
+      help: 'Calcula para el mes que pide más agua por hora de sol. Ideal para cultivos y usos de temporada.',
       reason: 'El que pide más agua por hora de sol',
       month: '%{month} (más exigente)',
     },
@@ -58,10 +59,10 @@ const es: typeof en = {
   criticalMonth: {
     title: 'El mes más exigente es %{critical}',
     message:
-      'Un sistema calculado para %{lowest} le daría a este cultivo solo el %{percent} del agua que necesita en %{critical}.',
-    switched: 'Como no riega en %{lowest}, Noria calcula para %{critical}, su mes más exigente.',
-    critical: { title: 'Calcular para %{critical}', description: 'Cubre toda la temporada' },
-    lowest: { title: 'Mantener %{lowest}', description: 'El mes con menos sol' },
+      'En %{critical} necesita más agua por hora de sol que en %{lowest}. Una bomba calculada para %{lowest} puede no alcanzar.',
+    switched: 'Como no necesita agua en %{lowest}, Noria calcula para %{critical}, su mes más exigente.',
+    critical: { title: 'Calcular para %{critical}', description: '%{volume} · cubre todos sus meses' },
+    lowest: { title: 'Mantener %{lowest}', description: '%{volume} · el mes con menos sol' },
   },
 };
 
@@ -79,7 +80,7 @@ const pt: typeof en = {
     },
     critical: {
       name: 'Mês mais exigente',
-      help: 'Dimensiona para o mês que pede mais água por hora de sol. Ideal para culturas.',
+      help: 'Dimensiona para o mês que pede mais água por hora de sol. Ideal para culturas e usos sazonais.',
       reason: 'O que pede mais água por hora de sol',
       month: '%{month} (mais exigente)',
     },
@@ -92,11 +93,11 @@ const pt: typeof en = {
   criticalMonth: {
     title: 'O mês mais exigente é %{critical}',
     message:
-      'Um sistema dimensionado para %{lowest} daria a esta cultura só %{percent} da água de que ela precisa em %{critical}.',
+      'Em %{critical} você precisa de mais água por hora de sol do que em %{lowest}. Uma bomba dimensionada para %{lowest} pode não dar conta.',
     switched:
-      'Como você não irriga em %{lowest}, o Noria dimensiona para %{critical}, seu mês mais exigente.',
-    critical: { title: 'Dimensionar para %{critical}', description: 'Cobre toda a safra' },
-    lowest: { title: 'Manter %{lowest}', description: 'O mês de menos sol' },
+      'Como você não precisa de água em %{lowest}, o Noria dimensiona para %{critical}, seu mês mais exigente.',
+    critical: { title: 'Dimensionar para %{critical}', description: '%{volume} · cobre todos os seus meses' },
+    lowest: { title: 'Manter %{lowest}', description: '%{volume} · o mês de menos sol' },
   },
 };
 

@@ -21,7 +21,7 @@ const en = {
     listProjects: { title: 'Could not load your projects', message: 'They are still on this phone.' },
     unreadableProjects: {
       one: '1 project could not be read. It is still stored on this phone.',
-      other: '%{count} projects could not be read. They are still stored on this phone.',
+      other: '%{formattedCount} projects could not be read. They are still stored on this phone.',
     },
     loadProject: { title: 'Could not open this project', message: 'It is still on this phone.' },
     saveProject: {
@@ -82,7 +82,7 @@ const es: typeof en = {
     listProjects: { title: 'No se pudieron cargar sus proyectos', message: 'Siguen en este teléfono.' },
     unreadableProjects: {
       one: 'No se pudo leer 1 proyecto. Sigue guardado en este teléfono.',
-      other: 'No se pudieron leer %{count} proyectos. Siguen guardados en este teléfono.',
+      other: 'No se pudieron leer %{formattedCount} proyectos. Siguen guardados en este teléfono.',
     },
     loadProject: { title: 'No se pudo abrir este proyecto', message: 'Sigue en este teléfono.' },
     saveProject: {
@@ -143,7 +143,7 @@ const pt: typeof en = {
     },
     unreadableProjects: {
       one: 'Não foi possível ler 1 projeto. Ele continua salvo neste celular.',
-      other: 'Não foi possível ler %{count} projetos. Eles continuam salvos neste celular.',
+      other: 'Não foi possível ler %{formattedCount} projetos. Eles continuam salvos neste celular.',
     },
     loadProject: { title: 'Não foi possível abrir este projeto', message: 'Ele continua neste celular.' },
     saveProject: {

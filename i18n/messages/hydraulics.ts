@@ -1,7 +1,7 @@
 const en = {
   sourceTypes: { borehole: 'Borehole', surface: 'Surface' },
   hydraulics: {
-    shortPipe: 'The pipe is shorter than the height it must climb. Check both figures.',
+    shortPipe: '%{length} of pipe cannot reach that high',
     title: 'Hydraulics',
     source: 'Water source',
     material: 'Pipe material',
@@ -11,18 +11,15 @@ const en = {
     saving: 'Saving…',
     enterField: 'Enter “%{field}” to continue',
     checkField: 'Check “%{field}” to continue',
-  },
-  staticHead: {
-    open: 'Work it out',
-    title: 'Work out the static head',
-    confirm: 'Use these figures',
-    tooHigh: 'The depth and the height together can be at most %{max}.',
-    invalidDrawdown: 'The depth while pumping must be 0 to %{max} more than the depth to water.',
+    totalHead: 'Total lift, with friction: %{head}',
   },
   fields: {
     staticHeadM: { label: 'Static head', help: 'Height from the water level to the tank inlet.' },
     pipeLengthM: { label: 'Pipe length', help: 'Include the pipe inside the well.' },
-    pipeDiameterMm: { label: 'Inner diameter', help: 'Inside the pipe, not its printed size.' },
+    pipeDiameterMm: {
+      label: 'Inner diameter',
+      help: 'Inside the pipe, not its printed size. Leave it empty for the recommended pipe.',
+    },
     minorLossPct: {
       label: 'Fittings (minor losses)',
       help: 'Extra friction from bends and valves, usually 10%.',
@@ -42,18 +39,77 @@ const en = {
     },
     outletHeadM: {
       label: 'Outlet pressure',
-      help: '0 for an open tank. To feed drippers or sprinklers directly, enter the pressure they need.',
+      help: '0 for an open tank. Enter any pressure needed at the end of the pipe.',
     },
     panelWp: { label: 'Power of one panel', help: 'The watts on the label of the panels you can buy.' },
     storageDays: { label: 'Days of storage', help: 'How long the tank should last with no sun.' },
-    waterDepthM: { label: 'Depth to water', help: 'Measured from the ground, with the pump off.' },
+    waterDepthM: { label: 'How deep is the water?', help: 'Measured from the ground, with the pump off.' },
     tankHeightM: {
-      label: 'Height of the tank inlet',
-      help: 'Above the ground at the source. Include any hill.',
+      label: 'How high is the tank inlet?',
+      help: 'Above the ground at the source, with any hill. Enter 0 if the tank is lower.',
     },
-    pumpingDepthM: {
-      label: 'Depth while pumping (optional)',
-      help: 'Measured from the ground, with the pump on.',
+    pumpingDepthM: { label: 'Level while pumping', help: 'Measured from the ground, with the pump on.' },
+    tankDistanceM: {
+      label: 'How far away is the tank?',
+      help: 'Along the ground. Optional: it gives the pipe length.',
+    },
+  },
+  well: {
+    borehole: {
+      open: 'Work it out from the well',
+      title: { tank: 'Your well and tank', emitters: 'Your well and field' },
+    },
+    surface: {
+      open: 'Work it out from the site',
+      title: { tank: 'Your water and tank', emitters: 'Your water and field' },
+    },
+    drillerTest: 'From the driller’s test, if you have it',
+    confirm: 'Use these figures',
+    errors: {
+      staticHeadM: 'The depth and the height together can be at most %{max}.',
+      drawdownM: 'The level while pumping must be 0 to %{max} deeper than the water at rest.',
+      pipeLengthM: 'These figures give a pipe outside %{min} to %{max}. Check the distance.',
+    },
+  },
+  outlet: {
+    label: 'Water goes to',
+    tank: 'A tank',
+    pressureHelp: 'The head includes %{pressure} to run them. You can change it under Advanced.',
+    changed:
+      'The head now includes %{pressure}, and there is no tank. Under Edit, check that the static head ends at the field.',
+    drip: {
+      name: 'The drippers',
+      gravityFeed: 'To run drippers, the tank must stand %{height} above the field.',
+      feedDirectly: 'Feed the drippers directly',
+    },
+    sprinkler: {
+      name: 'The sprinklers',
+      gravityFeed: 'To run sprinklers, the tank must stand %{height} above the field.',
+      feedDirectly: 'Feed the sprinklers directly',
+    },
+    gravityTitle: 'This pump only fills a tank',
+  },
+  surfaceFields: {
+    waterDepthM: { label: 'How far below the bank is the water?', help: 'At its lowest level of the year.' },
+    wellYieldM3h: {
+      label: 'Source yield',
+      help: 'The flow of a spring or small stream. Leave it empty for a pond or river.',
+    },
+    pipeLengthM: { label: 'Pipe length', help: 'All of the pipe, from the water to its end.' },
+  },
+  emitterFields: {
+    staticHeadM: { label: 'Static head', help: 'Height from the water level to the top of the field.' },
+    tankHeightM: {
+      label: 'How high is the field?',
+      help: 'Its highest point, above the ground at the source. Enter 0 if the field is lower.',
+    },
+    tankDistanceM: {
+      label: 'How far away is the field?',
+      help: 'Along the ground. Optional: it gives the pipe length.',
+    },
+    outletHeadM: {
+      label: 'Outlet pressure',
+      help: 'What the drippers or sprinklers need, with their filter and the pipes in the field.',
     },
   },
 };
@@ -61,7 +117,7 @@ const en = {
 const es: typeof en = {
   sourceTypes: { borehole: 'Pozo', surface: 'Río o laguna' },
   hydraulics: {
-    shortPipe: 'La tubería es más corta que la altura que debe subir. Revise ambos valores.',
+    shortPipe: '%{length} de tubo no llegan a esa altura',
     title: 'Hidráulica',
     source: 'Fuente de agua',
     material: 'Material del tubo',
@@ -71,18 +127,15 @@ const es: typeof en = {
     saving: 'Guardando…',
     enterField: 'Complete “%{field}” para continuar',
     checkField: 'Revise “%{field}” para continuar',
-  },
-  staticHead: {
-    open: 'Ayuda para calcularla',
-    title: 'Calcular la carga estática',
-    confirm: 'Usar estos valores',
-    tooHigh: 'La profundidad y la altura no pueden sumar más de %{max}.',
-    invalidDrawdown: 'El nivel dinámico debe estar de 0 a %{max} más abajo que el nivel estático.',
+    totalHead: 'Altura total, con fricción: %{head}',
   },
   fields: {
     staticHeadM: { label: 'Carga estática', help: 'Desnivel del agua a la entrada del tanque.' },
     pipeLengthM: { label: 'Largo de tubería', help: 'Incluya el tramo dentro del pozo.' },
-    pipeDiameterMm: { label: 'Diámetro interior', help: 'No es la medida impresa en el tubo.' },
+    pipeDiameterMm: {
+      label: 'Diámetro interior',
+      help: 'No es la medida impresa en el tubo. Déjelo vacío para usar el recomendado.',
+    },
     minorLossPct: {
       label: 'Accesorios (pérdidas menores)',
       help: 'Fricción extra por codos y válvulas. El 10% sirve para la mayoría de las líneas.',
@@ -102,7 +155,7 @@ const es: typeof en = {
     },
     outletHeadM: {
       label: 'Presión de salida',
-      help: '0 para un tanque abierto. Para alimentar goteros o aspersores directamente, ingrese la presión que necesitan.',
+      help: '0 para un tanque abierto. Ingrese la presión que haga falta al final del tubo.',
     },
     panelWp: {
       label: 'Potencia de un panel',
@@ -110,16 +163,80 @@ const es: typeof en = {
     },
     storageDays: { label: 'Días de reserva', help: 'Cuánto debe durar el tanque sin sol.' },
     waterDepthM: {
-      label: 'Profundidad del agua (nivel estático)',
+      label: '¿A qué profundidad está el agua?',
       help: 'Del suelo al agua, con la bomba apagada.',
     },
     tankHeightM: {
-      label: 'Altura de la entrada del tanque',
-      help: 'Sobre el suelo junto a la fuente. Incluya el desnivel del terreno.',
+      label: '¿A qué altura entra el agua al tanque?',
+      help: 'Sobre el suelo junto a la fuente, con el desnivel del terreno. Ingrese 0 si el tanque queda más abajo.',
     },
-    pumpingDepthM: {
-      label: 'Nivel dinámico (opcional)',
-      help: 'Del suelo al agua, con la bomba funcionando.',
+    pumpingDepthM: { label: 'Nivel dinámico', help: 'Del suelo al agua, con la bomba funcionando.' },
+    tankDistanceM: {
+      label: '¿A qué distancia está el tanque?',
+      help: 'Por el terreno. Opcional: da el largo de tubería.',
+    },
+  },
+  well: {
+    borehole: {
+      open: 'Calcular con los datos del pozo',
+      title: { tank: 'Su pozo y su tanque', emitters: 'Su pozo y su parcela' },
+    },
+    surface: {
+      open: 'Calcular con los datos del lugar',
+      title: { tank: 'Su fuente y su tanque', emitters: 'Su fuente y su parcela' },
+    },
+    drillerTest: 'Del aforo del pozo, si lo tiene',
+    confirm: 'Usar estos valores',
+    errors: {
+      staticHeadM: 'La profundidad y la altura no pueden sumar más de %{max}.',
+      drawdownM: 'El nivel dinámico debe estar de 0 a %{max} más abajo que el agua en reposo.',
+      pipeLengthM:
+        'Con estos valores la tubería queda fuera del rango de %{min} a %{max}. Revise la distancia.',
+    },
+  },
+  outlet: {
+    label: 'El agua va a',
+    tank: 'Un tanque',
+    pressureHelp: 'La carga incluye %{pressure} para que funcionen. Puede cambiarlo en Avanzado.',
+    changed:
+      'La carga ahora incluye %{pressure} y no hay tanque. En Editar, revise que la carga estática llegue hasta la parcela.',
+    drip: {
+      name: 'Los goteros',
+      gravityFeed: 'Para que funcionen los goteros, el tanque debe estar %{height} por encima de la parcela.',
+      feedDirectly: 'Bombear directo a los goteros',
+    },
+    sprinkler: {
+      name: 'Los aspersores',
+      gravityFeed:
+        'Para que funcionen los aspersores, el tanque debe estar %{height} por encima de la parcela.',
+      feedDirectly: 'Bombear directo a los aspersores',
+    },
+    gravityTitle: 'Esta bomba solo llena un tanque',
+  },
+  surfaceFields: {
+    waterDepthM: {
+      label: '¿Cuánto más abajo de la orilla está el agua?',
+      help: 'En su nivel más bajo del año.',
+    },
+    wellYieldM3h: {
+      label: 'Caudal de la fuente',
+      help: 'El caudal de una vertiente o un arroyo. Déjelo vacío para un río o una laguna.',
+    },
+    pipeLengthM: { label: 'Largo de tubería', help: 'Toda la tubería, desde el agua hasta el final.' },
+  },
+  emitterFields: {
+    staticHeadM: { label: 'Carga estática', help: 'Desnivel del agua al punto más alto de la parcela.' },
+    tankHeightM: {
+      label: '¿A qué altura está la parcela?',
+      help: 'Su punto más alto, sobre el suelo junto a la fuente. Ingrese 0 si la parcela queda más abajo.',
+    },
+    tankDistanceM: {
+      label: '¿A qué distancia está la parcela?',
+      help: 'Por el terreno. Opcional: da el largo de tubería.',
+    },
+    outletHeadM: {
+      label: 'Presión de salida',
+      help: 'La que necesitan los goteros o aspersores, con su filtro y los tubos de la parcela.',
     },
   },
 };
@@ -127,7 +244,7 @@ const es: typeof en = {
 const pt: typeof en = {
   sourceTypes: { borehole: 'Poço', surface: 'Rio ou açude' },
   hydraulics: {
-    shortPipe: 'A tubulação é mais curta que a altura que precisa subir. Confira os dois valores.',
+    shortPipe: '%{length} de tubo não chegam a essa altura',
     title: 'Hidráulica',
     source: 'Fonte de água',
     material: 'Material do tubo',
@@ -137,18 +254,15 @@ const pt: typeof en = {
     saving: 'Salvando…',
     enterField: 'Preencha “%{field}” para continuar',
     checkField: 'Confira “%{field}” para continuar',
-  },
-  staticHead: {
-    open: 'Ajuda para calcular',
-    title: 'Calcular a altura geométrica',
-    confirm: 'Usar estes valores',
-    tooHigh: 'A profundidade e a altura não podem somar mais de %{max}.',
-    invalidDrawdown: 'O nível dinâmico deve ficar de 0 a %{max} abaixo do nível estático.',
+    totalHead: 'Altura total, com atrito: %{head}',
   },
   fields: {
     staticHeadM: { label: 'Altura geométrica', help: 'Do nível da água à entrada do reservatório.' },
     pipeLengthM: { label: 'Extensão do tubo', help: 'Toda a tubulação, com o trecho dentro do poço.' },
-    pipeDiameterMm: { label: 'Diâmetro interno', help: 'Não é a bitola impressa no tubo.' },
+    pipeDiameterMm: {
+      label: 'Diâmetro interno',
+      help: 'Não é a bitola impressa no tubo. Deixe em branco para usar o recomendado.',
+    },
     minorLossPct: {
       label: 'Conexões (perdas localizadas)',
       help: 'Atrito extra de curvas e registros. 10% atende à maioria das linhas.',
@@ -168,7 +282,7 @@ const pt: typeof en = {
     },
     outletHeadM: {
       label: 'Pressão na saída',
-      help: '0 para reservatório aberto. Para alimentar gotejadores ou aspersores direto, informe a pressão de que precisam.',
+      help: '0 para reservatório aberto. Informe a pressão necessária no fim do tubo.',
     },
     panelWp: {
       label: 'Potência de um painel',
@@ -176,14 +290,76 @@ const pt: typeof en = {
     },
     storageDays: { label: 'Dias de reserva', help: 'Quanto o reservatório deve durar sem sol.' },
     waterDepthM: {
-      label: 'Profundidade da água (nível estático)',
+      label: 'A que profundidade está a água?',
       help: 'Do chão até a água, com a bomba desligada.',
     },
     tankHeightM: {
-      label: 'Altura da entrada do reservatório',
-      help: 'Acima do chão junto à fonte. Inclua o desnível do terreno.',
+      label: 'A que altura a água entra no reservatório?',
+      help: 'Acima do chão junto à fonte, com o desnível do terreno. Informe 0 se o reservatório fica mais baixo.',
     },
-    pumpingDepthM: { label: 'Nível dinâmico (opcional)', help: 'Do chão até a água, com a bomba ligada.' },
+    pumpingDepthM: { label: 'Nível dinâmico', help: 'Do chão até a água, com a bomba ligada.' },
+    tankDistanceM: {
+      label: 'A que distância fica o reservatório?',
+      help: 'Pelo terreno. Opcional: dá a extensão do tubo.',
+    },
+  },
+  well: {
+    borehole: {
+      open: 'Calcular com os dados do poço',
+      title: { tank: 'Seu poço e reservatório', emitters: 'Seu poço e sua lavoura' },
+    },
+    surface: {
+      open: 'Calcular com os dados do local',
+      title: { tank: 'Sua fonte e reservatório', emitters: 'Sua fonte e sua lavoura' },
+    },
+    drillerTest: 'Do teste de vazão, se você tiver',
+    confirm: 'Usar estes valores',
+    errors: {
+      staticHeadM: 'A profundidade e a altura não podem somar mais de %{max}.',
+      drawdownM: 'O nível dinâmico deve ficar de 0 a %{max} abaixo da água em repouso.',
+      pipeLengthM: 'Com estes valores o tubo fica fora da faixa de %{min} a %{max}. Confira a distância.',
+    },
+  },
+  outlet: {
+    label: 'A água vai para',
+    tank: 'Reservatório',
+    pressureHelp: 'A altura inclui %{pressure} para que funcionem. Você pode mudar em Avançado.',
+    changed:
+      'A altura agora inclui %{pressure} e não há reservatório. Em Editar, confira se a altura geométrica termina na lavoura.',
+    drip: {
+      name: 'Gotejadores',
+      gravityFeed: 'Para os gotejadores funcionarem, o reservatório deve ficar %{height} acima da lavoura.',
+      feedDirectly: 'Bombear direto para os gotejadores',
+    },
+    sprinkler: {
+      name: 'Aspersores',
+      gravityFeed: 'Para os aspersores funcionarem, o reservatório deve ficar %{height} acima da lavoura.',
+      feedDirectly: 'Bombear direto para os aspersores',
+    },
+    gravityTitle: 'Esta bomba só enche um reservatório',
+  },
+  surfaceFields: {
+    waterDepthM: { label: 'Quanto abaixo da margem está a água?', help: 'No nível mais baixo do ano.' },
+    wellYieldM3h: {
+      label: 'Vazão da fonte',
+      help: 'A vazão de uma nascente ou córrego. Deixe em branco para rio ou açude.',
+    },
+    pipeLengthM: { label: 'Extensão do tubo', help: 'Toda a tubulação, da água até o fim.' },
+  },
+  emitterFields: {
+    staticHeadM: { label: 'Altura geométrica', help: 'Do nível da água ao ponto mais alto da lavoura.' },
+    tankHeightM: {
+      label: 'A que altura fica a lavoura?',
+      help: 'O ponto mais alto, acima do chão junto à fonte. Informe 0 se a lavoura fica mais baixa.',
+    },
+    tankDistanceM: {
+      label: 'A que distância fica a lavoura?',
+      help: 'Pelo terreno. Opcional: dá a extensão do tubo.',
+    },
+    outletHeadM: {
+      label: 'Pressão na saída',
+      help: 'A que os gotejadores ou aspersores exigem, com o filtro e os tubos da lavoura.',
+    },
   },
 };
 

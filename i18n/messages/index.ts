@@ -7,6 +7,7 @@ import { dataSourcesMessages } from './dataSources';
 import { demandMessages } from './demand';
 import { designMonthMessages } from './designMonth';
 import { draftMessages } from './draft';
+import { equipmentMessages } from './equipment';
 import { errorsMessages } from './errors';
 import { hydraulicsMessages } from './hydraulics';
 import { pipesMessages } from './pipes';
@@ -30,6 +31,7 @@ export const [en, es, pt] = (['en', 'es', 'pt'] satisfies Language[]).map((langu
   ...demandMessages[language],
   ...designMonthMessages[language],
   ...draftMessages[language],
+  ...equipmentMessages[language],
   ...errorsMessages[language],
   ...hydraulicsMessages[language],
   ...pipesMessages[language],
@@ -42,5 +44,9 @@ export const [en, es, pt] = (['en', 'es', 'pt'] satisfies Language[]).map((langu
   ...siteMessages[language],
   ...validationMessages[language],
   ...warningsMessages[language],
-  fields: { ...demandMessages[language].fields, ...hydraulicsMessages[language].fields },
+  fields: {
+    ...demandMessages[language].fields,
+    ...hydraulicsMessages[language].fields,
+    ...equipmentMessages[language].fields,
+  },
 }));

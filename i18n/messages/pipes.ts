@@ -1,12 +1,20 @@
 const en = {
   pipeMaterials: { pvc: 'PVC', hdpe: 'Poly (HDPE)', steel: 'Steel' },
   pipeSeries: {
-    pvcMetric: 'PVC metric',
+    pvcMetric: 'PVC NBR 5648',
     pvcSchedule40: 'PVC schedule 40',
     pe100Sdr11: 'PE100 SDR 11',
     pe100Sdr17: 'PE100 SDR 17',
     polySidr: 'Inch poly SIDR 11.5',
     steelSchedule40: 'Steel schedule 40',
+    pvcPn6: 'PVC PN6',
+    pvcPn10: 'PVC PN10',
+    pvcPn16: 'PVC PN16',
+    pe100Sdr7: 'PE100 SDR 7.4',
+    pe100Sdr13: 'PE100 SDR 13.6',
+    pe100Sdr21: 'PE100 SDR 21',
+    polySidr15: 'Inch poly SIDR 15',
+    ruralPoly: 'Rural poly (green line)',
   },
   pipeStatuses: {
     unknownRating: 'Check its rating',
@@ -16,6 +24,7 @@ const en = {
     lowSurgeMargin: 'Near its rating',
     lowVelocity: 'Slow flow',
     suitable: 'Good fit',
+    riserOverpressure: 'Too weak in the well',
   },
   pipes: {
     title: 'Standard pipe sizes',
@@ -25,23 +34,32 @@ const en = {
     duty: 'For %{flow} over %{length}',
     dutyMissing: 'Enter the static head and the pipe length to see which sizes fit.',
     use: 'Use %{size}',
-    useRecommended: 'Use recommended: %{size}',
     recommendation: 'Recommended pipe: %{size}.',
     noRecommendation: 'No standard size of this material suits this flow and pressure.',
     changed: 'The pipe is now %{pipe}. The array went from %{before} to %{after}.',
     changedWithSameArray: 'The pipe is now %{pipe}. The array stays at %{after}.',
+    change: 'Press to change',
+    otherMaterial: 'Change the material to %{material}.',
   },
 };
 
 const es: typeof en = {
   pipeMaterials: { pvc: 'PVC', hdpe: 'Polietileno', steel: 'Acero' },
   pipeSeries: {
-    pvcMetric: 'PVC métrico',
+    pvcMetric: 'PVC NBR 5648',
     pvcSchedule40: 'PVC cédula 40',
     pe100Sdr11: 'PE100 SDR 11',
     pe100Sdr17: 'PE100 SDR 17',
     polySidr: 'PE en pulgadas SIDR 11.5',
     steelSchedule40: 'Acero cédula 40',
+    pvcPn6: 'PVC PN6',
+    pvcPn10: 'PVC PN10',
+    pvcPn16: 'PVC PN16',
+    pe100Sdr7: 'PE100 SDR 7.4',
+    pe100Sdr13: 'PE100 SDR 13.6',
+    pe100Sdr21: 'PE100 SDR 21',
+    polySidr15: 'PE en pulgadas SIDR 15',
+    ruralPoly: 'PE rural (línea verde)',
   },
   pipeStatuses: {
     unknownRating: 'Revise la clase',
@@ -51,6 +69,7 @@ const es: typeof en = {
     lowSurgeMargin: 'Presión al límite',
     lowVelocity: 'Flujo lento',
     suitable: 'Adecuado',
+    riserOverpressure: 'Débil dentro del pozo',
   },
   pipes: {
     title: 'Medidas comerciales',
@@ -60,11 +79,12 @@ const es: typeof en = {
     duty: 'Para %{flow} a lo largo de %{length}',
     dutyMissing: 'Ingrese la carga estática y el largo de tubería para ver qué medidas sirven.',
     use: 'Usar %{size}',
-    useRecommended: 'Usar el recomendado: %{size}',
     recommendation: 'Tubo recomendado: %{size}.',
     noRecommendation: 'Ninguna medida comercial de este material sirve para este caudal y esta presión.',
     changed: 'El tubo ahora es %{pipe}. El arreglo pasó de %{before} a %{after}.',
     changedWithSameArray: 'El tubo ahora es %{pipe}. El arreglo sigue en %{after}.',
+    change: 'Toque para cambiar',
+    otherMaterial: 'Cambie el material a %{material}.',
   },
 };
 
@@ -77,6 +97,14 @@ const pt: typeof en = {
     pe100Sdr17: 'PE100 SDR 17',
     polySidr: 'PE em polegadas SIDR 11,5',
     steelSchedule40: 'Aço schedule 40',
+    pvcPn6: 'PVC PN6',
+    pvcPn10: 'PVC PN10',
+    pvcPn16: 'PVC PN16',
+    pe100Sdr7: 'PE100 SDR 7,4',
+    pe100Sdr13: 'PE100 SDR 13,6',
+    pe100Sdr21: 'PE100 SDR 21',
+    polySidr15: 'PE em polegadas SIDR 15',
+    ruralPoly: 'PE rural (linha verde)',
   },
   pipeStatuses: {
     unknownRating: 'Confira a classe',
@@ -86,6 +114,7 @@ const pt: typeof en = {
     lowSurgeMargin: 'Pressão no limite',
     lowVelocity: 'Fluxo lento',
     suitable: 'Adequado',
+    riserOverpressure: 'Fraco dentro do poço',
   },
   pipes: {
     title: 'Bitolas comerciais',
@@ -95,11 +124,12 @@ const pt: typeof en = {
     duty: 'Para %{flow} ao longo de %{length}',
     dutyMissing: 'Informe a altura geométrica e a extensão do tubo para ver quais bitolas servem.',
     use: 'Usar %{size}',
-    useRecommended: 'Usar o recomendado: %{size}',
     recommendation: 'Tubo recomendado: %{size}.',
     noRecommendation: 'Nenhuma bitola comercial deste material atende a esta vazão e pressão.',
     changed: 'O tubo agora é %{pipe}. O arranjo passou de %{before} para %{after}.',
     changedWithSameArray: 'O tubo agora é %{pipe}. O arranjo continua em %{after}.',
+    change: 'Toque para trocar',
+    otherMaterial: 'Troque o material para %{material}.',
   },
 };
 

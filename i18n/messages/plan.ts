@@ -1,63 +1,83 @@
 const en = {
   plan: {
-    install: { one: 'Install 1 panel of %{power}', other: 'Install %{count} panels of %{power}' },
-    panelCount: { one: '1 panel', other: '%{count} panels' },
-    total: { one: '1 panel, %{power}', other: '%{count} panels, %{power} in all' },
-    addedPhrase: 'includes %{count} extra for weak sun',
+    panelCount: { one: '1 panel', other: '%{formattedCount} panels' },
+    total: { one: '1 panel, %{power}', other: '%{formattedCount} panels, %{power} in all' },
     addedReason: {
       one: 'A pump stalls in weak sun, so the month-by-month check added 1 panel to the minimum.',
-      other: 'A pump stalls in weak sun, so the month-by-month check added %{count} panels to the minimum.',
+      other:
+        'A pump stalls in weak sun, so the month-by-month check added %{formattedCount} panels to the minimum.',
     },
-    noneAdded: 'The month-by-month check called for no extra panels.',
+    noneAdded: 'The fewest that reach the minimum array.',
     orientation: { north: 'Face north, tilt %{tilt}°', south: 'Face south, tilt %{tilt}°' },
     shade: 'Keep the panels out of shade.',
     tank: 'Tank of %{volume}',
     storage: { one: '1 day of water for cloudy spells.', other: '%{days} days of water for cloudy spells.' },
     pipeRating: 'Pipe rated above %{pressure}',
     pipe: 'The pressure at the pump; allow 20% more for surges. Sized for %{length} of %{pipe}.',
-    changePanel: 'Change the panel',
-    recalculate: 'Recalculate',
+    ownCount: 'The number that you chose.',
+    belowMinimum: 'The number that you chose. It takes %{minimum} to reach the minimum array.',
+    smallerPanel: 'One panel of %{power} would do.',
+    ownTank: {
+      one: 'The size that you chose: 1 day of water.',
+      other: 'The size that you chose: %{days} days of water.',
+    },
+    riserRating: 'Pipe rated above %{pressure} inside the well',
   },
   supply: {
     title: 'Water through the year',
     subtitle: {
       one: '%{unit} on an average day, with 1 panel',
-      other: '%{unit} on an average day, with %{count} panels',
+      other: '%{unit} on an average day, with %{formattedCount} panels',
     },
     thousands: 'Thousands of %{unit}',
     pumped: 'Pumped',
     needed: 'Needed',
     deficit: 'Falls short (!)',
   },
-  coverage: {
-    well: {
-      phrase: 'if the well keeps up',
-      sentence: 'The panels are enough, but the well may not keep up.',
+  supplyStatus: {
+    sufficient: {
+      year: 'Enough water in all 12 months',
+      season: 'Enough water in every month you need it',
+      noShortage: 'The tank should last through cloudy spells.',
+      shortage: {
+        one: 'Cloudy spells empty the tank about 1 day a year.',
+        other: 'Cloudy spells empty the tank about %{formattedCount} days a year.',
+      },
     },
-    year: { phrase: 'enough in all 12 months', sentence: 'Enough water in all 12 months.' },
-    season: {
-      phrase: 'enough in every irrigation month',
-      sentence: 'Enough water in every irrigation month.',
+    exceedsWellYield: {
+      title: 'The source may not keep up',
+      detail: 'The panels are enough, but the pump draws more than the source gives.',
+    },
+    frequentShortage: {
+      title: 'The tank runs empty about %{days} days a year',
+      largerTank: 'A tank of %{volume} would bring that down to %{days} days or fewer.',
+      noTank: 'Even 10 days of storage would not cure it. Add panels, or a second source.',
+    },
+    tankTooSmall: {
+      title: 'The tank is too small',
+      detail: 'The pump stops at night. The tank must hold at least half a day’s water, %{volume}.',
     },
     deficit: {
-      phrase: { one: 'short in 1 month', other: 'short in %{count} months' },
-      sentence: 'The water falls short in %{months}.',
+      title: 'Not enough water: %{months}',
+      detail: 'In %{month} it gives about %{supply} of the %{demand} needed.',
+      well: 'The well is the limit: lower the demand or add a source.',
+      source: 'The source is the limit: lower the demand or add another.',
+      pump: 'The pump is the limit: it needs more flow.',
+      panels: 'The panels are the limit: it needs more of them.',
     },
   },
 };
 
 const es: typeof en = {
   plan: {
-    install: { one: 'Instale 1 panel de %{power}', other: 'Instale %{count} paneles de %{power}' },
-    panelCount: { one: '1 panel', other: '%{count} paneles' },
-    total: { one: '1 panel, %{power}', other: '%{count} paneles, %{power} en total' },
-    addedPhrase: 'incluye %{count} de refuerzo por poco sol',
+    panelCount: { one: '1 panel', other: '%{formattedCount} paneles' },
+    total: { one: '1 panel, %{power}', other: '%{formattedCount} paneles, %{power} en total' },
     addedReason: {
       one: 'Con poco sol la bomba se detiene, por eso la revisión mes a mes agregó 1 panel al arreglo mínimo.',
       other:
-        'Con poco sol la bomba se detiene, por eso la revisión mes a mes agregó %{count} paneles al arreglo mínimo.',
+        'Con poco sol la bomba se detiene, por eso la revisión mes a mes agregó %{formattedCount} paneles al arreglo mínimo.',
     },
-    noneAdded: 'Según la revisión mes a mes, no hacen falta paneles adicionales.',
+    noneAdded: 'Los justos para alcanzar el arreglo mínimo.',
     orientation: {
       north: 'Hacia el norte, inclinación de %{tilt}°',
       south: 'Hacia el sur, inclinación de %{tilt}°',
@@ -70,49 +90,70 @@ const es: typeof en = {
     },
     pipeRating: 'Tubo para más de %{pressure}',
     pipe: 'Es la presión en la bomba; prevea un 20% más por golpe de ariete. Cálculo con %{length} de %{pipe}.',
-    changePanel: 'Cambiar el panel',
-    recalculate: 'Recalcular',
+    ownCount: 'La cantidad que usted eligió.',
+    belowMinimum: 'La cantidad que usted eligió. Hacen falta %{minimum} para alcanzar el arreglo mínimo.',
+    smallerPanel: 'Bastaría un panel de %{power}.',
+    ownTank: {
+      one: 'El tamaño que usted eligió: 1 día de agua.',
+      other: 'El tamaño que usted eligió: %{days} días de agua.',
+    },
+    riserRating: 'Tubo para más de %{pressure} dentro del pozo',
   },
   supply: {
     title: 'Agua a lo largo del año',
     subtitle: {
       one: '%{unit} en un día promedio, con 1 panel',
-      other: '%{unit} en un día promedio, con %{count} paneles',
+      other: '%{unit} en un día promedio, con %{formattedCount} paneles',
     },
     thousands: 'Miles de %{unit}',
     pumped: 'Bombeada',
     needed: 'Necesaria',
     deficit: 'No alcanza (!)',
   },
-  coverage: {
-    well: {
-      phrase: 'si el pozo da abasto',
-      sentence: 'Los paneles alcanzan, pero el pozo podría no dar abasto.',
+  supplyStatus: {
+    sufficient: {
+      year: 'El agua alcanza los 12 meses',
+      season: 'El agua alcanza en todos los meses de uso',
+      noShortage: 'El tanque debería aguantar los días nublados.',
+      shortage: {
+        one: 'Con tiempo nublado, el tanque se vacía cerca de 1 día al año.',
+        other: 'Con tiempo nublado, el tanque se vacía unos %{formattedCount} días al año.',
+      },
     },
-    year: { phrase: 'alcanza los 12 meses', sentence: 'El agua alcanza los 12 meses.' },
-    season: {
-      phrase: 'alcanza en los meses de riego',
-      sentence: 'El agua alcanza en todos los meses de riego.',
+    exceedsWellYield: {
+      title: 'La fuente podría no dar abasto',
+      detail: 'Los paneles alcanzan, pero la bomba extrae más de lo que da la fuente.',
+    },
+    frequentShortage: {
+      title: 'El tanque se vacía unos %{days} días al año',
+      largerTank: 'Con un tanque de %{volume} serían %{days} días o menos.',
+      noTank: 'Ni 10 días de reserva lo resuelven. Agregue paneles u otra fuente.',
+    },
+    tankTooSmall: {
+      title: 'El tanque es demasiado pequeño',
+      detail: 'La bomba se detiene de noche. El tanque debe guardar al menos medio día de agua, %{volume}.',
     },
     deficit: {
-      phrase: { one: 'falta agua en 1 mes', other: 'falta agua en %{count} meses' },
-      sentence: 'Falta agua en %{months}.',
+      title: 'Falta agua: %{months}',
+      detail: 'En %{month} da cerca de %{supply} de los %{demand} necesarios.',
+      well: 'El límite es el pozo: reduzca la demanda o agregue otra fuente.',
+      source: 'El límite es la fuente: reduzca la demanda o agregue otra.',
+      pump: 'El límite es la bomba: necesita más caudal.',
+      panels: 'El límite son los paneles: hacen falta más.',
     },
   },
 };
 
 const pt: typeof en = {
   plan: {
-    install: { one: 'Instale 1 painel de %{power}', other: 'Instale %{count} painéis de %{power}' },
-    panelCount: { one: '1 painel', other: '%{count} painéis' },
-    total: { one: '1 painel, %{power}', other: '%{count} painéis, %{power} no total' },
-    addedPhrase: 'inclui %{count} de reforço para sol fraco',
+    panelCount: { one: '1 painel', other: '%{formattedCount} painéis' },
+    total: { one: '1 painel, %{power}', other: '%{formattedCount} painéis, %{power} no total' },
     addedReason: {
       one: 'Com sol fraco a bomba deixa de funcionar, por isso a verificação mês a mês somou 1 painel ao arranjo mínimo.',
       other:
-        'Com sol fraco a bomba deixa de funcionar, por isso a verificação mês a mês somou %{count} painéis ao arranjo mínimo.',
+        'Com sol fraco a bomba deixa de funcionar, por isso a verificação mês a mês somou %{formattedCount} painéis ao arranjo mínimo.',
     },
-    noneAdded: 'Pela verificação mês a mês, não é preciso nenhum painel a mais.',
+    noneAdded: 'O menor número que atinge o arranjo mínimo.',
     orientation: {
       north: 'Para o norte, inclinação de %{tilt}°',
       south: 'Para o sul, inclinação de %{tilt}°',
@@ -122,30 +163,56 @@ const pt: typeof en = {
     storage: { one: '1 dia de água para tempo nublado.', other: '%{days} dias de água para tempo nublado.' },
     pipeRating: 'Tubo para mais de %{pressure}',
     pipe: 'É a pressão na bomba; preveja 20% a mais para golpe de aríete. Cálculo com %{length} de %{pipe}.',
-    changePanel: 'Trocar o painel',
-    recalculate: 'Recalcular',
+    ownCount: 'A quantidade que você escolheu.',
+    belowMinimum: 'A quantidade que você escolheu. São necessários %{minimum} para atingir o arranjo mínimo.',
+    smallerPanel: 'Bastaria um painel de %{power}.',
+    ownTank: {
+      one: 'O tamanho que você escolheu: 1 dia de água.',
+      other: 'O tamanho que você escolheu: %{days} dias de água.',
+    },
+    riserRating: 'Tubo para mais de %{pressure} dentro do poço',
   },
   supply: {
     title: 'Água ao longo do ano',
     subtitle: {
       one: '%{unit} em um dia médio, com 1 painel',
-      other: '%{unit} em um dia médio, com %{count} painéis',
+      other: '%{unit} em um dia médio, com %{formattedCount} painéis',
     },
     thousands: 'Milhares de %{unit}',
     pumped: 'Bombeada',
     needed: 'Necessária',
     deficit: 'Falta água (!)',
   },
-  coverage: {
-    well: { phrase: 'se o poço der conta', sentence: 'Os painéis bastam, mas o poço pode não dar conta.' },
-    year: { phrase: 'atende os 12 meses', sentence: 'Água suficiente nos 12 meses.' },
-    season: {
-      phrase: 'atende os meses de irrigação',
-      sentence: 'Água suficiente em todos os meses de irrigação.',
+  supplyStatus: {
+    sufficient: {
+      year: 'Água suficiente nos 12 meses',
+      season: 'Água suficiente em todos os meses de uso',
+      noShortage: 'O reservatório deve aguentar os dias nublados.',
+      shortage: {
+        one: 'Com tempo nublado, o reservatório esvazia cerca de 1 dia por ano.',
+        other: 'Com tempo nublado, o reservatório esvazia cerca de %{formattedCount} dias por ano.',
+      },
+    },
+    exceedsWellYield: {
+      title: 'A fonte pode não dar conta',
+      detail: 'Os painéis bastam, mas a bomba retira mais do que a fonte fornece.',
+    },
+    frequentShortage: {
+      title: 'O reservatório esvazia cerca de %{days} dias por ano',
+      largerTank: 'Com um reservatório de %{volume} seriam %{days} dias ou menos.',
+      noTank: 'Nem 10 dias de reserva resolvem. Acrescente painéis ou outra fonte.',
+    },
+    tankTooSmall: {
+      title: 'O reservatório é pequeno demais',
+      detail: 'A bomba para à noite. O reservatório deve guardar pelo menos meio dia de água, %{volume}.',
     },
     deficit: {
-      phrase: { one: 'falta água em 1 mês', other: 'falta água em %{count} meses' },
-      sentence: 'Falta água em %{months}.',
+      title: 'Falta água: %{months}',
+      detail: 'Em %{month} fornece cerca de %{supply} dos %{demand} necessários.',
+      well: 'O limite é o poço: reduza a demanda ou use mais uma fonte.',
+      source: 'O limite é a fonte: reduza a demanda ou use mais uma.',
+      pump: 'O limite é a bomba: ela precisa de mais vazão.',
+      panels: 'O limite são os painéis: é preciso ter mais.',
     },
   },
 };

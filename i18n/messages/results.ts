@@ -9,6 +9,10 @@ const en = {
     duplicated: 'Copy saved.',
     copySuffix: '(copy)',
     delete: 'Delete project',
+    panels: 'Solar panels to install',
+    minimumArray: 'Minimum array',
+    installation: 'Installation',
+    calculation: 'Calculation',
   },
   figures: {
     flow: 'Design flow',
@@ -21,6 +25,7 @@ const en = {
     etc: 'Crop water use (ETc)',
     hydraulicPower: 'Hydraulic power',
     pumpPower: 'Pump input power',
+    waterNeededIn: 'Water needed in %{month}',
   },
   head: {
     total: 'Total dynamic head',
@@ -29,6 +34,7 @@ const en = {
     outlet: 'Outlet pressure',
     friction: 'Pipe friction',
     minorLoss: 'Fittings (%{percent})',
+    help: 'Everything the pump works against',
   },
   pumpClasses: {
     helicalRotor: {
@@ -57,7 +63,23 @@ const en = {
     dutyPoint: '%{flow} at %{head}',
     suctionNote: 'Keep the pump no more than %{height} above the water.',
     submergedNote: 'This pump sits in the water, not on the bank.',
-    openTankNote: 'This system fills a tank. Any pressure for drippers or sprinklers is not included.',
+    wellYieldNote: 'The flow is lowered to what the source yields, so the pump runs for more hours.',
+    ownNote: 'This is the pump that you chose.',
+    smallestNote: 'The smallest solar pump, often a diaphragm type, will do.',
+    pressureNote: 'That head includes %{pressure} at the outlet.',
+  },
+  match: {
+    smaller: { title: 'A smaller pump would do', description: 'It starts in weaker sun and runs longer.' },
+    sufficient: {
+      title: 'This system would give enough',
+      description: 'The smallest pump and panels that meet your need.',
+    },
+    current: 'Now',
+    matched: 'Matched',
+    shortageDays: 'Days short a year',
+    use: 'Use the matched pump',
+    applied: 'The pump is now %{power}, with %{panels}.',
+    flow: 'Flow',
   },
 };
 
@@ -72,6 +94,10 @@ const es: typeof en = {
     duplicated: 'Copia guardada.',
     copySuffix: '(copia)',
     delete: 'Eliminar proyecto',
+    panels: 'Paneles solares a instalar',
+    minimumArray: 'Arreglo mínimo',
+    installation: 'Instalación',
+    calculation: 'Cálculo',
   },
   figures: {
     flow: 'Caudal de diseño',
@@ -84,6 +110,7 @@ const es: typeof en = {
     etc: 'Consumo del cultivo (ETc)',
     hydraulicPower: 'Potencia hidráulica',
     pumpPower: 'Potencia de entrada de la bomba',
+    waterNeededIn: 'Agua necesaria en %{month}',
   },
   head: {
     total: 'Carga dinámica total',
@@ -92,6 +119,7 @@ const es: typeof en = {
     outlet: 'Presión de salida',
     friction: 'Fricción en el tubo',
     minorLoss: 'Accesorios (%{percent})',
+    help: 'Todo lo que la bomba debe vencer',
   },
   pumpClasses: {
     helicalRotor: {
@@ -120,7 +148,26 @@ const es: typeof en = {
     dutyPoint: '%{flow} a %{head}',
     suctionNote: 'Instale la bomba a no más de %{height} sobre el agua.',
     submergedNote: 'Esta bomba va dentro del agua, no en la orilla.',
-    openTankNote: 'Este sistema llena un tanque. No incluye la presión para goteros o aspersores.',
+    wellYieldNote: 'El caudal se redujo a lo que da la fuente, así que la bomba trabaja más horas.',
+    ownNote: 'Esta es la bomba que usted eligió.',
+    smallestNote: 'Basta la bomba solar más pequeña, a menudo de diafragma.',
+    pressureNote: 'Esa carga incluye %{pressure} en la salida.',
+  },
+  match: {
+    smaller: {
+      title: 'Bastaría una bomba más pequeña',
+      description: 'Arranca con menos sol y trabaja más horas.',
+    },
+    sufficient: {
+      title: 'Este sistema sí alcanzaría',
+      description: 'La bomba y los paneles más pequeños que cubren su necesidad.',
+    },
+    current: 'Ahora',
+    matched: 'Ajustada',
+    shortageDays: 'Días sin agua al año',
+    use: 'Usar la bomba ajustada',
+    applied: 'La bomba ahora es de %{power}, con %{panels}.',
+    flow: 'Caudal',
   },
 };
 
@@ -135,6 +182,10 @@ const pt: typeof en = {
     duplicated: 'Cópia salva.',
     copySuffix: '(cópia)',
     delete: 'Excluir projeto',
+    panels: 'Painéis solares a instalar',
+    minimumArray: 'Arranjo mínimo',
+    installation: 'Instalação',
+    calculation: 'Cálculo',
   },
   figures: {
     flow: 'Vazão de projeto',
@@ -147,6 +198,7 @@ const pt: typeof en = {
     etc: 'Consumo da cultura (ETc)',
     hydraulicPower: 'Potência hidráulica',
     pumpPower: 'Potência de entrada da bomba',
+    waterNeededIn: 'Água necessária em %{month}',
   },
   head: {
     total: 'Altura manométrica total',
@@ -155,6 +207,7 @@ const pt: typeof en = {
     outlet: 'Pressão na saída',
     friction: 'Perda de carga no tubo',
     minorLoss: 'Conexões (%{percent})',
+    help: 'Tudo o que a bomba precisa vencer',
   },
   pumpClasses: {
     helicalRotor: {
@@ -183,8 +236,26 @@ const pt: typeof en = {
     dutyPoint: '%{flow} a %{head}',
     suctionNote: 'Instale a bomba no máximo %{height} acima da água.',
     submergedNote: 'Esta bomba fica dentro da água, não na margem.',
-    openTankNote:
-      'Este sistema enche um reservatório. A pressão para gotejadores ou aspersores não está incluída.',
+    wellYieldNote: 'A vazão foi reduzida ao que a fonte fornece, por isso a bomba trabalha mais horas.',
+    ownNote: 'Esta é a bomba que você escolheu.',
+    smallestNote: 'Basta a menor bomba solar, em geral de diafragma.',
+    pressureNote: 'Essa altura inclui %{pressure} na saída.',
+  },
+  match: {
+    smaller: {
+      title: 'Uma bomba menor daria conta',
+      description: 'Ela liga com menos sol e trabalha mais horas.',
+    },
+    sufficient: {
+      title: 'Este sistema daria conta',
+      description: 'A menor combinação de bomba e painéis que atende você.',
+    },
+    current: 'Agora',
+    matched: 'Ajustada',
+    shortageDays: 'Dias sem água por ano',
+    use: 'Usar a bomba ajustada',
+    applied: 'A bomba agora é de %{power}, com %{panels}.',
+    flow: 'Vazão',
   },
 };
 

@@ -5,6 +5,10 @@ const en = {
     pipe: 'pipe length',
     north: 'facing north',
     south: 'facing south',
+    fieldSummary: 'Drawing: solar panels power a pump, which sends water through a pipe to a field.',
+    waterDepth: 'water at %{depth}',
+    pumpingDepth: 'pumping: %{depth}',
+    pumpDepth: 'pump at %{depth}',
   },
 };
 
@@ -15,6 +19,11 @@ const es: typeof en = {
     pipe: 'largo de tubería',
     north: 'hacia el norte',
     south: 'hacia el sur',
+    fieldSummary:
+      'Dibujo: los paneles solares alimentan una bomba, que envía el agua por un tubo hasta una parcela.',
+    waterDepth: 'agua a %{depth}',
+    pumpingDepth: 'dinámico: %{depth}',
+    pumpDepth: 'bomba a %{depth}',
   },
 };
 
@@ -26,6 +35,11 @@ const pt: typeof en = {
     pipe: 'extensão do tubo',
     north: 'para o norte',
     south: 'para o sul',
+    fieldSummary:
+      'Desenho: os painéis solares alimentam uma bomba, que leva a água por um tubo até uma lavoura.',
+    waterDepth: 'água a %{depth}',
+    pumpingDepth: 'dinâmico: %{depth}',
+    pumpDepth: 'bomba a %{depth}',
   },
 };
 

@@ -13,7 +13,10 @@ const en = {
     cropRequired: 'Choose a crop.',
     monthRequired: 'Choose at least one month.',
     totalTooLarge: 'Over the limit of %{max} a day. Split it into smaller systems.',
-    totalZero: 'The crop uses no water in %{month}. Choose another design month.',
+    totalZero:
+      'The design month is %{month}, but you need no water then. Add that month, or go back and choose another design month.',
+    unitRequired: 'Choose the unit of this figure.',
+    standardSize: 'For a size such as 1 inch, use “Standard pipe sizes”.',
   },
 };
 
@@ -32,7 +35,10 @@ const es: typeof en = {
     cropRequired: 'Elija un cultivo.',
     monthRequired: 'Elija al menos un mes.',
     totalTooLarge: 'Supera el límite de %{max} al día. Divídalo en sistemas más pequeños.',
-    totalZero: 'El cultivo no usa agua en %{month}. Elija otro mes de diseño.',
+    totalZero:
+      'El mes de diseño es %{month}, pero en ese mes no necesita agua. Agregue ese mes, o vuelva y elija otro mes de diseño.',
+    unitRequired: 'Elija la unidad de este valor.',
+    standardSize: 'Para una medida como 1 pulgada, use “Medidas comerciales”.',
   },
 };
 
@@ -51,7 +57,10 @@ const pt: typeof en = {
     cropRequired: 'Escolha uma cultura.',
     monthRequired: 'Escolha pelo menos um mês.',
     totalTooLarge: 'Passa do limite de %{max} por dia. Divida em sistemas menores.',
-    totalZero: 'A cultura não usa água em %{month}. Escolha outro mês de projeto.',
+    totalZero:
+      'O mês de projeto é %{month}, mas nele você não precisa de água. Inclua esse mês, ou volte e escolha outro mês de projeto.',
+    unitRequired: 'Escolha a unidade deste valor.',
+    standardSize: 'Para uma bitola como 1 polegada, use “Bitolas comerciais”.',
   },
 };
 

@@ -11,9 +11,9 @@ const en = {
       unratedMessage: 'It needs a pressure rating above %{pressure}. Check the rating printed on it.',
     },
     exceedsWellYield: {
-      title: 'The well may run dry',
+      title: 'The source may run dry',
       message:
-        'The pump draws %{flow} and the well gives %{wellYield}. Fit dry-run protection, and lower the demand or add a source.',
+        'The pump draws %{flow} and the source gives %{wellYield}. Choose a pump with less flow, and fit dry-run protection.',
     },
     highVelocity: {
       title: 'The water moves too fast',
@@ -21,11 +21,30 @@ const en = {
     },
     highFriction: {
       title: 'The pipe wastes power',
-      message: 'Friction adds %{loss} of head. A wider pipe needs fewer panels.',
+      message: 'Friction adds %{loss} of head. A wider pipe needs less power.',
     },
     lowVelocity: {
       title: 'Sediment may settle',
       message: 'The water moves slowly, at %{velocity}. Flush the line now and then.',
+    },
+    riserOverpressure: {
+      title: 'Use stronger pipe inside the well',
+      message:
+        'The %{length} inside the well need a rating above %{pressure}. From the wellhead on, the pipe carries only %{wellheadPressure}.',
+    },
+    pipeTooShort: {
+      title: 'The pipe is too short',
+      message: '%{length} of pipe cannot climb %{head}. Check both figures.',
+    },
+    lowHead: {
+      title: 'Check the lift',
+      message:
+        'The water rises only %{lift}, so this pump could hardly lift it at all. Measure from the water level to where the pipe ends.',
+    },
+    lowPsh: {
+      title: 'Very little sun',
+      message:
+        'There is only %{psh} of full sun a day in %{month}, so this system is very large. Pump only in the sunny months, or add a second source for winter.',
     },
   },
 };
@@ -43,9 +62,9 @@ const es: typeof en = {
       unratedMessage: 'Debe resistir más de %{pressure}. Revise la presión nominal impresa en él.',
     },
     exceedsWellYield: {
-      title: 'El pozo podría secarse',
+      title: 'La fuente podría secarse',
       message:
-        'La bomba extrae %{flow} y el pozo da %{wellYield}. Instale protección contra marcha en seco, y reduzca la demanda o agregue otra fuente.',
+        'La bomba extrae %{flow} y la fuente da %{wellYield}. Elija una bomba de menor caudal e instale protección contra marcha en seco.',
     },
     highVelocity: {
       title: 'El agua va demasiado rápido',
@@ -55,11 +74,30 @@ const es: typeof en = {
     highFriction: {
       title: 'El tubo desperdicia energía',
       message:
-        'La fricción agrega %{loss} de carga. Con un tubo de mayor diámetro hacen falta menos paneles.',
+        'La fricción agrega %{loss} de carga. Con un tubo de mayor diámetro hace falta menos potencia.',
     },
     lowVelocity: {
       title: 'Puede acumularse sedimento',
       message: 'El agua va lenta, a %{velocity}. Purgue la línea de vez en cuando.',
+    },
+    riserOverpressure: {
+      title: 'Use un tubo más resistente dentro del pozo',
+      message:
+        'Los %{length} dentro del pozo deben resistir más de %{pressure}. Desde la boca del pozo, el tubo trabaja a solo %{wellheadPressure}.',
+    },
+    pipeTooShort: {
+      title: 'La tubería es demasiado corta',
+      message: '%{length} de tubo no pueden subir %{head}. Revise ambos valores.',
+    },
+    lowHead: {
+      title: 'Revise la altura',
+      message:
+        'El agua sube solo %{lift}, así que esta bomba casi no podría elevarla. Mida desde el nivel del agua hasta donde termina el tubo.',
+    },
+    lowPsh: {
+      title: 'Muy poco sol',
+      message:
+        'En %{month} hay solo %{psh} de sol pleno al día, por eso el sistema es muy grande. Bombee solo en los meses de sol o agregue otra fuente para el invierno.',
     },
   },
 };
@@ -77,9 +115,9 @@ const pt: typeof en = {
       unratedMessage: 'Ele precisa suportar mais de %{pressure}. Confira a pressão nominal impressa nele.',
     },
     exceedsWellYield: {
-      title: 'O poço pode secar',
+      title: 'A fonte pode secar',
       message:
-        'A bomba retira %{flow} e o poço fornece %{wellYield}. Instale proteção contra funcionamento a seco e reduza a demanda ou use mais uma fonte.',
+        'A bomba retira %{flow} e a fonte fornece %{wellYield}. Escolha uma bomba de menor vazão e instale proteção contra funcionamento a seco.',
     },
     highVelocity: {
       title: 'A água corre rápido demais',
@@ -87,11 +125,30 @@ const pt: typeof en = {
     },
     highFriction: {
       title: 'O tubo desperdiça energia',
-      message: 'A perda de carga chega a %{loss}. Um tubo de diâmetro maior exige menos painéis.',
+      message: 'A perda de carga chega a %{loss}. Um tubo de diâmetro maior exige menos potência.',
     },
     lowVelocity: {
       title: 'Pode acumular sedimento',
       message: 'A água corre devagar, a %{velocity}. Lave a tubulação de vez em quando.',
+    },
+    riserOverpressure: {
+      title: 'Use um tubo mais resistente dentro do poço',
+      message:
+        'Os %{length} dentro do poço precisam suportar mais de %{pressure}. Da boca do poço em diante, o tubo trabalha a só %{wellheadPressure}.',
+    },
+    pipeTooShort: {
+      title: 'O tubo é curto demais',
+      message: '%{length} de tubo não sobem %{head}. Confira os dois valores.',
+    },
+    lowHead: {
+      title: 'Confira a altura',
+      message:
+        'A água sobe só %{lift}, então esta bomba quase não conseguiria elevá-la. Meça do nível da água até onde o tubo termina.',
+    },
+    lowPsh: {
+      title: 'Muito pouco sol',
+      message:
+        'Em %{month} há só %{psh} de sol pleno por dia, por isso o sistema é muito grande. Bombeie só nos meses de sol ou use outra fonte no inverno.',
     },
   },
 };

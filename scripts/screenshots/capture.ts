@@ -6,6 +6,7 @@ import { launchChromium } from '../browser/launchChromium';
 import { serveWebBuild } from '../browser/serveWebBuild';
 import { DRAFT_STATES } from './draftStates';
 import { PROJECT_STATES } from './projectStates';
+import { REGION_STATES } from './regionStates';
 import type { ScreenState } from './ScreenState';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -55,7 +56,7 @@ async function captureDevice(
   device: Device,
   filter: RegExp,
 ): Promise<void> {
-  for (const [stateName, state] of Object.entries({ ...PROJECT_STATES, ...DRAFT_STATES })) {
+  for (const [stateName, state] of Object.entries({ ...PROJECT_STATES, ...DRAFT_STATES, ...REGION_STATES })) {
     const name = `${device.name}/${stateName}`;
     if (!filter.test(name)) continue;
 

@@ -59,17 +59,13 @@ export const PROJECT_STATES: Record<string, ScreenState> = {
   'results-loading': { url: `${LIVESTOCK_RESULTS}&pending=getProject` },
   'results-read-failed': { url: `${LIVESTOCK_RESULTS}&fail=getProject` },
   'results-not-found': { url: '/projects/unknown' },
-  'results-supply': {
-    url: LIVESTOCK_RESULTS,
-    prepare: (app) => app.getControl(app.t('results.duplicate')).scrollIntoViewIfNeeded(),
-  },
+  'results-matched-pump': { url: `/projects/matched${SAMPLES}`, hasFullCapture: true },
+  'results-emitters': { url: `/projects/emitters${SAMPLES}`, hasFullCapture: true },
+  'results-gravity-feed': { url: `/projects/gravity-feed${SAMPLES}` },
+  'results-own-equipment': { url: `/projects/own-equipment${SAMPLES}`, hasFullCapture: true },
   'results-delete-dialog': {
     url: LIVESTOCK_RESULTS,
     prepare: (app) => app.pressControl(app.t('results.delete')),
-  },
-  'results-panel-sheet': {
-    url: LIVESTOCK_RESULTS,
-    prepare: (app) => app.pressControl(app.t('plan.install', { count: 2, power: '400 W' })),
   },
   'results-exporting': {
     url: `${LIVESTOCK_RESULTS}&pending=exportReport`,
@@ -81,7 +77,7 @@ export const PROJECT_STATES: Record<string, ScreenState> = {
   },
   'results-pipe-fixed': {
     url: `/projects/overpressure${SAMPLES}`,
-    prepare: (app) => app.pressControl(app.t('pipes.use', { size: '75 mm' })),
+    prepare: (app) => app.pressControl(app.t('pipes.use', { size: 'PE100 SDR 11' })),
   },
   'results-us-units': {
     url: `/settings${SAMPLES}`,
@@ -91,6 +87,19 @@ export const PROJECT_STATES: Record<string, ScreenState> = {
       await app.pressControl(app.t('projects.title'), 'tab');
       await app.pressControl('North maize field');
     },
+  },
+
+  'equipment-automatic': { url: `/projects/matched/equipment${SAMPLES}`, hasFullCapture: true },
+  'equipment-own': { url: `/projects/own-equipment/equipment${SAMPLES}`, hasFullCapture: true },
+  'equipment-invalid': {
+    url: `/projects/matched/equipment${SAMPLES}`,
+    prepare: (app) => app.fillFields({ pumpPowerKw: '200' }),
+    hasFullCapture: true,
+  },
+  'equipment-out-of-range': { url: `/projects/out-of-range/equipment${SAMPLES}` },
+  'equipment-save-failed': {
+    url: `/projects/matched/equipment${SAMPLES}&fail=saveProject`,
+    prepare: (app) => app.pressControl(app.t('equipment.use')),
   },
 
   'compare-months': { url: `/projects/crop/compare${SAMPLES}` },

@@ -16,7 +16,7 @@ export function createDeviceServices(): Services {
   const errorLog = createErrorLog();
   return {
     errorLog,
-    projectStore: createProjectStore(() => openDatabaseAsync(DATABASE_NAME)),
+    projectStore: createProjectStore(() => openDatabaseAsync(DATABASE_NAME), errorLog),
     regionRepository: createRegionRepository(),
     settingsStore: createSettingsStore(errorLog),
     draftStorage: createDraftStorage(),

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 
 import type { DraftStorage } from '@/services/DraftStorage';
 
+import { DRAFT_VERSION, migrateDraft } from './migrations/migrateDraft';
 import { storedDraftSchema } from './schemas/draft';
 
 const STORAGE_KEY = 'draft';
@@ -14,9 +15,12 @@ export function createDraftStorage(): DraftStorage {
   return {
     async loadDraft() {
       const text = await mutex.runExclusive(() => AsyncStorage.getItem(STORAGE_KEY));
-      return text === null ? null : storedDraftSchema.parse(JSON.parse(text));
+      return text === null ? null : storedDraftSchema.parse(migrateDraft(JSON.parse(text)));
     },
-    saveDraft: (draft) => mutex.runExclusive(() => AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(draft))),
+    saveDraft(draft) {
+      const text = JSON.stringify({ ...draft, version: DRAFT_VERSION });
+      return mutex.runExclusive(() => AsyncStorage.setItem(STORAGE_KEY, text));
+    },
     deleteDraft: () => mutex.runExclusive(() => AsyncStorage.removeItem(STORAGE_KEY)),
   };
 }

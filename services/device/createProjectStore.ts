@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import type { ErrorLog } from '@/services/ErrorLog';
 import type { ProjectStore } from '@/services/ProjectStore';
 
 import type { Database } from './sqlite/Database';
@@ -9,7 +10,7 @@ import { readProject } from './sqlite/readProject';
 import { readProjectList } from './sqlite/readProjectList';
 import { writeProject } from './sqlite/writeProject';
 
-export function createProjectStore(openDatabase: () => Promise<Database>): ProjectStore {
+export function createProjectStore(openDatabase: () => Promise<Database>, errorLog?: ErrorLog): ProjectStore {
   // All calls share one connection, so an overlapping call would join, or roll back, another's transaction.
   const mutex = new Mutex();
   let connection: Database | null = null;
@@ -32,7 +33,7 @@ export function createProjectStore(openDatabase: () => Promise<Database>): Proje
 
   return {
     open,
-    listProjects: () => runTask(readProjectList),
+    listProjects: () => runTask((database) => readProjectList(database, errorLog)),
     getProject: (id) => runTask((database) => readProject(database, id)),
     saveProject: (project) => runTask((database) => writeProject(database, project)),
     deleteProject: (id) => runTask((database) => deleteProject(database, id)),

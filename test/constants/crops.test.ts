@@ -1,5 +1,5 @@
 import { CROP_KC, CROP_TYPES } from '@/constants/crops';
-import { INPUT_RANGES } from '@/constants/limits';
+import { NUMBER_FIELDS } from '@/constants/numberFields';
 import { isWithinRange } from '@/domain/math/ranges';
 
 describe('CROP_KC', () => {
@@ -20,7 +20,7 @@ describe('CROP_KC', () => {
   it('has only values that the Kc field accepts', () => {
     expect(
       Object.values(CROP_KC).filter(
-        (cropKc) => cropKc !== null && !isWithinRange(cropKc, INPUT_RANGES.cropKc),
+        (cropKc) => cropKc !== null && !isWithinRange(cropKc, NUMBER_FIELDS.cropKc.range),
       ),
     ).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { INPUT_RANGES } from '@/constants/limits';
+import { NUMBER_FIELDS } from '@/constants/numberFields';
 import { PIPE_SERIES } from '@/constants/pipes';
 import { isWithinRange } from '@/domain/math/ranges';
 
@@ -17,14 +17,16 @@ describe('PIPE_SERIES', () => {
 
   it('has only bores that the diameter field accepts', () => {
     expect(
-      PIPE_SIZES.filter((size) => !isWithinRange(size.innerDiameterMm, INPUT_RANGES.pipeDiameterMm)),
+      PIPE_SIZES.filter((size) => !isWithinRange(size.innerDiameterMm, NUMBER_FIELDS.pipeDiameterMm.range)),
     ).toEqual([]);
   });
 
   it.each([
     ['pe100Sdr11', 11],
+    ['pe100Sdr13', 13.6],
     ['pe100Sdr17', 17],
-  ])('gives %s a wall of 1/%i of the outer diameter', (seriesId, dimensionRatio) => {
+    ['pe100Sdr21', 21],
+  ])('gives %s a wall of 1/%d of the outer diameter', (seriesId, dimensionRatio) => {
     const wallErrorsMm = PIPE_SIZES.filter((size) => size.seriesId === seriesId).map(
       ({ nominalSize, innerDiameterMm }) =>
         Math.abs((nominalSize - innerDiameterMm) / 2 - nominalSize / dimensionRatio),

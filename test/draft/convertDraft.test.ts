@@ -1,89 +1,55 @@
-import * as fc from 'fast-check';
-import {
-  buildCropInput,
-  buildLivestockInput,
-  buildProject,
-  buildProjectInput,
-} from '@/test/fixtures/builders';
-import type { InputFormat } from '@/types/settings';
 import { convertDraft } from '@/draft/convertDraft';
-import { createEditDraft } from '@/draft/createDraft';
 import { buildDraftSchemas } from '@/draft/draftSchema';
-import { ALL_INPUT_FORMATS, METRIC_COMMA, METRIC_POINT, US_POINT } from '@/test/utils/inputFormats';
+import { COMPLETE_INPUT } from '@/test/fixtures/completeInput';
+import { ALL_INPUT_FORMATS, METRIC_COMMA, US_POINT } from '@/test/utils/inputFormats';
+import type { HydraulicsValues } from '@/types/draft';
+import type { InputFormat } from '@/types/settings';
+import { validateNumberEntry } from '@/utils/numberEntry';
 import { buildDraft, buildEntry } from './buildDraft';
 
-fc.configureGlobal({ seed: 20_260_314, numRuns: 25 });
-
-function convertPipeLength(text: string, sourceFormat: InputFormat, targetFormat: InputFormat): string {
-  const draft = buildDraft({ hydraulics: { pipeLengthM: buildEntry(text) } }, sourceFormat);
-  return convertDraft(draft, targetFormat).values.hydraulics.pipeLengthM.text;
+function convertHydraulics(hydraulics: Partial<HydraulicsValues>, format: InputFormat) {
+  return convertDraft(buildDraft({ hydraulics }), format).values.hydraulics;
 }
 
 describe('convertDraft', () => {
-  it('records the new inputFormat', () => {
-    expect(convertDraft(buildDraft(), US_POINT).inputFormat).toEqual(US_POINT);
+  it.each(ALL_INPUT_FORMATS)('keeps every metric value in %j', (format) => {
+    const { values } = convertDraft(buildDraft({ input: COMPLETE_INPUT }), format);
+
+    expect(buildDraftSchemas(format).draft.parse(values).input).toEqual(COMPLETE_INPUT);
   });
 
-  it('keeps the text as typed when the format is equal', () => {
-    expect(convertPipeLength('1 500,50', METRIC_POINT, { ...METRIC_POINT })).toBe('1 500,50');
+  it('rewrites typed metres as feet', () => {
+    expect(convertHydraulics({ staticHeadM: buildEntry('30.48') }, US_POINT).staticHeadM.text).toBe('100');
   });
 
-  it('rewrites metres as feet', () => {
-    expect(convertPipeLength('182.88', METRIC_POINT, US_POINT)).toBe('600');
+  it.each(['1,500', '12abc'])('keeps the rejected text %j when the unit system changes', (text) => {
+    expect(convertHydraulics({ pipeLengthM: buildEntry(text) }, US_POINT).pipeLengthM.text).toBe(text);
   });
 
-  it('rewrites a decimal that would be ambiguous under the new separator', () => {
-    expect(convertPipeLength('1.125', METRIC_POINT, METRIC_COMMA)).toBe('1,125');
+  it('keeps ambiguous text ambiguous when the separator changes', () => {
+    const { pipeLengthM } = convertHydraulics({ pipeLengthM: buildEntry('1,500') }, METRIC_COMMA);
+
+    expect(validateNumberEntry(pipeLengthM, 'pipeLengthM', METRIC_COMMA)).toEqual({ error: 'ambiguous' });
   });
 
-  it('converts an out-of-range value, so that it stays out of range', () => {
-    expect(convertPipeLength('6096', METRIC_POINT, US_POINT)).toBe('20000');
-  });
-
-  it.each(['', '12abc'])('keeps the unparsable text %j', (text) => {
-    expect(convertPipeLength(text, METRIC_POINT, US_POINT)).toBe(text);
-  });
-
-  it('clears ambiguous text that the new separator would read as a decimal', () => {
-    expect(convertPipeLength('1.500', METRIC_COMMA, METRIC_POINT)).toBe('');
-  });
-
-  it('converts the livestock lines while another method is selected', () => {
-    const line = {
-      id: 'line-1',
-      animalType: 'beef',
-      headCount: buildEntry('1,500'),
-      litresPerHead: buildEntry('50'),
-    } as const;
-
-    const { values } = convertDraft(buildDraft({ demand: { livestockLines: [line] } }), US_POINT);
-
-    expect(values.demand.livestockLines).toMatchObject([
-      { headCount: { text: '1500' }, litresPerHead: { text: '13.21' } },
-    ]);
-  });
-
-  it('keeps the exact value of typed text that is shown rounded', () => {
-    const draft = buildDraft({ hydraulics: { pipeDiameterMm: buildEntry('27.8') } });
-
-    const { input } = buildDraftSchemas(US_POINT).draft.parse(convertDraft(draft, US_POINT).values);
-
-    expect(input.pipeDiameterMm).toBe(27.8);
-  });
-
-  it.each([
-    buildProjectInput({ wellYieldM3h: 1.7, outletHeadM: 12.3, drawdownM: 3 }),
-    buildLivestockInput(),
-    buildCropInput({ cropAreaHa: 1.125 }),
-  ])('changes no quantity of a $demandMethod project over any sequence of formats', (input) => {
-    const initialDraft = createEditDraft(buildProject(input), METRIC_POINT);
-
-    fc.assert(
-      fc.property(fc.array(fc.constantFrom(...ALL_INPUT_FORMATS), { minLength: 1 }), (formats) => {
-        const { inputFormat, values } = formats.reduce(convertDraft, initialDraft);
-
-        expect(buildDraftSchemas(inputFormat).draft.parse(values).input).toEqual(input);
-      }),
+  it('keeps the selected unit when only the separator changes', () => {
+    const { wellYieldM3h } = convertHydraulics(
+      { wellYieldM3h: buildEntry('1.5', 'litresPerSecond') },
+      METRIC_COMMA,
     );
+
+    expect(wellYieldM3h).toMatchObject({ text: '1,5', unitSymbol: 'litresPerSecond' });
+  });
+
+  it('still requires a unit in US units for a yield that had none', () => {
+    const { wellYieldM3h } = convertHydraulics({ wellYieldM3h: buildEntry('1000') }, US_POINT);
+
+    expect(validateNumberEntry(wellYieldM3h, 'wellYieldM3h', US_POINT)).toEqual({ error: 'unitRequired' });
+  });
+
+  it('keeps isAutomatic', () => {
+    const { storageDays, minorLossPct } = convertHydraulics({ minorLossPct: buildEntry('10') }, US_POINT);
+
+    expect([storageDays.isAutomatic, minorLossPct.isAutomatic]).toEqual([true, false]);
   });
 });

@@ -5,14 +5,17 @@ import { cloneAsJson } from './cloneAsJson';
 
 function buildSummary({ id, input, region, result, updatedAt }: Project): ProjectSummary {
   const { psh, et0, monthlyTemperatureC, ...location } = region;
+  const [demand] = input.demands;
   return {
     id,
     name: input.name,
     countryCode: input.countryCode,
     location,
-    demandMethod: input.demandMethod,
-    firstAnimalType: input.livestockLines.at(0)?.animalType ?? null,
+    demandMethod: demand.demandMethod,
+    firstAnimalType: demand.demandMethod === 'livestock' ? demand.livestockLines[0].animalType : null,
     arrayWp: result.arrayWp,
+    warnings: result.warnings,
+    installationPlan: result.installationPlan,
     panelWp: input.panelWp,
     updatedAt,
   };

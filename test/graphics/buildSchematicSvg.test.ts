@@ -4,6 +4,7 @@ import { INVALID_VALUE_PATTERN, listElements, listNumericAttributes, listTexts }
 
 const SCHEMATIC: Schematic = {
   layout: 'borehole',
+  outlet: 'raisedTank',
   measurement: { value: '42 m', caption: 'static head' },
   panels: { value: '2 panels', caption: 'facing north' },
   pump: { value: '1.41 m³/h', caption: 'helical rotor pump' },
@@ -40,7 +41,7 @@ describe('buildSchematicSvg', () => {
   });
 
   it('draws no text without labels', () => {
-    expect(listTexts(buildSchematicSvg({ layout: 'borehole' }, 'screen'))).toEqual([]);
+    expect(listTexts(buildSchematicSvg({ layout: 'borehole', outlet: 'raisedTank' }, 'screen'))).toEqual([]);
   });
 
   it.each(['staticHead', 'pipe'] as const)('adds an accent stroke when highlight is %s', (highlight) => {
@@ -50,7 +51,7 @@ describe('buildSchematicSvg', () => {
   it('shrinks a long tank label', () => {
     const [shortLabelSize, longLabelSize] = ['20 m³', '1,585,032 gal'].flatMap((tankLabel) =>
       listNumericAttributes(
-        buildSchematicSvg({ layout: 'borehole', tankLabel }, 'screen'),
+        buildSchematicSvg({ layout: 'borehole', outlet: 'raisedTank', tankLabel }, 'screen'),
         'text',
         'font-size',
       ),

@@ -3,7 +3,7 @@ import { buildSunChart, buildSupplyChart, type Chart } from '@/graphics/monthlyC
 import { en } from '@/i18n/messages';
 import { KIPNUK, PETROLINA } from '@/test/fixtures/bundledRegions';
 import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
-import { buildMonthlyValues, buildPlan } from '@/test/presenters/buildPlan';
+import { buildMonthlyValues, buildPlan } from '@/test/fixtures/buildPlan';
 import type { InstallationPlan } from '@/types/sizingResult';
 import { INVALID_VALUE_PATTERN, listElements, listNumericAttributes, listTexts } from './svgElements';
 

@@ -30,6 +30,10 @@ describe.each(Object.entries({ en, es, pt }))('the %s messages', (_language, tre
     expect(messages.filter(({ text }) => /^\s|\s\s|\s$/.test(text))).toEqual([]);
   });
 
+  it('print a count as formattedCount, which has thousands separators', () => {
+    expect(messages.filter(({ text }) => text.includes('%{count}'))).toEqual([]);
+  });
+
   it('include no malformed placeholder', () => {
     expect(messages.filter(({ text }) => /[{}]/.test(text.replace(PLACEHOLDER_PATTERN, '')))).toEqual([]);
   });

@@ -41,8 +41,11 @@ describe('every control has a role and a label', () => {
 
   it.each([
     { name: 'the crop fields', route: 'demand', controlName: 'Crop' },
+    { name: 'the people fields', route: 'demand', controlName: 'People' },
+    { name: 'a second demand', route: 'demand', controlName: 'Add another use' },
+    { name: 'the unit sheet', route: 'demand', controlName: 'Daily volume: unit' },
     { name: 'Advanced', route: 'hydraulics', controlName: 'Advanced' },
-    { name: 'the static head sheet', route: 'hydraulics', controlName: 'Work it out' },
+    { name: 'the well sheet', route: 'hydraulics', controlName: 'Work it out from the well' },
     { name: 'the pipe size sheet', route: 'hydraulics', controlName: /^Standard pipe sizes/ },
   ] as const)('in $name', async ({ route, controlName }) => {
     await renderDraft(route);
@@ -113,7 +116,7 @@ describe('safe-area insets', () => {
     {
       name: 'a sheet',
       url: '/draft/hydraulics',
-      controls: ['Work it out'],
+      controls: ['Work it out from the well'],
       lowestControl: 'Use these figures',
     },
   ])('keep $name above the system navigation bar', async ({ url, controls, lowestControl }) => {
@@ -149,7 +152,7 @@ describe('the font scale', () => {
 
     await pressControls('Next', 'Next', 'Calculate');
 
-    expect(screen.getByText('3.58 kWp')).toBeOnTheScreen();
+    expect(screen.getByText(/3\.58 kWp/)).toBeOnTheScreen();
     const truncatedTexts = listVisibleElements(({ props }) => props.numberOfLines > 0);
     expect(truncatedTexts.map(({ props }) => props.children)).toEqual([]);
   });

@@ -7,7 +7,7 @@ import { buildLivestockInput, buildProject } from '@/test/fixtures/builders';
 import { getControl, getField, getScreenTitle, listLabels } from './support/queries';
 import { renderApp, renderDraft, renderResults, restartApp } from './support/renderApp';
 import { buildDraft, createServices, getSingleProject } from './support/storedData';
-import { flushUpdates, pressControl, pressControls, typeText } from './support/user';
+import { flushUpdates, pressControl, pressControls, selectOption, typeText } from './support/user';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -49,16 +49,57 @@ describe('a double tap', () => {
   });
 });
 
+describe('a typed value', () => {
+  it('of storageDays survives two changes of the demand method', async () => {
+    await renderDraft('site', buildLivestockInput());
+    await pressControls('Next', 'Next', 'Advanced');
+    await typeText('Days of storage', '1');
+
+    await pressControls('Back', 'Crop');
+    await selectOption('Crop type', 'Maize (corn)');
+    await typeText('Area', '1');
+    await pressControls('Next', 'Back', 'Livestock', 'Next', 'Advanced');
+
+    expect(getField('Days of storage')).toHaveDisplayValue('1');
+  });
+
+  it('of litresPerHead survives a change of the animal type', async () => {
+    await renderDraft('demand');
+    await pressControls('Livestock', 'Add animal');
+    await typeText('Each drinks', '65');
+
+    await selectOption('Kind of animal', 'Beef cattle');
+
+    expect(getField('Each drinks')).toHaveDisplayValue('65');
+  });
+});
+
 describe('an unfinished edit', () => {
   it('is merged with a change that was saved from Results in the meantime', async () => {
     const services = await renderResultsWithUnfinishedEdit();
-    await pressControl(/^Install/);
+    await pressControl(/^Try other equipment/);
     await typeText('Power of one panel', '550');
-    await pressControl('Recalculate');
+    await pressControl('Use this equipment');
 
     await pressControls('Back', 'Continue', 'Next', 'Next', 'Calculate');
 
     expect((await getSingleProject(services)).input).toMatchObject({ name: 'Renamed', panelWp: 550 });
+  });
+
+  it('is listed on Projects as "Unfinished edit"', async () => {
+    await renderResultsWithUnfinishedEdit();
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Unfinished edit')).toBeOnTheScreen();
+  });
+
+  it('is named in its discard dialog', async () => {
+    await renderResultsWithUnfinishedEdit();
+
+    await pressControls('Back', 'Discard');
+
+    expect(screen.getByText('Discard your changes to “Renamed”?')).toBeOnTheScreen();
   });
 
   it('can be continued from Edit', async () => {
@@ -74,7 +115,7 @@ describe('an unfinished edit', () => {
 
     await pressControls('Delete project', 'Delete');
 
-    expect(screen.queryByText('Unfinished project')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Unfinished edit')).not.toBeOnTheScreen();
   });
 });
 
@@ -124,10 +165,41 @@ describe('an unfinished draft', () => {
     await typeText('Each drinks', '12,');
 
     await restartApp(services);
-    await pressControls('Continue', 'Next');
+    await pressControl('Continue');
 
     expect(listLabels(/^Remove/)).toEqual(['Remove: Sheep and goats']);
     expect(getField('Each drinks')).toHaveDisplayValue('12,');
+  });
+
+  it('continues at the step that last had focus', async () => {
+    const services = await renderDraft('site');
+    await pressControls('Next', 'Next');
+
+    await restartApp(services);
+    await pressControl('Continue');
+
+    expect(getScreenTitle()).toBe('Hydraulics');
+  });
+
+  it('shows the error of an invalid field after a restart', async () => {
+    const services = await renderDraft('hydraulics');
+    await pressControl('Advanced');
+    await typeText('Array derate', '1.2');
+
+    await restartApp(services);
+    await pressControl('Continue');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a value from 0.50 to 1.00.');
+  });
+
+  it('keeps ambiguous text when the unit system changes', async () => {
+    const services = await renderDraft('hydraulics');
+    await typeText('Pipe length', '1,500');
+
+    await restartApp(services, '/settings');
+    await pressControls('US', 'Projects', 'Continue');
+
+    expect(getField('Pipe length')).toHaveDisplayValue('1,500');
   });
 
   it('is not offered after Discard on Projects and a restart', async () => {
@@ -154,7 +226,7 @@ describe('an unfinished draft', () => {
     await renderApp({ services: createServices({ draft: buildDraft() }) });
 
     await pressControl('New project');
-    expect(screen.getByText('Discard the unfinished project?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard the unfinished project “Well A”?')).toBeOnTheScreen();
     await pressControl('Discard');
 
     expect(getField('Project name')).toHaveDisplayValue('');

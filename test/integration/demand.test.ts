@@ -1,19 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCropInput, buildLivestockInput, buildRegion } from '@/test/fixtures/builders';
+import { findBundledRegion } from '@/scripts/sizeExample';
+import {
+  buildCropDemand,
+  buildCropInput,
+  buildLivestockDemand,
+  buildLivestockInput,
+  buildRegion,
+} from '@/test/fixtures/builders';
 
 import { getControl, getField, getScreenTitle, listLabels } from './support/queries';
 import { renderDraft } from './support/renderApp';
-import { loadBundledRegion, type DraftInput } from './support/storedData';
-import { fillFields, pressControl, pressControls, selectOption, typeText } from './support/user';
+import { getSingleProject } from './support/storedData';
+import { fillFields, pressControl, pressControls, selectOption, selectUnit, typeText } from './support/user';
 
 describe('direct demand', () => {
-  it('echoes a volume typed with a decimal comma in litres', async () => {
+  it('previews a volume typed with a decimal comma in litres', async () => {
     await renderDraft('demand');
 
     await typeText('Daily volume', '2,5');
 
-    expect(screen.getByText('2,500')).toBeOnTheScreen();
+    expect(screen.getByText('That is 2,500 litres a day.')).toBeOnTheScreen();
   });
 
   it.each(['0', '2001', '12abc'])(
@@ -37,6 +44,58 @@ describe('direct demand', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Type 1500 or 1\.5/);
     expect(getScreenTitle()).toBe('Water demand');
+  });
+
+  it('resolves the ambiguous "1,500" with the button of a reading', async () => {
+    await renderDraft('demand');
+    await typeText('Daily volume', '1,500');
+
+    await pressControl(/^1\.5/);
+
+    expect(getField('Daily volume')).toHaveDisplayValue('1.5');
+  });
+
+  it('converts "3000" to 3 m³/day in one tap', async () => {
+    await renderDraft('demand');
+    await typeText('Daily volume', '3000');
+
+    await pressControl('I meant 3,000 litres');
+
+    expect(screen.getByText('3.0 m³/day')).toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  it('applies a selected unit to the typed digits', async () => {
+    const services = await renderDraft('demand');
+    await typeText('Daily volume', '150');
+
+    await selectUnit('Daily volume', 'L/day');
+    await pressControls('Next', 'Calculate');
+
+    expect((await getSingleProject(services)).result.dailyVolumeM3).toBe(0.15);
+  });
+});
+
+describe('the heat allowance of 800 beef cattle at Quilpie', () => {
+  beforeEach(async () => {
+    const region = await findBundledRegion('AU', 'Quilpie');
+    await renderDraft('demand', { region, demands: [buildLivestockDemand({ beef: 800 })] });
+  });
+
+  it('states the January volume on its switch', () => {
+    expect(getControl('Allow for heat')).toHaveTextContent(/Up to 6[12]\.\d m³\/day in January/);
+  });
+
+  it('is stated on Results', async () => {
+    await pressControls('Next', 'Calculate');
+
+    expect(screen.getByText('In the heat of January')).toBeOnTheScreen();
+  });
+
+  it('is absent from Results when it is switched off', async () => {
+    await pressControls('Allow for heat', 'Next', 'Calculate');
+
+    expect(screen.queryByText('In the heat of January')).not.toBeOnTheScreen();
   });
 });
 
@@ -65,7 +124,7 @@ describe('livestock demand', () => {
   it('shows no error at untouched rows when another is added or removed', async () => {
     await renderDraft('demand');
 
-    await pressControls('Livestock', 'Add animal', 'Add animal', 'Add animal', 'Remove: Pigs');
+    await pressControls('Livestock', 'Add animal', 'Add animal', 'Add animal', 'Remove: Beef cattle');
 
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
@@ -167,7 +226,7 @@ describe('crop demand', () => {
   });
 
   it('blocks Next without an irrigation month', async () => {
-    await renderDraft('demand', buildCropInput({ irrigationMonths: [6] }));
+    await renderDraft('demand', { demands: [buildCropDemand({ activeMonths: [6] })] });
 
     await pressControls('June', 'Next');
 
@@ -182,71 +241,13 @@ describe('crop demand', () => {
   });
 
   it('changes the default storage from 3 days to 1', async () => {
-    await renderDraft('demand', {
-      demandMethod: 'direct',
-      storageDays: 3,
-      cropType: 'maize',
-      cropKc: 1.2,
-      cropAreaHa: 1,
-    });
+    await renderDraft('demand');
 
-    await pressControls('Crop', 'Next', 'Advanced');
+    await pressControl('Crop');
+    await selectOption('Crop type', 'Maize (corn)');
+    await typeText('Area', '1');
+    await pressControls('Next', 'Advanced');
 
     expect(getField('Days of storage')).toHaveDisplayValue('1');
-  });
-});
-
-describe('the critical month of maize in Pergamino', () => {
-  async function renderMaizeDraft(overrides: DraftInput = {}): Promise<void> {
-    const region = await loadBundledRegion('AR', 'Pergamino');
-    const input = buildCropInput({ countryCode: 'AR', cropType: 'maize', cropKc: 1.2 });
-    await renderDraft('demand', { ...input, region, ...overrides });
-  }
-
-  it('is offered on Next, and is preselected', async () => {
-    await renderMaizeDraft();
-
-    await pressControl('Next');
-    expect(screen.getByText('January is the hardest month')).toBeOnTheScreen();
-    await pressControls('Continue', 'Calculate');
-
-    expect(screen.getByText('Design month: January')).toBeOnTheScreen();
-  });
-
-  it('can be declined for the lowest-sun month', async () => {
-    await renderMaizeDraft();
-
-    await pressControls('Next', /^Keep June/, 'Continue', 'Calculate');
-
-    expect(screen.getByText('Design month: June')).toBeOnTheScreen();
-  });
-
-  it('is offered once per draft', async () => {
-    await renderMaizeDraft();
-    await pressControls('Next', /^Keep June/, 'Continue');
-
-    await pressControls('Back', 'Next');
-
-    expect(getScreenTitle()).toBe('Hydraulics');
-  });
-
-  it('is taken with a notice when the lowest-sun month is not an irrigation month', async () => {
-    await renderMaizeDraft({ irrigationMonths: [1, 2, 11, 12] });
-
-    await pressControl('Next');
-    expect(screen.getByText(/You do not irrigate in June, so Noria sizes for January/)).toBeOnTheScreen();
-    await pressControl('Calculate');
-
-    expect(screen.getByText('Design month: January')).toBeOnTheScreen();
-  });
-
-  it('blocks the step when only its total exceeds the limit', async () => {
-    // 30 ha need 544 m³/day in June and 2,508 m³/day in January.
-    await renderMaizeDraft({ cropAreaHa: 30 });
-
-    await pressControls('Next', 'Continue');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/Over the limit of 2,000 m³ a day/);
-    expect(getScreenTitle()).toBe('Water demand');
   });
 });

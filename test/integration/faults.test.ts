@@ -75,9 +75,9 @@ describe('a project store failure', () => {
 
   it.each([
     { name: 'Duplicate', controls: [], saveControl: 'Duplicate' },
-    { name: 'the pipe fix', controls: [], saveControl: /^Use 32 mm/ },
-    { name: 'the panel sheet', controls: [/^Install/], saveControl: 'Recalculate' },
-    { name: 'Compare', controls: ['Compare', /^March,/], saveControl: 'Use March' },
+    { name: 'the pipe fix', controls: [], saveControl: /^Use .*32 mm/ },
+    { name: 'Equipment', controls: [/^Try other equipment/], saveControl: 'Use this equipment' },
+    { name: 'Compare', controls: [/^Compare/, /^March,/], saveControl: 'Use March' },
   ])('on saving from $name shows a message and allows another attempt', async ({ controls, saveControl }) => {
     const { projectStore } = await renderResults(buildProject({ pipeDiameterMm: 20 }));
     jest.spyOn(projectStore, 'saveProject').mockRejectedValueOnce(FAILURE);
@@ -181,6 +181,18 @@ describe('a draft storage failure', () => {
     await pressControl('Calculate');
 
     expect((await getSingleProject(services)).input.staticHeadM).toBe(42);
+  });
+
+  it('in saveDraft removes "Finish later" from the exit dialog', async () => {
+    const { draftStorage } = await renderApp();
+    jest.spyOn(draftStorage, 'saveDraft').mockRejectedValue(FAILURE);
+    await pressControl('New project');
+    await typeText('Project name', 'North well');
+
+    await pressControl('Close');
+
+    expect(screen.getByText(/it will be lost if you leave/)).toBeOnTheScreen();
+    expect(screen.queryByText('Finish later')).not.toBeOnTheScreen();
   });
 
   it('in deleteDraft shows a message, and another Discard deletes the draft', async () => {

@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
+import { findBundledRegion } from '@/scripts/sizeExample';
 import { buildCropInput } from '@/test/fixtures/builders';
 
 import { getField, getScreenTitle, listOverlays } from './support/queries';
-import { renderApp, renderDraft } from './support/renderApp';
+import { renderApp, renderDraft, renderResults, restartApp } from './support/renderApp';
 import { SAMPLE_DATA } from './support/routes';
-import { createServices, loadBundledRegion } from './support/storedData';
+import { createServices } from './support/storedData';
 import { flushUpdates, pressControl, pressControls, typeText } from './support/user';
 
 async function pressHardwareBack(): Promise<void> {
@@ -61,9 +62,9 @@ describe('Android Back', () => {
 
   it.each([
     { name: 'the discard dialog', url: '/draft/site', control: 'Close' },
-    { name: 'the static head sheet', url: '/draft/hydraulics', control: 'Work it out' },
+    { name: 'the well sheet', url: '/draft/hydraulics', control: 'Work it out from the well' },
     { name: 'the pipe size sheet', url: '/draft/hydraulics', control: /^Standard pipe sizes/ },
-    { name: 'the panel sheet', url: '/projects/project-1', control: /^Install/ },
+    { name: 'the unit sheet', url: '/projects/project-1/equipment', control: 'Tank volume: unit' },
     { name: 'the delete dialog', url: '/projects/project-1', control: 'Delete project' },
   ])('closes $name and stays on the screen', async ({ url, control }) => {
     await renderApp({ services: createServices(SAMPLE_DATA), url });
@@ -76,8 +77,47 @@ describe('Android Back', () => {
     expect(getScreenTitle()).toBe(title);
   });
 
+  it('closes only the unit sheet when it is above the well sheet', async () => {
+    await renderDraft('hydraulics');
+    await pressControls('Work it out from the well', 'Well yield: unit');
+
+    await pressHardwareBack();
+
+    expect(getField('How deep is the water?')).toBeOnTheScreen();
+  });
+
+  it('goes from a restored Hydraulics to Demand', async () => {
+    const services = await renderDraft('hydraulics');
+    await typeText('Static head', '42');
+    await restartApp(services);
+    await pressControl('Continue');
+
+    await pressHardwareBack();
+
+    expect(getScreenTitle()).toBe('Water demand');
+  });
+
+  it('goes from an unchanged Equipment to Results', async () => {
+    await renderResults();
+    await pressControl(/^Try other equipment/);
+
+    await pressHardwareBack();
+
+    expect(getScreenTitle()).toBe('Well A');
+  });
+
+  it('asks "Discard changes?" on a changed Equipment', async () => {
+    await renderResults();
+    await pressControl(/^Try other equipment/);
+    await typeText('Number of panels', '3');
+
+    await pressHardwareBack();
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it('closes the critical month sheet and stays on Demand', async () => {
-    const region = await loadBundledRegion('AR', 'Pergamino');
+    const region = await findBundledRegion('AR', 'Pergamino');
     await renderDraft('demand', { ...buildCropInput({ countryCode: 'AR' }), region });
     await pressControl('Next');
     expect(listOverlays()).toHaveLength(1);

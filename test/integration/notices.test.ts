@@ -7,7 +7,7 @@ import { renderApp } from './support/renderApp';
 import { createServices } from './support/storedData';
 import { pressControls } from './support/user';
 
-const PIPE_FIX = /^Use \d+/;
+const PIPE_FIX = /^Use PVC/;
 const PIPE_NOTICE = /^The pipe is now/;
 
 beforeEach(async () => {

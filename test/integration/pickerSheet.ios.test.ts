@@ -1,5 +1,5 @@
 import { getControl, getPicker, listOverlays, listPickerItems } from './support/queries';
-import { renderApp, renderDraft } from './support/renderApp';
+import { renderApp, renderDraft, renderResults } from './support/renderApp';
 import { changePickerValue, pressControl, pressControls, selectOption } from './support/user';
 
 function getSelectedItemLabel(label: string): string | undefined {
@@ -51,6 +51,15 @@ describe('the picker sheet', () => {
     await pressControls('Country', 'Done');
 
     expect(getControl('Region (nearest town)')).toHaveTextContent('Vila Teste, Bahia');
+  });
+
+  it('sets the pump class on Equipment', async () => {
+    await renderResults();
+    await pressControl(/^Try other equipment/);
+
+    await selectOption('Kind of pump', 'Submersible centrifugal pump');
+
+    expect(getControl('Kind of pump')).toHaveTextContent('Submersible centrifugal pump');
   });
 
   it('returns to the sheet that opened it', async () => {

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
-import { buildProject, buildRegion } from '@/test/fixtures/builders';
+import { buildDirectDemand, buildProject, buildRegion } from '@/test/fixtures/builders';
 
 import { getControl, getField, getScreenTitle, listLabels, listScreenTexts } from './support/queries';
 import { renderApp, renderDraft, renderResults } from './support/renderApp';
@@ -32,8 +32,7 @@ describe('a new project', () => {
 
     expect(listScreenTexts()).toEqual(
       expect.arrayContaining([
-        '580',
-        '0.58 kWp',
+        'Minimum array 580 Wp · 0.58 kWp',
         '2.50 m³/h',
         '30.2 m',
         '0.35 m/s',
@@ -63,7 +62,7 @@ describe('a new project', () => {
         '1.41 m³/h',
         '47.4 m',
         '0.40 kW',
-        '510',
+        '510 Wp',
         'Helical rotor pump',
       ]),
     );
@@ -108,14 +107,16 @@ describe('in airplane mode', () => {
 
     await sizeDirectProject();
 
-    expect(screen.getByText('0.58 kWp')).toBeOnTheScreen();
+    expect(screen.getByText('580 Wp')).toBeOnTheScreen();
     expect(failRequest).not.toHaveBeenCalled();
   });
 });
 
 describe('Edit', () => {
   it('prefills each step with the stored values', async () => {
-    await renderResults(buildProject({ name: 'North well', directVolumeM3: 12.5, pipeLengthM: 1500 }));
+    await renderResults(
+      buildProject({ name: 'North well', demands: [buildDirectDemand(12.5)], pipeLengthM: 1500 }),
+    );
 
     await pressControl('Edit');
     expect(getField('Project name')).toHaveDisplayValue('North well');
@@ -156,7 +157,7 @@ describe('Edit', () => {
     await selectOption('Design month', 'January');
     await pressControls('Next', 'Next', 'Calculate');
 
-    expect(screen.getByText('0.38 kWp')).toBeOnTheScreen();
+    expect(screen.getByText('380 Wp')).toBeOnTheScreen();
     expect(screen.getByText('Design month: January')).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
+import { buildProjectInput } from '@/test/fixtures/builders';
 import { PIPE_SERIES } from '@/constants/pipes';
 import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
-import { formatChosenPipe, formatPipeSeries, formatRatedPipeSize } from '@/presenters/pipe';
+import { formatPipeSpecification, formatPipeSeries, formatRatedPipeSize } from '@/presenters/pipe';
 
 const PIPE_SIZES = PIPE_SERIES.flatMap(({ sizes }) => sizes);
 
@@ -40,12 +41,15 @@ describe('formatPipeSeries', () => {
   });
 });
 
-describe('formatChosenPipe', () => {
+describe('formatPipeSpecification', () => {
   it.each([
-    ['pe100Sdr11-50', '50 mm'],
-    [null, '40.8 mm inside'],
+    ['pe100Sdr11-50', 'PE100 SDR 11, 50 mm, 16 bar'],
+    [null, 'Poly (HDPE), 40.8 mm inside'],
   ])('describes pipeSizeId %s as %s', (pipeSizeId, expected) => {
-    const text = formatChosenPipe({ pipeSizeId, pipeDiameterMm: 40.8 }, buildLocalizer());
+    const text = formatPipeSpecification(
+      buildProjectInput({ pipeMaterial: 'hdpe', pipeSizeId, pipeDiameterMm: 40.8 }),
+      buildLocalizer(),
+    );
 
     expect(normalizeSpaces(text)).toBe(expected);
   });

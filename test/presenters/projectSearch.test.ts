@@ -14,6 +14,8 @@ function buildSummary(name: string, town: string, countryCode: CountryCode): Pro
     demandMethod: 'direct',
     firstAnimalType: null,
     arrayWp: 580,
+    warnings: [],
+    installationPlan: null,
     panelWp: 400,
     updatedAt: '2026-03-14T12:00:00.000Z',
   };

@@ -1,7 +1,8 @@
 import { en } from '@/i18n/messages';
-import { buildCropInput, buildProject } from '@/test/fixtures/builders';
+import { buildCropInput, buildDirectDemand, buildEquipment, buildProject } from '@/test/fixtures/builders';
 import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
 import { describePumpNotes, formatDutyPoint } from '@/presenters/pump';
+import type { ProjectInput } from '@/types/project';
 
 const localizer = buildLocalizer();
 
@@ -29,18 +30,18 @@ describe('describePumpNotes', () => {
     ]);
   });
 
-  it('says that another class on a surface source is submerged', () => {
+  it('returns submergedNote for another class on a surface source', () => {
     const project = buildProject({ sourceType: 'surface', staticHeadM: 20 });
 
     expect(describePumpNotes(project, localizer)).toEqual([en.pump.submergedNote]);
   });
 
-  it('says that a crop without outlet pressure fills a tank', () => {
-    expect(describePumpNotes(buildProject(buildCropInput()), localizer)).toEqual([en.pump.openTankNote]);
-  });
-
-  it('has no note for a crop with outlet pressure', () => {
-    expect(describePumpNotes(buildProject(buildCropInput({ outletHeadM: 10 })), localizer)).toEqual([]);
+  it.each<[keyof typeof en.pump, Partial<ProjectInput>]>([
+    ['wellYieldNote', { wellYieldM3h: 2 }],
+    ['ownNote', { equipment: buildEquipment({ pumpFlowM3h: 2 }) }],
+    ['smallestNote', { demands: [buildDirectDemand(0.2)], staticHeadM: 6 }],
+  ])('returns %s', (note, overrides) => {
+    expect(describePumpNotes(buildProject(overrides), localizer)).toEqual([en.pump[note]]);
   });
 
   it('has no note for an outOfRange result', () => {

@@ -1,7 +1,7 @@
-import { buildProject } from '@/test/fixtures/builders';
+import { buildDirectDemand, buildProject } from '@/test/fixtures/builders';
 import { buildLocalizer } from '@/test/i18n/buildLocalizer';
 import { describeSchematic } from '@/presenters/schematic';
-import { buildPlan } from './buildPlan';
+import { buildPlan } from '@/test/fixtures/buildPlan';
 
 const localizer = buildLocalizer();
 
@@ -27,7 +27,7 @@ describe('describeSchematic', () => {
   });
 
   it.each(['panels', 'tankLabel'] as const)('omits %s for an outOfRange result', (label) => {
-    const project = buildProject({ directVolumeM3: 40, staticHeadM: 250 });
+    const project = buildProject({ demands: [buildDirectDemand(40)], staticHeadM: 250 });
 
     expect(describeSchematic(project, localizer)[label]).toBeUndefined();
   });

@@ -79,8 +79,7 @@ describe('buildReportHtml', () => {
 
     fc.assert(
       fc.property(projectInputArbitrary, regionArbitrary, settingsArbitrary, (input, region, settings) => {
-        const cropType = input.demandMethod === 'crop' ? 'other' : null;
-        const project = buildProject({ ...input, cropType, region: buildSnapshot(region, 'Division') });
+        const project = buildProject({ ...input, region: buildSnapshot(region, 'Division') });
         fc.pre(project.result.dailyVolumeM3 > 0 && project.result.dailyVolumeM3 <= 2000);
 
         const html = renderReport({ project }, buildLocalizer(settings));

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { buildReportHtml } from '@/report/buildReportHtml';
-import { buildLivestockInput, buildProject, buildRegion } from '@/test/fixtures/builders';
+import { buildLivestockDemand, buildProject, buildRegion } from '@/test/fixtures/builders';
 import { PETROLINA } from '@/test/fixtures/bundledRegions';
 import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
 import type { Project } from '@/types/project';
@@ -49,7 +49,11 @@ export function buildSnapshot(region: Region, division: string): RegionSnapshot 
 
 /** June, 6.6 m³/day, 1.41 m³/h, TDH 47.4 m, 0.40 kW, 510 Wp, helical rotor. */
 export const PETROLINA_PROJECT = buildProject({
-  ...buildLivestockInput({ staticHeadM: 42, drawdownM: 3, pipeLengthM: 120, pipeDiameterMm: 27.8 }),
+  demands: [buildLivestockDemand({ dairy: 50, sheepGoat: 200 }, { hasHeatAllowance: false })],
+  staticHeadM: 42,
+  drawdownM: 3,
+  pipeLengthM: 120,
+  pipeDiameterMm: 27.8,
   region: buildSnapshot(PETROLINA, 'Pernambuco'),
 });
 

@@ -1,5 +1,11 @@
 import { en, es, pt } from '@/i18n/messages';
-import { buildCropInput, buildProject, buildRegion } from '@/test/fixtures/builders';
+import {
+  buildCropInput,
+  buildDirectDemand,
+  buildEquipment,
+  buildProject,
+  buildRegion,
+} from '@/test/fixtures/builders';
 import { listTexts } from '@/test/graphics/svgElements';
 import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
 import { LANGUAGES } from '@/types/settings';
@@ -67,8 +73,10 @@ describe('the summary page', () => {
     expect(renderPages(project).summary).toContain(`${en.figures.et0} No data`);
   });
 
-  it('has the pump notes', () => {
-    expect(renderPages(buildProject(buildCropInput())).summary).toContain(en.pump.openTankNote);
+  it('states the tank height that drippers need', () => {
+    expect(renderPages(buildProject(buildCropInput())).summary).toContain(
+      'the tank must stand 10 m above the field',
+    );
   });
 
   it.each(LANGUAGES)('has the disclaimer in %s', (language) => {
@@ -80,7 +88,13 @@ describe('the summary page', () => {
 
 describe('the warnings on the summary page', () => {
   const { summary } = renderPages(
-    buildProject({ directVolumeM3: 20, staticHeadM: 80, pipeDiameterMm: 20, wellYieldM3h: 2 }),
+    buildProject({
+      demands: [buildDirectDemand(20)],
+      staticHeadM: 80,
+      pipeDiameterMm: 20,
+      wellYieldM3h: 2,
+      equipment: buildEquipment({ pumpFlowM3h: 5 }),
+    }),
   );
 
   it.each(['pipeOverpressure', 'exceedsWellYield', 'highVelocity', 'highFriction'] as const)(
@@ -93,13 +107,15 @@ describe('the warnings on the summary page', () => {
   );
 
   it('name the recommended pipe once', () => {
-    // Metric PVC is rated for 7.5 bar, below the 8 bar of this well, so the size comes from schedule 40.
-    expect(summary.match(/Recommended pipe: \S+ in/g)).toEqual(['Recommended pipe: 1¼ in']);
+    // NBR 5648 is rated for 7.5 bar, below the 8 bar of this well, so the size comes from PN10.
+    expect(summary.match(/Recommended pipe: .*? bar/g)).toEqual([
+      'Recommended pipe: PVC PN10, 40 mm, 10 bar',
+    ]);
   });
 });
 
 describe('the summary page of an outOfRange result', () => {
-  const { summary } = renderPages(buildProject({ directVolumeM3: 40, staticHeadM: 250 }));
+  const { summary } = renderPages(buildProject({ demands: [buildDirectDemand(40)], staticHeadM: 250 }));
 
   it('leads with the range warning', () => {
     const [textBeforePipeWarning] = summary.split(en.warnings.pipeOverpressure.title);
@@ -107,7 +123,7 @@ describe('the summary page of an outOfRange result', () => {
     expect(textBeforePipeWarning).toMatch(/outside preliminary range/i);
   });
 
-  it.each([en.report.panels, en.report.installation, en.supply.title, en.pump.request])(
+  it.each([en.results.panels, en.results.installation, en.supply.title, en.pump.request])(
     'omits %j',
     (text) => {
       expect(summary).not.toContain(text);

@@ -1,12 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createDraftStorage } from '@/services/device/createDraftStorage';
-import { STORED_DRAFT } from '@/test/fixtures/storedDraft';
+import { buildDraft, buildEntry } from '@/test/draft/buildDraft';
+import { COMPLETE_INPUT } from '@/test/fixtures/completeInput';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+const STORED_DRAFT = buildDraft({
+  input: COMPLETE_INPUT,
+  site: { name: '' },
+  hydraulics: { staticHeadM: buildEntry('12abc') },
+});
 const storage = createDraftStorage();
 
 function delayNextWrite() {

@@ -81,7 +81,7 @@ describe('saveProject', () => {
 });
 
 describe('deleteProject', () => {
-  it.each(['livestockLines', 'results'])('cascades to the %s table', async (tableName) => {
+  it.each(['demands', 'livestockLines', 'results'])('cascades to the %s table', async (tableName) => {
     await store.saveProject(buildProject({ ...buildLivestockInput(), id: 'kept' }));
     await store.saveProject(buildProject({ ...buildLivestockInput(), id: 'deleted' }));
 
@@ -113,7 +113,7 @@ describe.each([
     'an unlocalized region name',
     "UPDATE projects SET region = json_set(region, '$.name', 'Lima') WHERE id = 'corrupt'",
   ],
-  ['an unknown demandMethod', "UPDATE projects SET demandMethod = 'unknown' WHERE id = 'corrupt'"],
+  ['an unknown demandMethod', "UPDATE demands SET demandMethod = 'unknown' WHERE projectId = 'corrupt'"],
   ['an invalid updatedAt', "UPDATE projects SET updatedAt = 'yesterday' WHERE id = 'corrupt'"],
 ])('a row with %s', (_, corruptionSql) => {
   beforeEach(async () => {

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
-import type { Range } from '@/constants/limits';
+import type { Range } from '@/types/numberField';
 import { NUMBER_FIELDS } from '@/constants/numberFields';
-import type { QuantityKind } from '@/constants/units';
+import { UNITS, type QuantityKind } from '@/constants/units';
 import { ALL_LOCALE_SETTINGS, buildLocalizer } from '@/test/i18n/buildLocalizer';
-import { formatInputValue, parseQuantity } from '@/utils/quantities';
+import { formatInputValue, listInputUnits, parseQuantity } from '@/utils/quantities';
+import type { InputFormat } from '@/types/settings';
 import { METRIC_COMMA, METRIC_POINT, US_POINT } from './inputFormats';
 
 fc.configureGlobal({ seed: 20_260_314, numRuns: 200 });
@@ -19,13 +20,33 @@ function buildValueArbitrary(kind: QuantityKind, { min, max, isMinExclusive }: R
     .map((stepCount) => stepCount / STEPS_PER_UNIT);
 }
 
+function parseText(text: string, kind: QuantityKind, { unitSystem, decimalSeparator }: InputFormat) {
+  return parseQuantity(text, UNITS[kind][unitSystem], decimalSeparator);
+}
+
+function formatValue(value: number, kind: QuantityKind, { unitSystem, decimalSeparator }: InputFormat) {
+  return formatInputValue(value, UNITS[kind][unitSystem], decimalSeparator);
+}
+
 describe('parseQuantity', () => {
+  it.each([
+    ['dailyVolume', 'metric', [60, 0.06]],
+    ['volume', 'metric', [60, 0.06]],
+    ['area', 'metric', [60, 0.006]],
+    ['flow', 'metric', [60, 0.06, 3.6, 216]],
+    ['flow', 'us', [13.6274824224, 0.22712470704]],
+  ] as const)('converts 60 in each input unit of %s (%s)', (kind, unitSystem, expectedValues) => {
+    const results = listInputUnits(kind, unitSystem).map((unit) => parseQuantity('60', unit, '.'));
+
+    expect(results).toEqual(expectedValues.map((value) => ({ value })));
+  });
+
   it('returns a metric value unchanged', () => {
-    expect(parseQuantity('27,8', 'diameter', METRIC_COMMA)).toEqual({ value: 27.8 });
+    expect(parseText('27,8', 'diameter', METRIC_COMMA)).toEqual({ value: 27.8 });
   });
 
   it('converts a percentage to a fraction without floating-point error', () => {
-    expect(parseQuantity('57.7', 'fraction', METRIC_POINT)).toEqual({ value: 0.577 });
+    expect(parseText('57.7', 'fraction', METRIC_POINT)).toEqual({ value: 0.577 });
   });
 
   it.each([
@@ -36,42 +57,42 @@ describe('parseQuantity', () => {
     ['8', 'flow', 1.81699765632],
     ['10', 'area', 4.0468564224],
   ] as const)('converts %s US units of %s to %d', (text, kind, value) => {
-    expect(parseQuantity(text, kind, US_POINT)).toEqual({ value });
+    expect(parseText(text, kind, US_POINT)).toEqual({ value });
   });
 
   it('converts an outlet pressure in bar to metres of head', () => {
-    expect(parseQuantity('0.981', 'pressureHead', METRIC_POINT)).toEqual({ value: 10 });
+    expect(parseText('0.981', 'pressureHead', METRIC_POINT)).toEqual({ value: 10 });
   });
 
   it('reads the decimal separator in a count as grouping', () => {
-    expect(parseQuantity('1.500', 'count', METRIC_POINT)).toEqual({ value: 1500 });
+    expect(parseText('1.500', 'count', METRIC_POINT)).toEqual({ value: 1500 });
   });
 
   it('returns the parse error', () => {
-    expect(parseQuantity('1.500', 'length', METRIC_COMMA)).toEqual({ error: 'ambiguous' });
+    expect(parseText('1.500', 'length', METRIC_COMMA)).toEqual({ error: 'ambiguous' });
   });
 });
 
 describe('formatInputValue', () => {
   it('omits grouping and trailing zeros', () => {
-    expect(formatInputValue(1500, 'length', METRIC_COMMA)).toBe('1500');
+    expect(formatValue(1500, 'length', METRIC_COMMA)).toBe('1500');
   });
 
   it('uses decimalSeparator', () => {
-    expect(formatInputValue(27.8, 'diameter', METRIC_COMMA)).toBe('27,8');
+    expect(formatValue(27.8, 'diameter', METRIC_COMMA)).toBe('27,8');
   });
 
   it('shows an efficiency as a percentage', () => {
-    expect(formatInputValue(0.57, 'fraction', METRIC_POINT)).toBe('57');
+    expect(formatValue(0.57, 'fraction', METRIC_POINT)).toBe('57');
   });
 
   it('restores a value that was typed in US units', () => {
-    expect(formatInputValue(71.628, 'length', US_POINT)).toBe('235');
+    expect(formatValue(71.628, 'length', US_POINT)).toBe('235');
   });
 
   it('keeps four significant digits of a small value', () => {
     // 0.3 L ÷ 3.785412 L/gal
-    expect(formatInputValue(0.3, 'dailyVolumePerHead', US_POINT)).toBe('0.07925');
+    expect(formatValue(0.3, 'dailyVolumePerHead', US_POINT)).toBe('0.07925');
   });
 
   it.each(Object.entries(NUMBER_FIELDS))(
@@ -82,7 +103,7 @@ describe('formatInputValue', () => {
       fc.assert(
         fc.property(buildValueArbitrary(kind, range), (value) => {
           for (const format of formats) {
-            const result = parseQuantity(formatInputValue(value, kind, format), kind, format);
+            const result = parseText(formatValue(value, kind, format), kind, format);
 
             const parsedValue = 'value' in result ? result.value : NaN;
             expect(Math.abs(parsedValue - value)).toBeLessThanOrEqual(value * MAX_RELATIVE_ERROR);

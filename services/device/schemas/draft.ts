@@ -1,24 +1,42 @@
 import { z } from 'zod';
 
 import { CROP_TYPES } from '@/constants/crops';
-import type { DemandValues, Draft, HydraulicsValues, NumberEntry, SiteValues } from '@/types/draft';
 import {
-  ANIMAL_TYPES,
-  DEMAND_METHODS,
-  DESIGN_MONTH_MODES,
-  IRRIGATION_METHODS,
-  PIPE_MATERIALS,
-  SOURCE_TYPES,
-} from '@/types/project';
+  CROP_FIELDS,
+  DIRECT_FIELDS,
+  HYDRAULICS_FIELDS,
+  LIVESTOCK_LINE_FIELDS,
+  PEOPLE_FIELDS,
+  WELL_SHEET_FIELDS,
+  type NumberFieldName,
+} from '@/constants/numberFields';
+import { ANIMAL_TYPES, DEMAND_METHODS, IRRIGATION_METHODS } from '@/types/demand';
+import {
+  DRAFT_STEPS,
+  type DemandValues,
+  type Draft,
+  type HydraulicsValues,
+  type SiteValues,
+} from '@/types/draft';
+import { DESIGN_MONTH_MODES } from '@/types/project';
 import { COUNTRY_CODES } from '@/types/region';
 import { DECIMAL_SEPARATORS, UNIT_SYSTEMS } from '@/types/settings';
+import { equipmentSchema, hydraulicsChoicesSchema } from '@/utils/inputSchemas';
+import { mapFields } from '@/utils/numberEntry';
+import { numberEntrySchema } from '@/utils/numberSchemas';
 
 import { monthSchema } from './months';
 import { regionSnapshotSchema } from './region';
 
-const numberEntrySchema: z.ZodType<NumberEntry> = z.object({
-  text: z.string(),
-  originalValue: z.number().nullable(),
+function buildEntryShape<Name extends NumberFieldName>(
+  fields: Record<Name, unknown>,
+): Record<Name, typeof numberEntrySchema> {
+  return mapFields(fields, () => numberEntrySchema);
+}
+
+export const inputFormatSchema = z.object({
+  unitSystem: z.enum(UNIT_SYSTEMS),
+  decimalSeparator: z.enum(DECIMAL_SEPARATORS),
 });
 
 const siteValuesSchema: z.ZodType<SiteValues> = z.object({
@@ -29,50 +47,48 @@ const siteValuesSchema: z.ZodType<SiteValues> = z.object({
   designMonth: monthSchema.nullable(),
 });
 
+const seasonSchema = z.object({ activeMonths: z.array(monthSchema) });
+
 const demandValuesSchema: z.ZodType<DemandValues> = z.object({
+  id: z.string(),
   demandMethod: z.enum(DEMAND_METHODS),
-  directVolumeM3: numberEntrySchema,
-  livestockLines: z.array(
-    z.object({
-      id: z.string(),
-      animalType: z.enum(ANIMAL_TYPES),
-      headCount: numberEntrySchema,
-      litresPerHead: numberEntrySchema,
-    }),
-  ),
-  cropType: z.enum(CROP_TYPES).nullable(),
-  cropKc: numberEntrySchema,
-  cropAreaHa: numberEntrySchema,
-  irrigationMethod: z.enum(IRRIGATION_METHODS),
-  irrigationMonths: z.array(monthSchema),
+  direct: seasonSchema.extend(buildEntryShape(DIRECT_FIELDS)),
+  livestock: seasonSchema.extend({
+    livestockLines: z.array(
+      z.object({
+        id: z.string(),
+        animalType: z.enum(ANIMAL_TYPES),
+        ...buildEntryShape(LIVESTOCK_LINE_FIELDS),
+      }),
+    ),
+    hasHeatAllowance: z.boolean(),
+  }),
+  crop: seasonSchema.extend({
+    cropType: z.enum(CROP_TYPES).nullable(),
+    irrigationMethod: z.enum(IRRIGATION_METHODS),
+    ...buildEntryShape(CROP_FIELDS),
+  }),
+  people: seasonSchema.extend(buildEntryShape(PEOPLE_FIELDS)),
 });
 
-const hydraulicsValuesSchema: z.ZodType<HydraulicsValues> = z.object({
-  sourceType: z.enum(SOURCE_TYPES),
-  staticHeadM: numberEntrySchema,
-  pipeLengthM: numberEntrySchema,
-  pipeMaterial: z.enum(PIPE_MATERIALS),
-  pipeDiameterMm: numberEntrySchema,
-  pipeSizeId: z.string().nullable(),
-  minorLossPct: numberEntrySchema,
-  efficiency: numberEntrySchema,
-  derate: numberEntrySchema,
-  drawdownM: numberEntrySchema,
-  wellYieldM3h: numberEntrySchema,
-  outletHeadM: numberEntrySchema,
-  panelWp: numberEntrySchema,
-  storageDays: numberEntrySchema,
+const hydraulicsValuesSchema: z.ZodType<HydraulicsValues> = hydraulicsChoicesSchema.extend({
+  ...buildEntryShape(HYDRAULICS_FIELDS),
+  well: z.object(buildEntryShape(WELL_SHEET_FIELDS)),
+  inactiveSource: z.object({ drawdownM: numberEntrySchema }),
 });
 
 /** Checks the structure only: a draft may hold text that the form rejects. */
 export const storedDraftSchema: z.ZodType<Draft> = z.object({
   projectId: z.string(),
   createdAt: z.iso.datetime().nullable(),
-  inputFormat: z.object({ unitSystem: z.enum(UNIT_SYSTEMS), decimalSeparator: z.enum(DECIMAL_SEPARATORS) }),
+  inputFormat: inputFormatSchema,
+  step: z.enum(DRAFT_STEPS),
   values: z.object({
     site: siteValuesSchema,
-    demand: demandValuesSchema,
+    demands: z.array(demandValuesSchema).min(1),
+    openDemandIndex: z.number(),
+    criticalMonthAnswer: z.object({ regionId: z.string(), criticalMonth: monthSchema }).nullable(),
     hydraulics: hydraulicsValuesSchema,
-    hasAnsweredCriticalMonth: z.boolean(),
+    equipment: equipmentSchema,
   }),
 });

@@ -9,11 +9,12 @@ const installationPlanSchema: z.ZodType<InstallationPlan> = z.object({
   minimumPanelCount: z.number(),
   tiltDeg: z.number(),
   azimuthDeg: z.literal([0, 180]),
-  tankVolumeM3: z.number(),
+  tankVolumeM3: z.number().nullable(),
   pipePressureBar: z.number(),
   targetMonths: z.array(monthSchema),
   monthlySupplyM3Day: monthlyValuesSchema,
   monthlyDemandM3Day: monthlyValuesSchema,
+  shortageDaysPerYear: z.number().nullable(),
 });
 
 export const sizingResultSchema: z.ZodType<SizingResult> = z.object({

@@ -2,8 +2,12 @@ import { z } from 'zod';
 
 import { NewerSchemaError } from '@/services/ProjectStore';
 
+import { CREATE_SCHEMA_1 } from '../migrations/schema1';
+import { MIGRATE_TO_SCHEMA_2 } from '../migrations/schema2';
 import type { Database } from './Database';
-import { MIGRATIONS } from './migrations';
+
+/** The script at index `n` migrates from `user_version` `n` to `n + 1`. Never edit a released script: append one. */
+const MIGRATIONS = [CREATE_SCHEMA_1, MIGRATE_TO_SCHEMA_2];
 
 const versionRowSchema = z.object({ user_version: z.number() });
 

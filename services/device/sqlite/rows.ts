@@ -1,24 +1,28 @@
+// Column names equal the field names of the data model, so these schemas also list the columns to write.
 import { z } from 'zod';
 
 import { CROP_TYPES } from '@/constants/crops';
 import {
-  ANIMAL_TYPES,
-  DEMAND_METHODS,
-  DESIGN_MONTH_MODES,
-  IRRIGATION_METHODS,
-  PIPE_MATERIALS,
-  SOURCE_TYPES,
-  type LivestockLine,
-  type ProjectSummary,
-} from '@/types/project';
+  CROP_FIELDS,
+  DIRECT_FIELDS,
+  HYDRAULICS_FIELDS,
+  LIVESTOCK_LINE_FIELDS,
+  PEOPLE_FIELDS,
+} from '@/constants/numberFields';
+import { ANIMAL_TYPES, DEMAND_METHODS, IRRIGATION_METHODS } from '@/types/demand';
+import { DESIGN_MONTH_MODES, type ProjectSummary } from '@/types/project';
 import { COUNTRY_CODES } from '@/types/region';
+import { equipmentSchema, hydraulicsChoicesSchema, wellGeometrySchema } from '@/utils/inputSchemas';
+import { buildStoredShape } from '@/utils/numberSchemas';
 
 import { jsonTextSchema } from '../schemas/jsonText';
 import { monthSchema } from '../schemas/months';
 import { regionLocationSchema, regionSnapshotSchema } from '../schemas/region';
 import { sizingResultSchema } from '../schemas/sizingResult';
 
-const projectRowSchema = z.object({
+const resultColumnSchema = jsonTextSchema.pipe(sizingResultSchema);
+
+const projectRowSchema = hydraulicsChoicesSchema.extend({
   id: z.string(),
   name: z.string(),
   countryCode: z.enum(COUNTRY_CODES),
@@ -26,48 +30,68 @@ const projectRowSchema = z.object({
   region: jsonTextSchema.pipe(regionSnapshotSchema),
   designMonthMode: z.enum(DESIGN_MONTH_MODES),
   designMonth: monthSchema.nullable(),
-  demandMethod: z.enum(DEMAND_METHODS),
-  directVolumeM3: z.number().nullable(),
-  cropType: z.enum(CROP_TYPES).nullable(),
-  cropKc: z.number().nullable(),
-  cropAreaHa: z.number().nullable(),
-  irrigationMethod: z.enum(IRRIGATION_METHODS).nullable(),
-  irrigationMonths: jsonTextSchema.pipe(z.array(monthSchema)),
-  sourceType: z.enum(SOURCE_TYPES),
-  staticHeadM: z.number(),
-  pipeLengthM: z.number(),
-  pipeDiameterMm: z.number(),
-  pipeMaterial: z.enum(PIPE_MATERIALS),
-  pipeSizeId: z.string().nullable(),
-  minorLossPct: z.number(),
-  efficiency: z.number(),
-  derate: z.number(),
-  drawdownM: z.number(),
-  outletHeadM: z.number(),
-  wellYieldM3h: z.number().nullable(),
-  panelWp: z.number(),
-  storageDays: z.number(),
+  ...buildStoredShape(HYDRAULICS_FIELDS),
+  wellGeometry: jsonTextSchema.pipe(wellGeometrySchema).nullable(),
+  equipment: jsonTextSchema.pipe(equipmentSchema),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });
 
-export const PROJECT_COLUMNS = projectRowSchema.keyof().options;
+export const projectWithResultRowSchema = projectRowSchema.extend({ result: resultColumnSchema });
 
-export const projectWithResultRowSchema = projectRowSchema.extend({
-  result: jsonTextSchema.pipe(sizingResultSchema),
+const demandBaseSchema = z.object({
+  id: z.string(),
+  activeMonths: jsonTextSchema.pipe(z.array(monthSchema)),
 });
 
-export const livestockLineRowSchema: z.ZodType<LivestockLine> = z.object({
+/** The columns of the other methods are null, and parsing drops them. */
+export const demandRowSchema = z.discriminatedUnion('demandMethod', [
+  demandBaseSchema.extend({ demandMethod: z.literal('direct'), ...buildStoredShape(DIRECT_FIELDS) }),
+  demandBaseSchema.extend({
+    demandMethod: z.literal('livestock'),
+    hasHeatAllowance: z.literal([0, 1]).transform(Boolean),
+  }),
+  demandBaseSchema.extend({
+    demandMethod: z.literal('crop'),
+    cropType: z.enum(CROP_TYPES),
+    irrigationMethod: z.enum(IRRIGATION_METHODS),
+    ...buildStoredShape(CROP_FIELDS),
+  }),
+  demandBaseSchema.extend({ demandMethod: z.literal('people'), ...buildStoredShape(PEOPLE_FIELDS) }),
+]);
+
+export const livestockLineRowSchema = z.object({
+  demandIndex: z.number(),
   id: z.string(),
   animalType: z.enum(ANIMAL_TYPES),
-  headCount: z.number(),
-  litresPerHead: z.number(),
+  ...buildStoredShape(LIVESTOCK_LINE_FIELDS),
 });
 
 export const summaryRowSchema: z.ZodType<ProjectSummary> = projectRowSchema
-  .pick({ id: true, name: true, countryCode: true, demandMethod: true, panelWp: true, updatedAt: true })
+  .pick({ id: true, name: true, countryCode: true, panelWp: true, updatedAt: true })
   .extend({
     location: jsonTextSchema.pipe(regionLocationSchema),
+    demandMethod: z.enum(DEMAND_METHODS),
     firstAnimalType: z.enum(ANIMAL_TYPES).nullable(),
-    arrayWp: z.number(),
-  });
+    result: resultColumnSchema,
+  })
+  .transform(({ result: { arrayWp, warnings, installationPlan }, ...columns }) => ({
+    ...columns,
+    arrayWp,
+    warnings,
+    installationPlan,
+  }));
+
+export const PROJECT_COLUMNS = Object.keys(projectRowSchema.shape);
+
+export const DEMAND_COLUMNS = [
+  'projectId',
+  'demandIndex',
+  ...new Set(demandRowSchema.options.flatMap((schema) => Object.keys(schema.shape))),
+];
+
+export const LIVESTOCK_LINE_COLUMNS = [
+  'projectId',
+  'lineIndex',
+  ...Object.keys(livestockLineRowSchema.shape),
+];

@@ -22,12 +22,15 @@ describe('findPipeSize', () => {
 });
 
 describe('getPipeRatingBar', () => {
-  it('returns the rating of the chosen size', () => {
+  it('returns the rating of the selected size', () => {
     expect(getPipeRatingBar({ pipeMaterial: 'pvc', pipeSizeId: 'pvcMetric-32' })).toBe(7.5);
   });
 
-  it.each(['pvc', 'hdpe'] as const)('assumes 10 bar for a typed %s bore', (pipeMaterial) => {
-    expect(getPipeRatingBar({ pipeMaterial, pipeSizeId: null })).toBe(10);
+  it.each([
+    ['pvc', 6],
+    ['hdpe', 6.9],
+  ] as const)('assumes for a typed %s bore the lowest listed rating, %d bar', (pipeMaterial, expected) => {
+    expect(getPipeRatingBar({ pipeMaterial, pipeSizeId: null })).toBe(expected);
   });
 
   it('returns null for steel', () => {
@@ -36,23 +39,31 @@ describe('getPipeRatingBar', () => {
 });
 
 describe('listPipeSeries', () => {
-  it.each(['AR', 'AU', 'BR', 'CL', 'PY', 'UY'] as const)(
-    'starts with the metric series in %s',
-    (countryCode) => {
-      expect(listSeriesIds({ countryCode })).toEqual(['pvcMetric', 'pvcSchedule40']);
-    },
-  );
-
-  it.each(['MX', 'PE', 'US'] as const)('starts with the inch series in %s', (countryCode) => {
-    expect(listSeriesIds({ countryCode })).toEqual(['pvcSchedule40', 'pvcMetric']);
+  it.each([
+    ['BR', 'pvcMetric'],
+    ['CL', 'pvcPn10'],
+    ['AU', 'pvcPn10'],
+    ['MX', 'pvcSchedule40'],
+    ['US', 'pvcSchedule40'],
+  ] as const)('starts in %s with %s', (countryCode, expected) => {
+    expect(listSeriesIds({ countryCode })[0]).toBe(expected);
   });
 
-  it("starts with the chosen size's series in any country", () => {
-    expect(listSeriesIds({ pipeMaterial: 'hdpe', pipeSizeId: 'pe100Sdr17-40', countryCode: 'PE' })).toEqual([
+  it('lists the inch series last in a metric country', () => {
+    expect(listSeriesIds({ countryCode: 'CL' }).at(-1)).toBe('pvcSchedule40');
+  });
+
+  it("starts with the selected size's series in any country", () => {
+    expect(listSeriesIds({ pipeMaterial: 'hdpe', pipeSizeId: 'pe100Sdr17-40', countryCode: 'PE' })[0]).toBe(
       'pe100Sdr17',
-      'pe100Sdr11',
-      'polySidr',
-    ]);
+    );
+  });
+
+  it.each([
+    ['AU', true],
+    ['US', false],
+  ] as const)('includes ruralPoly in %s: %p', (countryCode, expected) => {
+    expect(listSeriesIds({ pipeMaterial: 'hdpe', countryCode }).includes('ruralPoly')).toBe(expected);
   });
 
   it('lists inch steel in a metric country', () => {

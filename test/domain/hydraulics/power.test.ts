@@ -1,6 +1,6 @@
 import { computePower } from '@/domain/hydraulics/power';
 
-const DUTY = { flowM3h: 10, tdhM: 40, psh: 5, efficiency: 0.5, derate: 0.8 };
+const DUTY = { flowM3h: 10, tdhM: 40, pumpingHours: 5, efficiency: 0.5, derate: 0.8 };
 
 describe('computePower', () => {
   // 2.725 × 10 × 40 = 1,090 W, and the other figures follow from it, to three decimals.
@@ -29,7 +29,7 @@ describe('computePower', () => {
     const { arrayWp } = computePower({
       flowM3h: 30 / 5,
       tdhM: 40,
-      psh: 5,
+      pumpingHours: 5,
       efficiency: 0.35,
       derate: 0.85 * 0.9,
     });

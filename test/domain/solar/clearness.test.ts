@@ -31,15 +31,26 @@ describe('listDailyIrradiationsKwhM2', () => {
     const irradiationsKwhM2 = listDailyIrradiationsKwhM2({
       psh: 1,
       extraterrestrialKwhM2: 1 / meanClearness,
+      latitudeDeg: 0,
     });
     return irradiationsKwhM2.map((irradiationKwhM2) => Number(irradiationKwhM2.toFixed(9)));
   }
 
   it.each([0, 0.5, 3.9, 7, 9.5])('returns five days whose mean is a psh of %p', (psh) => {
-    const irradiationsKwhM2 = listDailyIrradiationsKwhM2({ psh, extraterrestrialKwhM2: 10 });
+    const irradiationsKwhM2 = listDailyIrradiationsKwhM2({ psh, extraterrestrialKwhM2: 10, latitudeDeg: 0 });
 
     expect(irradiationsKwhM2).toHaveLength(5);
     expect(computeSum(irradiationsKwhM2) / 5).toBeCloseTo(psh, 9);
+  });
+
+  it.each([
+    [-12, 0.6],
+    [60, 0.95],
+  ])('scales the spread at latitude %i by %d, against 0.42 at the equator', (latitudeDeg, expected) => {
+    const [overcastKwhM2] = listDailyIrradiationsKwhM2({ psh: 5, extraterrestrialKwhM2: 10, latitudeDeg });
+    const [equatorKwhM2] = listDailyIrradiationsKwhM2({ psh: 5, extraterrestrialKwhM2: 10, latitudeDeg: 0 });
+
+    expect((5 - overcastKwhM2) / (5 - equatorKwhM2)).toBeCloseTo(expected / 0.42);
   });
 
   it('orders the days from overcast to clear', () => {

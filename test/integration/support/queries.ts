@@ -7,7 +7,7 @@ import type { FakeServices } from '@/test/fakes/createFakeServices';
 export type Element = ReturnType<typeof screen.getByText>;
 type PickerItem = { label: string; value: string };
 
-export const CONTROL_ROLES = /^(button|checkbox|radio|tab|textbox)$/;
+export const CONTROL_ROLES = /^(button|checkbox|radio|switch|tab|textbox)$/;
 
 function normalizeSpaces(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
@@ -35,7 +35,7 @@ export function getControl(name: string | RegExp): Element {
   return getActiveLayer().getByRole(CONTROL_ROLES, { name });
 }
 
-export function getField(label: string, rowIndex = 0): Element {
+export function getField(label: string | RegExp, rowIndex = 0): Element {
   return getActiveLayer().getAllByLabelText(label)[rowIndex];
 }
 

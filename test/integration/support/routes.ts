@@ -19,4 +19,5 @@ export const ROUTE_URLS = [
   '/draft/hydraulics',
   '/projects/project-1',
   '/projects/project-1/compare',
+  '/projects/project-1/equipment',
 ] as const;

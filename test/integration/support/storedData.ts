@@ -8,7 +8,7 @@ import { createFakeSettingsStore } from '@/test/fakes/createFakeSettingsStore';
 import { buildProjectInput, buildRegion } from '@/test/fixtures/builders';
 import type { Draft } from '@/types/draft';
 import type { Project, ProjectInput } from '@/types/project';
-import type { CountryCode, RegionSnapshot } from '@/types/region';
+import type { RegionSnapshot } from '@/types/region';
 import type { AppSettings } from '@/types/settings';
 import { createNewDraft } from '@/draft/createDraft';
 
@@ -48,16 +48,6 @@ export function buildDraft({ region = buildRegion(), ...overrides }: DraftInput 
   const draft = createNewDraft('draft-1', input, { unitSystem: 'metric', decimalSeparator: '.' });
   draft.values.site.region = region;
   return draft;
-}
-
-/** The most populous town called `name` in the real region asset. */
-export async function loadBundledRegion(countryCode: CountryCode, name: string): Promise<RegionSnapshot> {
-  const repository = createRegionRepository();
-  const region = (await repository.listRegions(countryCode)).find((town) => town.name.en === name);
-  const divisions = (await repository.listCountries()).flatMap((country) => country.divisions);
-  const division = divisions.find(({ id }) => id === region?.divisionId);
-  if (!region || !division) throw new Error(`The region asset of ${countryCode} has no town "${name}"`);
-  return { ...region, divisionName: division.name };
 }
 
 /** Rejects unless exactly one project is stored. */

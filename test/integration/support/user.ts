@@ -35,7 +35,7 @@ export async function pressControlTwice(name: string): Promise<void> {
 }
 
 /** Replaces the field's text. `rowIndex` selects among fields with the same label. */
-export async function typeText(label: string, text: string, rowIndex = 0): Promise<void> {
+export async function typeText(label: string | RegExp, text: string, rowIndex = 0): Promise<void> {
   fireEvent.changeText(getField(label, rowIndex), text);
   await flushUpdates();
 }
@@ -56,6 +56,10 @@ export async function selectOption(label: string, optionLabel: string): Promise<
   if (Platform.OS === 'ios') await pressControl(label);
   await changePickerValue(label, optionLabel);
   if (Platform.OS === 'ios') await pressControl('Done');
+}
+
+export async function selectUnit(fieldLabel: string, unitSymbol: string): Promise<void> {
+  await pressControls(`${fieldLabel}: unit`, new RegExp(`^${unitSymbol},`));
 }
 
 type Site = { name: string; country: string; town: string; division: string };

@@ -1,0 +1,67 @@
+import { DAYS_PER_MONTH, MONTHS } from '../../constants/months';
+import { createRandomGenerator } from '../math/random';
+import { DAY_CLASS_COUNT } from '../solar/clearness';
+
+const YEAR_COUNT = 30;
+/** The probability that a day repeats the class of the day before. Fitted to daily irradiation records. */
+const REPEAT_PROBABILITY = 0.45;
+/** Fixed, so that equal inputs give equal results. It is the default seed of MINSTD. */
+const SEED = 1;
+
+export type TankBalance = {
+  /** By month index, then by day class in ascending order of irradiation. */
+  dailySuppliesM3: number[][];
+  monthlyDemandM3Day: number[];
+  tankVolumeM3: number;
+};
+
+type SyntheticMonth = { monthIndex: number; dayClasses: number[] };
+
+/** A first-order Markov chain over the day classes. */
+function generateSyntheticMonths(): SyntheticMonth[] {
+  const drawRandom = createRandomGenerator(SEED);
+  let dayClass = Math.floor(DAY_CLASS_COUNT / 2);
+
+  function drawDayClass(): number {
+    if (drawRandom() >= REPEAT_PROBABILITY) dayClass = Math.floor(drawRandom() * DAY_CLASS_COUNT);
+    return dayClass;
+  }
+
+  return Array.from({ length: YEAR_COUNT * MONTHS.length }, (_, index) => {
+    const monthIndex = index % MONTHS.length;
+    return { monthIndex, dayClasses: Array.from({ length: DAYS_PER_MONTH[monthIndex] }, drawDayClass) };
+  });
+}
+
+const SYNTHETIC_MONTHS = generateSyntheticMonths();
+
+/** The mean count of days in each month whose demand exceeds the supply and the stored volume. The tank starts full. */
+export function computeMonthlyShortageDays({
+  dailySuppliesM3,
+  monthlyDemandM3Day,
+  tankVolumeM3,
+}: TankBalance): number[] {
+  const monthlyNetInflowsM3 = dailySuppliesM3.map((suppliesM3, monthIndex) =>
+    suppliesM3.map((supplyM3) => supplyM3 - monthlyDemandM3Day[monthIndex]),
+  );
+  const monthlyMinInflowM3 = monthlyNetInflowsM3.map((netInflowsM3) => Math.min(...netInflowsM3));
+  const shortageDayCounts = MONTHS.map(() => 0);
+  let levelM3 = tankVolumeM3;
+
+  for (const { monthIndex, dayClasses } of SYNTHETIC_MONTHS) {
+    // Most months keep a full tank full, and skipping them saves most of the run time.
+    if (levelM3 === tankVolumeM3 && monthlyMinInflowM3[monthIndex] >= 0) continue;
+
+    const netInflowsM3 = monthlyNetInflowsM3[monthIndex];
+    for (let dayIndex = 0; dayIndex < dayClasses.length; dayIndex += 1) {
+      levelM3 += netInflowsM3[dayClasses[dayIndex]];
+      if (levelM3 > tankVolumeM3) {
+        levelM3 = tankVolumeM3;
+      } else if (levelM3 < 0) {
+        levelM3 = 0;
+        shortageDayCounts[monthIndex] += 1;
+      }
+    }
+  }
+  return shortageDayCounts.map((dayCount) => dayCount / YEAR_COUNT);
+}

@@ -1,0 +1,42 @@
+import { getInstallationPlan, getSupplyStatus } from '@/domain/plan/supplyStatus';
+import { buildMonthlyValues, buildPlan } from '@/test/fixtures/buildPlan';
+
+describe('getSupplyStatus', () => {
+  it.each([
+    [null, 'sufficient'],
+    [7.4, 'sufficient'],
+    [7.5, 'frequentShortage'],
+  ])('returns for %p shortage days %s', (shortageDaysPerYear, expected) => {
+    expect(getSupplyStatus(buildPlan({ shortageDaysPerYear }), [])).toBe(expected);
+  });
+
+  it.each([
+    [4.9, 'tankTooSmall'],
+    [5, 'sufficient'],
+    [null, 'sufficient'],
+  ])('returns for 10 m³/day and a tank of %p m³ %s', (tankVolumeM3, expected) => {
+    expect(getSupplyStatus(buildPlan({ tankVolumeM3 }), [])).toBe(expected);
+  });
+
+  it('returns deficit before any other status', () => {
+    const plan = buildPlan({
+      monthlySupplyM3Day: buildMonthlyValues(12, { 6: 9.9 }),
+      tankVolumeM3: 1,
+      shortageDaysPerYear: 40,
+    });
+
+    expect(getSupplyStatus(plan, ['exceedsWellYield'])).toBe('deficit');
+  });
+
+  it('does not return sufficient for a pump above the well yield', () => {
+    expect(getSupplyStatus(buildPlan(), ['exceedsWellYield'])).toBe('exceedsWellYield');
+  });
+});
+
+describe('getInstallationPlan', () => {
+  it('returns null for a stored plan outside the preliminary range', () => {
+    expect(
+      getInstallationPlan({ warnings: ['outsidePreliminaryRange'], installationPlan: buildPlan() }),
+    ).toBeNull();
+  });
+});
