@@ -8,7 +8,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
 /** Keeps the tabs under a screen that a link opened, so that Back leads to Projects. */
 export const unstable_settings = { anchor: '(tabs)' };
 
-const GUARDED_ROUTES = ['draft', 'projects/[id]/equipment'];
+const GUARDED_ROUTES = ['draft', 'projects/[id]/equipment', 'projects/[id]/wiring', 'projects/[id]/quote'];
 
 export default function RootLayout(): ReactElement {
   useNoticeExpiry();

@@ -4,6 +4,7 @@ export const MM_PER_M = 1000;
 export const LITRES_PER_M3 = 1000;
 export const M2_PER_HA = 10_000;
 export const W_PER_KW = 1000;
+export const M_PER_KM = 1000;
 export const KW_PER_HP = 0.7457;
 /** The pressure under one metre of water. */
 export const BAR_PER_M = 0.0981;

@@ -72,6 +72,22 @@ export const EQUIPMENT_SCREEN_FIELDS = {
   panelWp: HYDRAULICS_FIELDS.panelWp,
 } satisfies FieldTable;
 
+/** Voltages have no default, because they come from the equipment's labels. */
+export const WIRING_FIELDS = {
+  motorVoltageV: { kind: 'voltage', range: { min: 12, max: 690 }, isOptional: true },
+  /** Rated electrical input. */
+  motorPowerKw: { kind: 'powerInWatts', range: { min: 0.01, max: 200 }, isOptional: true },
+  cableLengthM: { kind: 'length', range: { min: 1, max: 2000 }, isOptional: true },
+  panelVocV: { kind: 'voltage', range: { min: 10, max: 300 }, isOptional: true },
+  minVoltageV: { kind: 'voltage', range: { min: 0, max: 1500 }, isOptional: true },
+  maxVoltageV: { kind: 'voltage', range: { min: 12, max: 1500 }, isOptional: true },
+  minDesignTemperatureC: { kind: 'temperature', range: { min: -60, max: 25 }, isOptional: true },
+} satisfies FieldTable;
+
+export const CUSTOM_LINE_FIELDS = {
+  quantity: { kind: 'quantity', range: { min: 0.01, max: 100_000 }, defaultValue: 1 },
+} satisfies FieldTable;
+
 const ALL_FIELDS = {
   ...DIRECT_FIELDS,
   ...LIVESTOCK_LINE_FIELDS,
@@ -80,6 +96,8 @@ const ALL_FIELDS = {
   ...HYDRAULICS_FIELDS,
   ...WELL_SHEET_FIELDS,
   ...EQUIPMENT_SCREEN_FIELDS,
+  ...WIRING_FIELDS,
+  ...CUSTOM_LINE_FIELDS,
 };
 
 export type NumberFieldName = keyof typeof ALL_FIELDS;

@@ -19,14 +19,15 @@ export const UNIT_SYMBOLS = [
   'm', 'ft', 'mm', 'in', 'ha', 'm2', 'acres', 'bar', 'psi', 'percent', 'degrees', 'hours', 'days',
   'm3', 'litres', 'gal', 'm3PerDay', 'litresPerDay', 'galPerDay', 'mmPerDay', 'inPerDay',
   'm3PerHour', 'litresPerHour', 'litresPerMinute', 'litresPerSecond', 'gpm', 'galPerHour',
-  'mPerSecond', 'ftPerSecond', 'w', 'wp', 'kwp', 'kw', 'hp', 'kwhPerDay',
+  'mPerSecond', 'ftPerSecond', 'w', 'wp', 'kwp', 'kw', 'hp', 'kwhPerDay', 'volts', 'amperes', 'celsius', 'fahrenheit',
 ] as const;
 export type UnitSymbol = (typeof UNIT_SYMBOLS)[number];
 
 export type Unit = {
   symbol: UnitSymbol | null;
-  /** Display value = stored value × `factor`. */
+  /** Display value = stored value × `factor` + `offset`. */
   factor: number;
+  offset?: number;
   decimals: number;
   /** Adds decimals to a small value, so that 0.06 is not shown as 0.1. */
   minSignificantDigits?: number;
@@ -35,6 +36,8 @@ export type Unit = {
   roundsUp?: boolean;
   /** Parsed by `parseInteger` instead of `parseDecimal`. */
   isInteger?: boolean;
+  /** Accepts a leading minus sign. */
+  isSigned?: boolean;
 };
 
 const FEET_PER_M = 1 / M_PER_FOOT;
@@ -42,6 +45,7 @@ const GALLONS_PER_M3 = LITRES_PER_M3 / LITRES_PER_GALLON;
 const RESULT_PRECISION = { minSignificantDigits: 2 };
 const INPUT_PRECISION = { minSignificantDigits: 3, trimsZeros: true };
 const BAR: Unit = { symbol: 'bar', factor: 1, decimals: 1, trimsZeros: true };
+const WATTS: Unit = { symbol: 'w', factor: W_PER_KW, decimals: 0 };
 const PSI: Unit = { symbol: 'psi', factor: 1 / BAR_PER_PSI, decimals: 0 };
 
 function buildInvariantUnit(unit: Unit): Record<UnitSystem, Unit> {
@@ -60,6 +64,11 @@ const UNITS_BY_KIND = {
   wholeLength: {
     metric: { symbol: 'm', factor: 1, decimals: 0 },
     us: { symbol: 'ft', factor: FEET_PER_M, decimals: 0 },
+  },
+  /** A length to buy. */
+  orderLength: {
+    metric: { symbol: 'm', factor: 1, decimals: 0, roundsUp: true },
+    us: { symbol: 'ft', factor: FEET_PER_M, decimals: 0, roundsUp: true },
   },
   diameter: {
     metric: { symbol: 'mm', factor: 1, decimals: 1 },
@@ -109,6 +118,7 @@ const UNITS_BY_KIND = {
   /** Stored as a fraction and shown as a percentage. */
   fraction: buildInvariantUnit({ symbol: 'percent', factor: 100, decimals: 1, ...INPUT_PRECISION }),
   ratio: buildInvariantUnit({ symbol: null, factor: 1, decimals: 2 }),
+  quantity: buildInvariantUnit({ symbol: null, factor: 1, decimals: 2, trimsZeros: true }),
   count: buildInvariantUnit({ symbol: null, factor: 1, decimals: 0, isInteger: true }),
   angle: buildInvariantUnit({ symbol: 'degrees', factor: 1, decimals: 1, trimsZeros: true }),
   days: buildInvariantUnit({ symbol: 'days', factor: 1, decimals: 1, ...INPUT_PRECISION }),
@@ -117,7 +127,15 @@ const UNITS_BY_KIND = {
   arrayPower: buildInvariantUnit({ symbol: 'wp', factor: 1, decimals: 0 }),
   arrayPowerInKwp: buildInvariantUnit({ symbol: 'kwp', factor: 1 / W_PER_KW, decimals: 2 }),
   power: buildInvariantUnit({ symbol: 'kw', factor: 1, decimals: 2, ...RESULT_PRECISION }),
-  motorPower: buildInvariantUnit({ symbol: 'w', factor: W_PER_KW, decimals: 0 }),
+  powerInWatts: buildInvariantUnit(WATTS),
+  /** Unlike `powerInWatts`, it can also be typed in kW. */
+  motorPower: buildInvariantUnit(WATTS),
+  voltage: buildInvariantUnit({ symbol: 'volts', factor: 1, decimals: 0, ...INPUT_PRECISION }),
+  current: buildInvariantUnit({ symbol: 'amperes', factor: 1, decimals: 1, trimsZeros: true }),
+  temperature: {
+    metric: { symbol: 'celsius', factor: 1, decimals: 0, isSigned: true },
+    us: { symbol: 'fahrenheit', factor: 1.8, offset: 32, decimals: 0, isSigned: true },
+  },
   horsepower: buildInvariantUnit({ symbol: 'hp', factor: 1, decimals: 2, ...RESULT_PRECISION }),
   dailyEnergy: buildInvariantUnit({ symbol: 'kwhPerDay', factor: 1, decimals: 2, ...RESULT_PRECISION }),
 } satisfies Record<string, Record<UnitSystem, Unit>>;

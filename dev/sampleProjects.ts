@@ -6,7 +6,9 @@ import {
   buildEquipment,
   buildLivestockDemand,
   buildPeopleDemand,
+  buildQuote,
   buildStandardPipe,
+  buildWiring,
 } from '@/scripts/exampleInputs';
 import { sizeExample, type Example } from '@/scripts/sizeExample';
 import type { Project } from '@/types/project';
@@ -60,6 +62,11 @@ const SAMPLES_BY_ID: Record<string, Example> = {
     demands: [buildCropDemand({ cropType: 'onion', cropAreaHa: 0.25 })],
     staticHeadM: 18, pipeLengthM: 60, ...buildStandardPipe('pvc', 'pvcSchedule40-1.25'),
   },
+  quoted: {
+    name: 'Woolshed bore', regionQuery: 'Dubbo', countryCode: 'AU', demands: [buildLivestockDemand({ beef: 200 })],
+    staticHeadM: 60, drawdownM: 5, pipeLengthM: 200, ...buildStandardPipe('hdpe', 'pe100Sdr11-50'),
+    equipment: buildEquipment({ pumpFlowM3h: 2.06 }),
+  },
   'own-equipment': {
     name: 'Homestead kit', regionQuery: 'Hughenden', countryCode: 'AU', demands: [buildDirectDemand(8)],
     wellGeometry: { waterDepthM: 75, tankHeightM: 12, tankDistanceM: 408 },
@@ -70,12 +77,35 @@ const SAMPLES_BY_ID: Record<string, Example> = {
 
 const DAYS_BETWEEN_SAMPLES = 6;
 
+/** The prices and the client are fictional. */
+function addWiringAndQuote(project: Project): Project {
+  const wiredProject = { ...project, wiring: buildWiring(project) };
+  // prettier-ignore
+  const unitPrices = {
+    panel: 180, mounting: 95, pump: 2900, pipe: 5.2, cable: 14, safetyRope: 2.4, dryRunProbe: 85, checkValve: 60,
+    tank: 5400, floatSwitch: 45,
+  };
+  const quote = {
+    ...buildQuote(wiredProject, unitPrices),
+    clientName: 'Glen Station',
+    notes: 'Valid for 30 days. Freight included.',
+    monthlyCostMinor: 40_000,
+    customLines: [{ id: 'installation', description: 'Installation', quantity: 1, unitPriceMinor: 120_000 }],
+  };
+  return { ...wiredProject, quote };
+}
+
 /** Example inputs, sized by the real calculation on the real region data. */
 export function buildSampleProjects(): Promise<Project[]> {
   return Promise.all(
     Object.entries(SAMPLES_BY_ID).map(async ([id, sample], index) => {
       const timestamp = subDays(new Date(), index * DAYS_BETWEEN_SAMPLES).toISOString();
-      return { ...(await sizeExample(sample, id)), createdAt: timestamp, updatedAt: timestamp };
+      const project = await sizeExample(sample, id);
+      return {
+        ...(id === 'quoted' ? addWiringAndQuote(project) : project),
+        createdAt: timestamp,
+        updatedAt: timestamp,
+      };
     }),
   );
 }

@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useDraftStore } from '@/contexts/DraftContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { ProjectList } from '@/services/ProjectStore';
@@ -35,6 +36,18 @@ export function useProjectWriter(): (project: Project) => Promise<void> {
     queryClient.setQueryData(buildProjectKey(project.id), project);
     void queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
   };
+}
+
+/** For a screen that saves the project without `useProjectWriter`. */
+export function useRefetchOnUnmount(id: string): void {
+  const queryClient = useQueryClient();
+  useEffect(
+    () => () => {
+      void queryClient.invalidateQueries({ queryKey: buildProjectKey(id) });
+      void queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
+    },
+    [queryClient, id],
+  );
 }
 
 export function useDeleteProject(): UseMutationResult<void, Error, string> {

@@ -12,6 +12,7 @@ import {
   NO_BREAK_SPACE,
   type Separators,
 } from '@/utils/formatNumber';
+import { convertToUnit } from '@/utils/quantities';
 import { capitalizeFirstLetter } from '@/utils/text';
 import { createTranslate, type Translate } from './translate';
 
@@ -27,7 +28,8 @@ export type Localizer = {
   language: Language;
   inputFormat: InputFormat;
   t: Translate;
-  formatDecimal: (value: number, decimals: number) => string;
+  /** A string `value` is a decimal literal, for a number beyond the precision of `number`. */
+  formatDecimal: (value: number | string, decimals: number) => string;
   /** The number alone, in the display unit. */
   formatMagnitude: (value: number, kind: QuantityKind) => string;
   /** The display unit alone; empty for a quantity without one. */
@@ -53,8 +55,8 @@ export function createLocalizer({ language, unitSystem, ...separators }: Localiz
   const locale = DATE_LOCALES[language];
 
   function formatInUnit(value: number, unit: Unit): string {
-    const { factor, decimals, minSignificantDigits, trimsZeros, roundsUp } = unit;
-    const displayValue = value * factor;
+    const { decimals, minSignificantDigits, trimsZeros, roundsUp } = unit;
+    const displayValue = convertToUnit(value, unit);
     const significantDecimals = minSignificantDigits ? countDecimals(displayValue, minSignificantDigits) : 0;
     const displayDecimals = Math.max(decimals, Math.min(significantDecimals, MAX_DECIMALS));
     return formatNumber(displayValue, { ...separators, decimals: displayDecimals, trimsZeros, roundsUp });
@@ -76,7 +78,7 @@ export function createLocalizer({ language, unitSystem, ...separators }: Localiz
 
   function formatEnteredQuantity(value: number, kind: QuantityKind): string {
     const unit = UNITS[kind][unitSystem];
-    const decimals = countInputDecimals(value * unit.factor);
+    const decimals = countInputDecimals(convertToUnit(value, unit));
     return appendUnit(formatInUnit(value, { ...unit, decimals, trimsZeros: true }), unit);
   }
 

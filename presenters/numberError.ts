@@ -5,7 +5,7 @@ import type { Localizer } from '@/i18n/localizer';
 import type { NumberEntry, Range } from '@/types/numberField';
 import { countDecimals, formatNumber } from '@/utils/formatNumber';
 import { getEntryUnit, validateNumberEntry } from '@/utils/numberEntry';
-import { listInputUnits } from '@/utils/quantities';
+import { convertToUnit, listInputUnits } from '@/utils/quantities';
 
 /** A one-tap fix for an entry's error. */
 export type Correction = { label: string; changes: Partial<NumberEntry> };
@@ -13,7 +13,7 @@ export type Correction = { label: string; changes: Partial<NumberEntry> };
 /** States `range` as it would be typed in `unit`, rounded inward so that both stated limits are accepted. */
 export function describeRange(range: Range, unit: Unit, { t, inputFormat, appendUnit }: Localizer): string {
   function formatLimit(limit: number, roundInward: (value: number) => number): string {
-    const displayLimit = limit * unit.factor;
+    const displayLimit = convertToUnit(limit, unit);
     const decimals = Math.max(unit.decimals, countDecimals(displayLimit, 1));
     const scale = 10 ** decimals;
     return formatNumber(roundInward(removeFloatingPointError(displayLimit * scale)) / scale, {
@@ -33,7 +33,7 @@ export function describeRange(range: Range, unit: Unit, { t, inputFormat, append
 }
 
 /** The two unambiguous spellings of text such as "1,500". */
-function listReadings(text: string, { inputFormat }: Localizer): [integer: string, decimal: string] {
+export function listReadings(text: string, { inputFormat }: Localizer): [integer: string, decimal: string] {
   const [integerDigits, fractionDigits] = text.trim().split(/[.,]/);
   const decimalFormat = { ...inputFormat, groupSeparator: '', decimals: 3, trimsZeros: true };
   return [

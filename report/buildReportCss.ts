@@ -6,11 +6,11 @@ export function buildReportCss(paperSize: PaperSize): string {
   return `
 @page { size: ${paperSize}; }
 @supports not (-webkit-touch-callout: none) { @page { margin: ${PAGE_MARGIN_PT}pt; } }
-@media screen { body { max-width: 700px; margin: 40px auto; } .calculation { margin-top: 64px; } }
+@media screen { body { max-width: 700px; margin: 40px auto; } .materials, .calculation { margin-top: 64px; } }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 12px/1.3 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; color: ${colors.cardText}; overflow-wrap: break-word; -webkit-text-size-adjust: 100%; }
 svg { display: block; width: 100%; }
-section, header, footer, tr, .alert, .columns, .demand, .unbroken { break-inside: avoid; }
+section, header, footer, tr, .alert, .columns, .demand, .line, .unbroken { break-inside: avoid; }
 .breakable { break-inside: auto; }
 h2 { break-after: avoid; }
 h3 { display: flex; justify-content: space-between; gap: 12px; padding-top: 3px; font-size: 1em; }
@@ -51,6 +51,16 @@ footer { margin-top: 18px; font-size: 10px; color: ${colors.cardTextSecondary}; 
 .legend svg { width: 14px; }
 .legend p { margin-left: auto; }
 .instruction { padding: 3px 0; border-bottom: 1px solid ${colors.cardDivider}; }
+.materials { break-before: page; font-size: 11px; }
+.line { display: flex; gap: 12px; padding: 4px 0; border-bottom: 1px solid ${colors.cardDivider}; }
+.line-headings .line { border-bottom: 2px solid ${colors.accent}; font-weight: 700; }
+.item { flex: 1; min-width: 0; }
+.quantity, .price { flex: none; text-align: right; white-space: nowrap; }
+.price { min-width: 96px; }
+.badge { padding: 1px 5px; border-radius: 4px; font-size: 0.9em; white-space: nowrap; }
+.totals { margin-top: 12px; }
+.notes { white-space: pre-wrap; }
+.strings { max-width: 220px; margin: 8px 0 4px; }
 .calculation { break-before: page; font-size: 11px; }
 .calculation h1 { font-size: 15px; }
 .monthly td { padding: 0 3px; font-size: 9.5px; white-space: nowrap; vertical-align: middle; }

@@ -4,6 +4,7 @@ import type { CountryCode } from '@/types/region';
 import { buildReportCss } from './buildReportCss';
 import { buildCalculationPage } from './calculationPage';
 import { markup, trustMarkup } from './markup';
+import { buildMaterialsPage } from './materialsPage';
 import { buildSummaryPage, type ReportSubject } from './summaryPage';
 
 export function selectPaperSize(countryCode: CountryCode): PaperSize {
@@ -23,6 +24,6 @@ export function buildReportHtml(
     <title>${subject.project.input.name}</title>
     <style>${trustMarkup(buildReportCss(subject.paperSize))}</style>
   </head>
-  <body>${buildSummaryPage(subject, localizer)}${buildCalculationPage(subject.project, localizer)}</body>
+  <body>${buildSummaryPage(subject, localizer)}${buildMaterialsPage(subject, localizer)}${buildCalculationPage(subject.project, localizer)}</body>
 </html>`.source;
 }

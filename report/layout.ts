@@ -33,3 +33,17 @@ export function buildAlert(
 ): Markup {
   return markup`<p class="alert ${tone}"><b>${title}.</b> ${message}</p>`;
 }
+
+export function buildHeadline(headline: {
+  label: string;
+  figure: string;
+  caption: string;
+  isAccented?: boolean;
+}): Markup {
+  const { label, figure, caption, isAccented } = headline;
+  return markup`<div class="headline ${isAccented ? 'accent' : ''}"><b>${label}</b><p class="figure">${figure}</p><p>${caption}</p></div>`;
+}
+
+export function buildInstruction({ title, description }: { title: string; description: string }): Markup {
+  return markup`<p class="instruction"><b>${title}.</b> <span class="secondary">${description}</span></p>`;
+}

@@ -1,7 +1,6 @@
 import { getInstallationPlan } from '@/domain/plan/supplyStatus';
 import { isOutsideRange } from '@/domain/warnings';
 import { buildHeadBarSvg } from '@/graphics/buildHeadBarSvg';
-import { buildLogoSvg } from '@/graphics/buildLogoSvg';
 import { buildSchematicSvg } from '@/graphics/buildSchematicSvg';
 import { buildSupplyChart } from '@/graphics/monthlyCharts';
 import type { Localizer } from '@/i18n/localizer';
@@ -24,7 +23,15 @@ import { describeSchematic } from '@/presenters/schematic';
 import { formatLocationWithCountry } from '@/presenters/site';
 import { describeSupplyStatus, explainSupplyStatus } from '@/presenters/supplyStatus';
 import { describeWarnings } from '@/presenters/warnings';
-import { buildAlert, buildColumns, buildDetailTable, buildSection } from './layout';
+import { buildPageHeader } from './buildPageHeader';
+import {
+  buildAlert,
+  buildColumns,
+  buildDetailTable,
+  buildHeadline,
+  buildInstruction,
+  buildSection,
+} from './layout';
 import { markup, trustMarkup, type Markup } from './markup';
 
 const SUPPLY_CHART_FRAME = { width: 700, height: 120, medium: 'print' } as const;
@@ -34,13 +41,6 @@ const MAX_COMPACT_ALERT_COUNT = 3;
 
 export type ReportSubject = { project: Project; author: ReportAuthor; date: Date };
 
-function buildAuthor({ businessName, phone }: ReportAuthor, { t }: Localizer): Markup | null {
-  if (businessName.trim() === '' && phone.trim() === '') return null;
-  return markup`<div class="author">
-    <p class="secondary">${t('report.preparedBy')}</p><b>${businessName}</b><p class="secondary">${phone}</p>
-  </div>`;
-}
-
 function buildHeader(
   { project: { input, region }, author, date }: ReportSubject,
   localizer: Localizer,
@@ -48,21 +48,7 @@ function buildHeader(
   const { t, formatDate } = localizer;
   const location = formatLocationWithCountry(region, localizer);
   const subtitle = joinPhrases([t('report.title'), location, formatDate(date, 'long')]);
-  return markup`<header>
-    <div class="logo">${trustMarkup(buildLogoSvg())}</div>
-    <div class="title"><h1>${input.name}</h1><p class="secondary">${subtitle}</p></div>
-    ${buildAuthor(author, localizer)}
-  </header>`;
-}
-
-function buildHeadline(headline: {
-  label: string;
-  figure: string;
-  caption: string;
-  isAccented?: boolean;
-}): Markup {
-  const { label, figure, caption, isAccented } = headline;
-  return markup`<div class="headline ${isAccented ? 'accent' : ''}"><b>${label}</b><p class="figure">${figure}</p><p>${caption}</p></div>`;
+  return buildPageHeader({ title: input.name, subtitle, author }, localizer);
 }
 
 function buildArrayHeadline({ input, result }: Project, { t, formatQuantity }: Localizer): Markup {
@@ -168,10 +154,7 @@ function buildHeadSection(project: Project, localizer: Localizer): Markup {
 }
 
 function buildInstallationSection(project: Project, plan: InstallationPlan, localizer: Localizer): Markup {
-  const instructions = describeInstallation(project, plan, localizer).map(
-    ({ title, description }) =>
-      markup`<p class="instruction"><b>${title}.</b> <span class="secondary">${description}</span></p>`,
-  );
+  const instructions = describeInstallation(project, plan, localizer).map(buildInstruction);
   return buildSection(localizer.t('results.installation'), markup`${instructions}`);
 }
 

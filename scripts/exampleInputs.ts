@@ -1,13 +1,26 @@
 // Builds inputs for the dev entry's samples, the scripts and the tests.
 import { CROP_KC } from '@/constants/crops';
+import { MINOR_UNITS_PER_UNIT } from '@/constants/currencies';
 import { AUTOMATIC_EQUIPMENT, DEFAULT_HYDRAULICS_CHOICES } from '@/constants/defaults';
 import { DEFAULT_LITRES_PER_HEAD } from '@/constants/livestock';
 import { MONTHS } from '@/constants/months';
 import { HYDRAULICS_FIELDS, NUMBER_FIELDS, PEOPLE_FIELDS } from '@/constants/numberFields';
 import { getDefaultStorageDays } from '@/domain/demand/cropDemand';
 import { findPipeSize } from '@/domain/hydraulics/pipeCatalog';
+import { listMaterials } from '@/domain/quote/materials';
+import { EMPTY_QUOTE, setMaterialPrice } from '@/domain/quote/quoteUpdates';
+import { buildWiringFingerprint } from '@/domain/wiring/wiringDesign';
 import type { AnimalType, CropDemand, DirectDemand, LivestockDemand, PeopleDemand } from '@/types/demand';
-import type { Equipment, HydraulicsInput, PipeMaterial, ProjectInput } from '@/types/project';
+import type {
+  Equipment,
+  HydraulicsInput,
+  PipeMaterial,
+  Project,
+  ProjectInput,
+  SizedSystem,
+} from '@/types/project';
+import type { CustomLine, MaterialId, Quote } from '@/types/quote';
+import type { Wiring } from '@/types/wiring';
 import { mapFields } from '@/utils/numberEntry';
 
 export function buildDirectDemand(
@@ -99,4 +112,45 @@ export function buildProjectInput(overrides: Partial<ProjectInput> = {}): Projec
     equipment: AUTOMATIC_EQUIPMENT,
     ...overrides,
   };
+}
+
+/** By default, a 96 V DC motor, and panels of 45.9 V on a controller for 60 to 150 V. */
+export function buildWiring(system: SizedSystem, overrides: Partial<Wiring> = {}): Wiring {
+  return {
+    circuit: 'dc',
+    motorVoltageV: 96,
+    motorPowerKw: null,
+    cableLengthM: null,
+    panelVocV: 45.9,
+    minVoltageV: 60,
+    maxVoltageV: 150,
+    minDesignTemperatureC: null,
+    fingerprint: buildWiringFingerprint(system),
+    ...overrides,
+  };
+}
+
+/** `unitPrices` are in whole currency units, and per metre for a length. */
+export function buildQuote(project: Project, unitPrices: Partial<Record<MaterialId, number>>): Quote {
+  let quote = EMPTY_QUOTE;
+  for (const material of listMaterials(project)) {
+    const unitPrice = unitPrices[material.id];
+    if (unitPrice === undefined) continue;
+    quote = setMaterialPrice(
+      quote,
+      { material, unitSystem: 'metric' },
+      Math.round(unitPrice * MINOR_UNITS_PER_UNIT),
+    );
+  }
+  return quote;
+}
+
+/** "Line 1", "Line 2" and so on, each priced at 10 currency units. */
+export function buildCustomLines(lineCount: number): CustomLine[] {
+  return Array.from({ length: lineCount }, (_, index) => ({
+    id: `line-${index + 1}`,
+    description: `Line ${index + 1}`,
+    quantity: 1,
+    unitPriceMinor: 1000,
+  }));
 }

@@ -13,7 +13,7 @@ export interface ProjectStore {
   listProjects(): Promise<ProjectList>;
   /** Resolves to null for an unknown `id`, and rejects for an unreadable row. */
   getProject(id: string): Promise<Project | null>;
-  /** Inserts or replaces the project, its livestock lines and its result: all of them or none. */
+  /** Inserts or replaces the project, its demands and its result: all of them or none. */
   saveProject(project: Project): Promise<void>;
   deleteProject(id: string): Promise<void>;
 }

@@ -1,8 +1,10 @@
 import type { EQUIPMENT_FIELDS, HYDRAULICS_FIELDS, WELL_GEOMETRY_FIELDS } from '../constants/numberFields';
 import type { AnimalType, Demand, DemandMethod } from './demand';
 import type { NumberValues } from './numberField';
+import type { Quote } from './quote';
 import type { CountryCode, Region, RegionLocation, RegionSnapshot } from './region';
 import type { SizingResult, StandardPumpClass } from './sizingResult';
+import type { Wiring } from './wiring';
 
 export const DESIGN_MONTH_MODES = ['lowest', 'critical', 'fixed'] as const;
 export type DesignMonthMode = (typeof DESIGN_MONTH_MODES)[number];
@@ -57,6 +59,9 @@ export type Project = {
   input: ProjectInput;
   region: RegionSnapshot;
   result: SizingResult;
+  /** Null until used, as is `quote`. Neither affects `result`. */
+  wiring: Wiring | null;
+  quote: Quote | null;
   /** ISO 8601 date and time, as is `updatedAt`. */
   createdAt: string;
   updatedAt: string;

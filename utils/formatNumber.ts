@@ -21,7 +21,7 @@ export function selectSeparators(language: Language, deviceDecimalSeparator: str
   }
 }
 
-export function formatNumber(value: number, format: NumberFormat): string {
+export function formatNumber(value: number | string, format: NumberFormat): string {
   return numberFormatter.formatNumber(value, {
     precision: format.decimals,
     separator: format.decimalSeparator,

@@ -19,6 +19,16 @@ export function cleanName(text: string): string {
     .trim();
 }
 
+/** Applies `cleanName` to each line, and keeps at most one blank line in a row. */
+export function cleanLines(text: string): string {
+  return text
+    .split('\n')
+    .map(cleanName)
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
+
 /** `text` is the input's text, before `cleanName`. */
 export function isNameTooLong(text: string, maxLength: number): boolean {
   return isInputTruncated(text) || countCharacters(cleanName(text)) > maxLength;

@@ -9,7 +9,8 @@ type UnsizedProject = Pick<Project, 'id' | 'input' | 'region'> & Partial<Project
 /** Computes the result and sets the timestamps. */
 export function sizeProject(project: UnsizedProject): Project {
   const now = new Date().toISOString();
-  return { createdAt: now, ...project, result: sizeSystem(project.input, project.region), updatedAt: now };
+  const result = sizeSystem(project.input, project.region);
+  return { createdAt: now, wiring: null, quote: null, ...project, result, updatedAt: now };
 }
 
 /** The copy keeps the stored result. The ids of demands and lines are unique only within a project, so they stay. */

@@ -96,7 +96,7 @@ export const PanelFields = memo(function PanelFields({
       <NumberField
         field="panelCount"
         placeholderValue={panelCount}
-        unitControl={<StepButtons fieldLabel={t('fields.panelCount.label')} onStep={stepPanelCount} />}
+        trailing={<StepButtons fieldLabel={t('fields.panelCount.label')} onStep={stepPanelCount} />}
       />
       <FieldRow helpTexts={[t('fields.panelWp.help'), t('fields.tiltDeg.help')]}>
         <NumberField field="panelWp" isSubmitted />

@@ -54,10 +54,10 @@ function ProjectResults({ project }: { project: Project }): ReactElement {
 }
 
 export function ResultsScreen(): ReactElement {
-  // The key starts each new result at the top of the screen, without the errors of the previous one.
+  // The key starts each new result at the top of the screen. A change of the wiring or the quote keeps the position.
   return (
     <ProjectLoader
-      renderProject={(project) => <ProjectResults key={project.updatedAt} project={project} />}
+      renderProject={(project) => <ProjectResults key={JSON.stringify(project.input)} project={project} />}
     />
   );
 }

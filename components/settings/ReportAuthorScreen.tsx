@@ -62,7 +62,7 @@ function ReportAuthorForm(): ReactElement {
   }
 
   function describeError(text: string): string | undefined {
-    return isTooLong(text) ? t('reportAuthor.tooLong', { max: MAX_NAME_LENGTH }) : undefined;
+    return isTooLong(text) ? t('validation.tooLong', { max: MAX_NAME_LENGTH }) : undefined;
   }
 
   return (

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { SurfaceContext } from '@/contexts/SurfaceContext';
 import { AppText } from './AppText';
 import { useHasLargeText } from './FontScaleLimit';
 import type { IconComponent } from './icons';
@@ -37,10 +38,19 @@ const VARIANTS = {
     text: colors.text,
     ripple: colors.rippleOnDark,
   },
-  disabled: {
+};
+
+const DISABLED_VARIANTS = {
+  dark: {
     background: colors.surfaceRaised,
     border: colors.surfaceRaised,
     text: colors.textMuted,
+    ripple: colors.transparent,
+  },
+  light: {
+    background: colors.cardDivider,
+    border: colors.cardDivider,
+    text: colors.cardTextSecondary,
     ripple: colors.transparent,
   },
 };
@@ -48,7 +58,7 @@ const VARIANTS = {
 type Props = {
   label: string;
   onPress: () => void;
-  variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
+  variant?: keyof typeof VARIANTS;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
   isDisabled?: boolean;
@@ -68,7 +78,8 @@ export function Button({
   isBusy = false,
   style,
 }: Props): ReactElement {
-  const { background, border, text, ripple } = VARIANTS[isDisabled ? 'disabled' : variant];
+  const surface = useContext(SurfaceContext);
+  const { background, border, text, ripple } = isDisabled ? DISABLED_VARIANTS[surface] : VARIANTS[variant];
   const showsIcons = !useHasLargeText();
   return (
     <TouchableRipple

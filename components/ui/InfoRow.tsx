@@ -7,11 +7,14 @@ import { CardHeader } from './CardHeader';
 import { IconDisc } from './IconDisc';
 import type { IconComponent } from './icons';
 import { layoutStyles } from './layoutStyles';
+import { StatusLine } from './StatusLine';
 
 type Props = {
   icon: IconComponent;
   title: string;
   description: string;
+  /** Shown under the description. */
+  warning?: string | null;
   trailing?: ReactNode;
   /** What `trailing` shows, for screen readers, when the row can be pressed. */
   trailingLabel?: string;
@@ -25,6 +28,7 @@ export function InfoRow({
   icon,
   title,
   description,
+  warning,
   trailing,
   trailingLabel,
   onPress,
@@ -35,6 +39,7 @@ export function InfoRow({
       <IconDisc icon={icon} />
       <View style={layoutStyles.fill}>
         <CardHeader title={title} subtitle={description} trailing={trailing} />
+        {warning ? <StatusLine tone="warning" label={warning} /> : null}
       </View>
       {ActionIcon && (
         <View style={styles.actionIcon}>
@@ -48,7 +53,7 @@ export function InfoRow({
   return (
     <TouchableRipple
       role="button"
-      accessibilityLabel={[title, description, trailingLabel].filter(Boolean).join(', ')}
+      accessibilityLabel={[title, description, trailingLabel, warning].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       rippleColor={colors.rippleOnLight}
     >

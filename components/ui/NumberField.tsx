@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, View, type KeyboardTypeOptions } from 'react-native';
 import { NUMBER_FIELDS, type NumberFieldName } from '@/constants/numberFields';
-import { sizes, spacing } from '@/constants/theme';
+import type { Unit } from '@/constants/units';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useFormField } from '@/hooks/useFormField';
 import { describeNumberError, listCorrections } from '@/presenters/numberError';
 import type { NumberEntry } from '@/types/numberField';
 import { getEntryUnit, isEntryEmpty } from '@/utils/numberEntry';
 import { listInputUnits } from '@/utils/quantities';
-import { Button } from './Button';
+import { CorrectionButtons } from './CorrectionButtons';
 import { TextField, type TextFieldProps } from './TextField';
 import { UnitSelector } from './UnitSelector';
 
 type Props = Partial<
-  Pick<
-    TextFieldProps,
-    'label' | 'help' | 'showsHelp' | 'unit' | 'unitControl' | 'autoFocus' | 'onFocusChange'
-  >
+  Pick<TextFieldProps, 'label' | 'help' | 'showsHelp' | 'unit' | 'trailing' | 'autoFocus' | 'onFocusChange'>
 > & {
   /** Selects the label, help, unit and range, and is the key of the field's `NumberEntry` in the form. */
   field: NumberFieldName;
@@ -30,6 +27,12 @@ type Props = Partial<
   error?: string;
   onEdit?: () => void;
 };
+
+function selectKeyboardType({ isInteger, isSigned }: Unit): KeyboardTypeOptions {
+  // The iOS number pads have no minus sign.
+  if (isSigned) return Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+  return isInteger ? 'number-pad' : 'decimal-pad';
+}
 
 /** A numeric field of the enclosing `FormProvider`. It keeps the text as typed. */
 export function NumberField({
@@ -68,7 +71,7 @@ export function NumberField({
   const corrections = listCorrections(entry, field, localizer);
 
   return (
-    <View style={styles.field}>
+    <View>
       <TextField
         ref={ref}
         help={t(`fields.${field}.help`)}
@@ -80,29 +83,13 @@ export function NumberField({
         }
         value={entry.text}
         onChangeText={(text) => editEntry({ text })}
-        keyboardType={units[0].isInteger ? 'number-pad' : 'decimal-pad'}
+        keyboardType={selectKeyboardType(units[0])}
         {...textFieldProps}
         label={label}
       />
-      {corrections.length > 0 && (
-        <View style={styles.corrections}>
-          {corrections.map((correction) => (
-            <Button
-              key={correction.label}
-              label={correction.label}
-              variant="light"
-              onPress={() => editEntry(correction.changes)}
-              style={styles.correction}
-            />
-          ))}
-        </View>
-      )}
+      <CorrectionButtons
+        actions={corrections.map(({ label, changes }) => ({ label, onPress: () => editEntry(changes) }))}
+      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: spacing.small },
-  corrections: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  correction: { flexGrow: 1, minHeight: sizes.touchTarget },
-});

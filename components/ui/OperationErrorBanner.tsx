@@ -6,6 +6,7 @@ type Props = {
   operation:
     | 'saveProject'
     | 'reviseProject'
+    | 'autosave'
     | 'deleteProject'
     | 'exportReport'
     | 'loadRegions'

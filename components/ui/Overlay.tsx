@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useLocalizer } from '@/contexts/LocalizerContext';
@@ -27,8 +27,10 @@ export function Overlay({ children, onClose, width, style }: Props): ReactElemen
   const isCovered = overlayIds.slice(0, -1).includes(id);
   const isOpening = useDoubleTapGuard();
 
+  // Runs before the portal mounts the content, so that an input with `autoFocus` keeps its focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   useEffect(() => {
-    Keyboard.dismiss();
     setOverlayIds((ids) => [...ids, id]);
     return () => setOverlayIds((ids) => ids.filter((openId) => openId !== id));
   }, [id, setOverlayIds]);

@@ -21,6 +21,19 @@ export function PlaceholderCard({ icon, message }: Props): ReactElement {
   );
 }
 
+/** A `PlaceholderCard` of the height of an `InfoRow`. */
+export function PlaceholderRow({ icon, message }: Props): ReactElement {
+  return (
+    <Card variant="dark" style={[layoutStyles.row, styles.row]}>
+      <IconDisc icon={icon} color={colors.textMuted} backgroundColor={colors.surfaceRaised} />
+      <AppText variant="help" tone="secondary" style={layoutStyles.fill}>
+        {message}
+      </AppText>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { alignItems: 'center', justifyContent: 'center', minHeight: 164, padding: spacing.large },
+  row: { paddingVertical: 13 },
 });

@@ -46,7 +46,7 @@ export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: P
     disabled: tab.isDisabled,
     checkedColor: colors.cardText,
     uncheckedColor: colors.text,
-    labelStyle: styles.label,
+    labelStyle: [styles.label, layout === 'iconAbove' && styles.emptyLabel],
     style: [
       styles.segment,
       isStacked && styles.stackedSegment,
@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -LABEL_OVERFLOW,
     maxWidth: sizes.maxContentWidth,
   },
+  emptyLabel: { marginHorizontal: 0 },
   iconAbove: { alignItems: 'center', marginHorizontal: -spacing.gutter, marginVertical: -2 },
   icon: { marginLeft: -LABEL_OVERFLOW, marginRight: LABEL_OVERFLOW },
 });

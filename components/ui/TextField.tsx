@@ -14,6 +14,10 @@ export type TextFieldProps = FieldProps &
     unit?: string;
     /** Shown instead of `unit`, which the screen reader still speaks. */
     unitControl?: ReactNode;
+    /** Shown after the unit. */
+    trailing?: ReactNode;
+    /** Called by the keyboard's Next when no input follows this one. */
+    onNext?: () => void;
     onFocusChange?: (isFocused: boolean) => void;
   };
 
@@ -25,6 +29,8 @@ export function TextField({
   error,
   unit,
   unitControl,
+  trailing,
+  onNext,
   onFocusChange,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -32,7 +38,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const nextInputRef = useNextInputRef(inputRef);
-  const returnKeyType = nextInputRef ? 'next' : 'done';
+  const hasNext = nextInputRef !== undefined || onNext !== undefined;
+  const returnKeyType = hasNext ? 'next' : 'done';
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
 
   function changeFocus(nextIsFocused: boolean): void {
@@ -50,8 +57,8 @@ export function TextField({
           returnKeyType={returnKeyType}
           // The iOS number pads have no return key; React Native adds a bar with this button above them.
           inputAccessoryViewButtonLabel={t(`common.${returnKeyType}`)}
-          submitBehavior={nextInputRef ? 'submit' : 'blurAndSubmit'}
-          onSubmitEditing={() => nextInputRef?.current?.focus()}
+          submitBehavior={hasNext ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={() => (nextInputRef ? nextInputRef.current?.focus() : onNext?.())}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
           {...inputProps}
@@ -61,6 +68,7 @@ export function TextField({
             {unit}
           </AppText>
         )}
+        {trailing}
       </FieldBox>
     </FieldFrame>
   );

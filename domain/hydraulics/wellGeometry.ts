@@ -32,6 +32,18 @@ export function getBorehole({ wellGeometry, sourceType, drawdownM }: SourceInput
   return wellGeometry && sourceType === 'borehole' ? { ...wellGeometry, sourceType, drawdownM } : null;
 }
 
+/** Without `wellGeometry`, the whole lift is taken to be below the ground. */
+export function estimatePumpDepthM({
+  wellGeometry,
+  sourceType,
+  staticHeadM,
+  drawdownM,
+}: HydraulicsInput): number {
+  return removeFloatingPointError(
+    wellGeometry ? computePumpDepthM({ ...wellGeometry, sourceType, drawdownM }) : staticHeadM + drawdownM,
+  );
+}
+
 /** The length of the pipe inside a borehole, or 0 when its depth is unknown. */
 export function computeRiserLengthM(input: HydraulicsInput): number {
   const borehole = getBorehole(input);

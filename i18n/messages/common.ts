@@ -54,6 +54,10 @@ const en = {
     kw: 'kW',
     hp: 'HP',
     kwhPerDay: 'kWh/day',
+    volts: 'V',
+    amperes: 'A',
+    celsius: '°C',
+    fahrenheit: '°F',
   },
   disclaimer: {
     title: 'Preliminary sizing',
@@ -142,6 +146,10 @@ const es: typeof en = {
     kw: 'kW',
     hp: 'HP',
     kwhPerDay: 'kWh/día',
+    volts: 'V',
+    amperes: 'A',
+    celsius: '°C',
+    fahrenheit: '°F',
   },
   disclaimer: {
     title: 'Dimensionamiento preliminar',
@@ -230,6 +238,10 @@ const pt: typeof en = {
     kw: 'kW',
     hp: 'HP',
     kwhPerDay: 'kWh/dia',
+    volts: 'V',
+    amperes: 'A',
+    celsius: '°C',
+    fahrenheit: '°F',
   },
   disclaimer: {
     title: 'Dimensionamento preliminar',

@@ -53,6 +53,12 @@ const en = {
       save: 'What you type cannot be kept for later right now. Keep Noria open until you press Calculate.',
       delete: 'The unfinished project could not be removed, so it may appear again.',
     },
+    autosave: {
+      title: 'Could not save',
+      message: 'What you typed is still here. Free some space on the phone, then press Done.',
+      discardMessage: 'Your last changes could not be saved, so they will be lost if you leave.',
+      invalidMessage: 'A field marked in red cannot be saved as it is. Everything else is saved.',
+    },
   },
 };
 
@@ -114,6 +120,12 @@ const es: typeof en = {
       save: 'Por ahora no se puede conservar lo que escribe. No cierre Noria hasta tocar Calcular.',
       delete: 'No se pudo quitar el proyecto sin terminar, así que podría volver a aparecer.',
     },
+    autosave: {
+      title: 'No se pudo guardar',
+      message: 'Lo que escribió sigue aquí. Libere espacio en el teléfono y pulse Listo.',
+      discardMessage: 'Sus últimos cambios no se pudieron guardar y se perderán si sale.',
+      invalidMessage: 'Un campo marcado en rojo no se puede guardar así. Todo lo demás está guardado.',
+    },
   },
 };
 
@@ -174,6 +186,12 @@ const pt: typeof en = {
       load: 'Não foi possível ler seu projeto não concluído. Seus projetos salvos não foram afetados.',
       save: 'No momento não é possível guardar o que você digita. Não feche o Noria até tocar em Calcular.',
       delete: 'Não foi possível remover o projeto não concluído, então ele pode reaparecer.',
+    },
+    autosave: {
+      title: 'Não foi possível salvar',
+      message: 'O que você digitou continua aqui. Libere espaço no celular e toque em Pronto.',
+      discardMessage: 'Suas últimas alterações não foram salvas e serão perdidas se você sair.',
+      invalidMessage: 'Um campo marcado em vermelho não pode ser salvo assim. Todo o resto está salvo.',
     },
   },
 };

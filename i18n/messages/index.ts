@@ -13,6 +13,7 @@ import { hydraulicsMessages } from './hydraulics';
 import { pipesMessages } from './pipes';
 import { planMessages } from './plan';
 import { projectsMessages } from './projects';
+import { quoteMessages } from './quote';
 import { reportMessages } from './report';
 import { resultsMessages } from './results';
 import { schematicMessages } from './schematic';
@@ -20,6 +21,7 @@ import { settingsMessages } from './settings';
 import { siteMessages } from './site';
 import { validationMessages } from './validation';
 import { warningsMessages } from './warnings';
+import { wiringMessages } from './wiring';
 
 /** Each topic file holds English, Latin American Spanish and Brazilian Portuguese. The last two are model-written. */
 export const [en, es, pt] = (['en', 'es', 'pt'] satisfies Language[]).map((language) => ({
@@ -37,6 +39,7 @@ export const [en, es, pt] = (['en', 'es', 'pt'] satisfies Language[]).map((langu
   ...pipesMessages[language],
   ...planMessages[language],
   ...projectsMessages[language],
+  ...quoteMessages[language],
   ...reportMessages[language],
   ...resultsMessages[language],
   ...schematicMessages[language],
@@ -44,9 +47,12 @@ export const [en, es, pt] = (['en', 'es', 'pt'] satisfies Language[]).map((langu
   ...siteMessages[language],
   ...validationMessages[language],
   ...warningsMessages[language],
+  ...wiringMessages[language],
   fields: {
     ...demandMessages[language].fields,
     ...hydraulicsMessages[language].fields,
     ...equipmentMessages[language].fields,
+    ...wiringMessages[language].fields,
+    ...quoteMessages[language].fields,
   },
 }));

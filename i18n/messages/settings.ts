@@ -17,7 +17,6 @@ const en = {
     help: 'Both are optional. They are printed at the top of each PDF, so your client knows who to call.',
     businessName: 'Business name',
     phone: 'Phone',
-    tooLong: 'This is too long to save. Use %{max} characters or fewer.',
   },
   errorLog: {
     title: 'Error log',
@@ -47,7 +46,6 @@ const es: typeof en = {
     help: 'Ambos son opcionales. Salen en la parte superior de cada PDF, para que su cliente sepa a quién llamar.',
     businessName: 'Nombre de la empresa',
     phone: 'Teléfono',
-    tooLong: 'Es demasiado largo para guardarlo. Use %{max} caracteres o menos.',
   },
   errorLog: {
     title: 'Registro de errores',
@@ -77,7 +75,6 @@ const pt: typeof en = {
     help: 'Os dois são opcionais. Eles saem no topo de cada PDF, para o cliente saber para quem ligar.',
     businessName: 'Nome da empresa',
     phone: 'Telefone',
-    tooLong: 'Está longo demais para salvar. Use no máximo %{max} caracteres.',
   },
   errorLog: {
     title: 'Registro de erros',

@@ -17,6 +17,7 @@ const en = {
       'The design month is %{month}, but you need no water then. Add that month, or go back and choose another design month.',
     unitRequired: 'Choose the unit of this figure.',
     standardSize: 'For a size such as 1 inch, use “Standard pipe sizes”.',
+    tooLong: 'This is too long to save. Use %{max} characters or fewer.',
   },
 };
 
@@ -39,6 +40,7 @@ const es: typeof en = {
       'El mes de diseño es %{month}, pero en ese mes no necesita agua. Agregue ese mes, o vuelva y elija otro mes de diseño.',
     unitRequired: 'Elija la unidad de este valor.',
     standardSize: 'Para una medida como 1 pulgada, use “Medidas comerciales”.',
+    tooLong: 'Es demasiado largo para guardarlo. Use %{max} caracteres o menos.',
   },
 };
 
@@ -61,6 +63,7 @@ const pt: typeof en = {
       'O mês de projeto é %{month}, mas nele você não precisa de água. Inclua esse mês, ou volte e escolha outro mês de projeto.',
     unitRequired: 'Escolha a unidade deste valor.',
     standardSize: 'Para uma bitola como 1 polegada, use “Bitolas comerciais”.',
+    tooLong: 'Está longo demais para salvar. Use no máximo %{max} caracteres.',
   },
 };
 

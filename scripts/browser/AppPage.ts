@@ -46,7 +46,7 @@ export class AppPage {
 
   getInput(label: string): Locator {
     return this.page
-      .locator('input:visible')
+      .locator('input:visible, textarea:visible')
       .and(this.page.getByLabel(label, { exact: true }))
       .last();
   }

@@ -6,8 +6,10 @@ import { launchChromium } from '../browser/launchChromium';
 import { serveWebBuild } from '../browser/serveWebBuild';
 import { DRAFT_STATES } from './draftStates';
 import { PROJECT_STATES } from './projectStates';
+import { QUOTE_STATES } from './quoteStates';
 import { REGION_STATES } from './regionStates';
 import type { ScreenState } from './ScreenState';
+import { WIRING_STATES } from './wiringStates';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_DELAY_MS = 700;
@@ -56,7 +58,13 @@ async function captureDevice(
   device: Device,
   filter: RegExp,
 ): Promise<void> {
-  for (const [stateName, state] of Object.entries({ ...PROJECT_STATES, ...DRAFT_STATES, ...REGION_STATES })) {
+  for (const [stateName, state] of Object.entries({
+    ...PROJECT_STATES,
+    ...DRAFT_STATES,
+    ...REGION_STATES,
+    ...WIRING_STATES,
+    ...QUOTE_STATES,
+  })) {
     const name = `${device.name}/${stateName}`;
     if (!filter.test(name)) continue;
 

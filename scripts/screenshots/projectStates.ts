@@ -30,7 +30,7 @@ export const PROJECT_STATES: Record<string, ScreenState> = {
   'projects-unreadable': { url: `/${SAMPLES}&scenario=unreadableRow&fail=loadDraft` },
   'projects-no-match': {
     url: `/${SAMPLES}`,
-    prepare: (app) => app.typeText(app.t('projects.search'), 'orchard'),
+    prepare: (app) => app.typeText(app.t('projects.search'), 'vineyard'),
   },
   'projects-swiped': { url: `/${SAMPLES}`, prepare: (app) => app.swipeLeft('North maize field') },
   'projects-delete-dialog': { url: `/${SAMPLES}`, prepare: openDeleteDialog },

@@ -1,40 +1,14 @@
-import type { Browser } from 'playwright-core';
-import { AppPage, PHONE_VIEWPORT } from '@/scripts/browser/AppPage';
-import { launchChromium } from '@/scripts/browser/launchChromium';
-import { serveWebBuild, type WebServer } from '@/scripts/browser/serveWebBuild';
+import type { AppPage } from '@/scripts/browser/AppPage';
+import { setUpBrowser } from './support/setUpBrowser';
 
-let server: WebServer;
-let browser: Browser;
+/** The screen shows no sign of a finished autosave. */
+const SAVE_DELAY_MS = 1000;
+
+const openApp = setUpBrowser();
 let app: AppPage;
-let violations: string[];
-
-beforeAll(async () => {
-  server = await serveWebBuild();
-  browser = await launchChromium();
-});
-
-afterAll(async () => {
-  await browser.close();
-  server.close();
-});
 
 beforeEach(async () => {
-  violations = [];
-  app = await AppPage.create(browser, { origin: server.origin, language: 'en', viewport: PHONE_VIEWPORT });
-  const context = app.page.context();
-  context.on('weberror', (webError) => violations.push(`Uncaught error: ${webError.error()}`));
-  context.on('console', (message) => {
-    if (message.type() === 'error') violations.push(`Console error: ${message.text()}`);
-  });
-  context.on('request', (request) => {
-    if (new URL(request.url()).origin !== server.origin) violations.push(`Request to ${request.url()}`);
-  });
-  await app.page.goto('/');
-});
-
-afterEach(async () => {
-  await app.page.context().close();
-  if (violations.length > 0) throw new Error(violations.join('\n'));
+  app = await openApp('/');
 });
 
 /** 6.6 m³/day at 45 m through 120 m of 27.8 mm PVC in Petrolina, which needs 510 Wp. */
@@ -42,7 +16,7 @@ async function createProject() {
   await app.openHydraulics('Well A');
   await app.fillFields({ staticHeadM: '45', pipeLengthM: '120', pipeDiameterMm: '27.8' });
   await app.pressControl('Calculate');
-  await app.waitForText('Solar array, minimum');
+  await app.waitForText('Solar panels to install');
 }
 
 /** Waits until `readyText` is visible, and returns the page's text with plain spaces. */
@@ -102,6 +76,18 @@ it('restores a draft after a reload', async () => {
   await app.pressControl('Continue');
 
   expect(await readPageText('Step 1 of 3')).toContain('Petrolina, Pernambuco');
+});
+
+it('keeps a price after a reload with its sheet open', async () => {
+  await createProject();
+  await app.pressControl('Materials and quote');
+  await app.pressControl('Solar panel');
+  await app.typeText('Unit price', '1,250.50');
+  await app.page.waitForTimeout(SAVE_DELAY_MS);
+
+  await app.page.reload();
+
+  expect(await readPageText('Total so far')).toContain('Total so far R$ 2,501.00');
 });
 
 it('opens the report under its file name', async () => {

@@ -65,6 +65,7 @@ describe('Android Back', () => {
     { name: 'the well sheet', url: '/draft/hydraulics', control: 'Work it out from the well' },
     { name: 'the pipe size sheet', url: '/draft/hydraulics', control: /^Standard pipe sizes/ },
     { name: 'the unit sheet', url: '/projects/project-1/equipment', control: 'Tank volume: unit' },
+    { name: 'the price sheet', url: '/projects/project-1/quote', control: /^Solar panel/ },
     { name: 'the delete dialog', url: '/projects/project-1', control: 'Delete project' },
   ])('closes $name and stays on the screen', async ({ url, control }) => {
     await renderApp({ services: createServices(SAMPLE_DATA), url });
@@ -97,14 +98,17 @@ describe('Android Back', () => {
     expect(getScreenTitle()).toBe('Water demand');
   });
 
-  it('goes from an unchanged Equipment to Results', async () => {
-    await renderResults();
-    await pressControl(/^Try other equipment/);
+  it.each([/^Try other equipment/, /^Wiring/, /^Materials and quote/])(
+    'returns to Results from %s',
+    async (link) => {
+      await renderResults();
+      await pressControl(link);
 
-    await pressHardwareBack();
+      await pressHardwareBack();
 
-    expect(getScreenTitle()).toBe('Well A');
-  });
+      expect(getScreenTitle()).toBe('Well A');
+    },
+  );
 
   it('asks "Discard changes?" on a changed Equipment', async () => {
     await renderResults();

@@ -37,6 +37,8 @@ describe('switching to Portuguese in Settings', () => {
     '/projects/project-1': 'Altura manométrica total',
     '/projects/project-1/compare': 'Janeiro',
     '/projects/project-1/equipment': 'Tipo de bomba',
+    '/projects/project-1/wiring': 'Cabo da bomba',
+    '/projects/project-1/quote': 'Materiais e orçamento',
   };
 
   it.each(ROUTE_URLS)('translates %s at once', async (url) => {
@@ -93,7 +95,8 @@ describe('the first launch', () => {
 
 describe('US units', () => {
   const US_SETTINGS = { unitSystem: 'us' } as const;
-  const METRIC_UNIT_PATTERN = /(?<![\p{L}’])(m|mm|m³|L|ha|bar|(milli)?metres?|litres?|hectares?)(?!\p{L})/u;
+  const METRIC_UNIT_PATTERN =
+    /(?<![\p{L}’])(m|mm|m³|L|ha|bar|°C|(milli)?metres?|litres?|hectares?)(?!\p{L})/u;
 
   /** 2,500 gal/day, 235 ft, a drawdown of 45 ft, 600 ft of 1¼ in PVC and an 8 gpm well, in metric units. */
   async function buildMetricRanch() {
@@ -131,6 +134,8 @@ describe('US units', () => {
     { name: 'Results', controls: [] },
     { name: 'Compare', controls: [/^Compare/] },
     { name: 'Equipment', controls: [/^Try other equipment/] },
+    { name: 'Wiring', controls: [/^Wiring/] },
+    { name: 'the quote', controls: [/^Materials and quote/] },
     { name: 'the people fields', controls: ['Edit', 'Next', 'People'] },
     { name: 'the well sheet', controls: ['Edit', 'Next', 'Next', 'Work it out from the well'] },
     { name: 'Demand', controls: ['Edit', 'Next'] },

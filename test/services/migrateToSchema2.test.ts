@@ -34,6 +34,10 @@ describe.each(SCHEMA_V1_PROJECT_IDS)('the %s project', (id) => {
     expect((await getMigratedProject(id)).input).toMatchObject(expected);
   });
 
+  it('has no wiring and no quote', async () => {
+    expect(await getMigratedProject(id)).toMatchObject({ wiring: null, quote: null });
+  });
+
   it('keeps its region and timestamps', async () => {
     const { region, ...timestamps } = await readRow(
       'SELECT region, createdAt, updatedAt FROM projects WHERE id = ?',

@@ -7,7 +7,9 @@ import {
   buildLivestockDemand,
   buildLivestockInput,
   buildProject,
+  buildQuote,
   buildRegion,
+  buildWiring,
 } from '@/test/fixtures/builders';
 import { COMPLETE_INPUT } from '@/test/fixtures/completeInput';
 import type { LivestockLine } from '@/types/demand';
@@ -66,6 +68,19 @@ describe.each([
       await store.saveProject(project);
 
       expect(await store.getProject(project.id)).toEqual(project);
+    });
+
+    it('returns the wiring and the quote as they were saved', async () => {
+      const project = buildProject();
+      const customLines = [
+        { id: 'line-1', description: "'); DROP TABLE projects;--", quantity: 2.5, unitPriceMinor: 1e12 },
+      ];
+      const quote = { ...buildQuote(project, { pipe: 5.2 }), notes: 'Line 1\nLine 2', customLines };
+      const wiring = buildWiring(project, { minDesignTemperatureC: -12 });
+
+      await store.saveProject({ ...project, wiring, quote });
+
+      expect(await store.getProject(project.id)).toEqual({ ...project, wiring, quote });
     });
 
     it('returns livestock lines in their saved order', async () => {

@@ -1,4 +1,4 @@
-import { cleanName, isNameTooLong } from '@/utils/names';
+import { cleanLines, cleanName, isNameTooLong } from '@/utils/names';
 
 describe('cleanName', () => {
   it.each([
@@ -46,4 +46,8 @@ describe('isNameTooLong', () => {
   it('returns true for truncated input that is mostly spaces', () => {
     expect(isNameTooLong('a'.padEnd(2000), 3)).toBe(true);
   });
+});
+
+it('cleanLines keeps line breaks and at most one blank line in a row', () => {
+  expect(cleanLines(' Terms \r\n\n\n\n30  days\n')).toBe('Terms\n\n30 days');
 });

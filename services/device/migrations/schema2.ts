@@ -1,7 +1,7 @@
 /**
  * Moves each project's demand columns into one row of `demands`, which takes the project's id. Schema 1 gave a crop
  * demand in a fixed design month even outside `irrigationMonths`, so that month joins `activeMonths`.
- * `activeMonths`, `equipment` and `wellGeometry` hold JSON.
+ * `activeMonths`, `equipment`, `wellGeometry`, `wiring` and `quote` hold JSON.
  */
 export const MIGRATE_TO_SCHEMA_2 = `
   CREATE TABLE demands (
@@ -49,6 +49,8 @@ export const MIGRATE_TO_SCHEMA_2 = `
 
   ALTER TABLE projects ADD COLUMN outletType TEXT NOT NULL DEFAULT 'tank';
   ALTER TABLE projects ADD COLUMN wellGeometry TEXT;
+  ALTER TABLE projects ADD COLUMN wiring TEXT;
+  ALTER TABLE projects ADD COLUMN quote TEXT;
   ALTER TABLE projects ADD COLUMN equipment TEXT NOT NULL
     DEFAULT '{"pumpFlowM3h":null,"pumpClass":null,"panelCount":null,"tiltDeg":null,"tankVolumeM3":null}';
 

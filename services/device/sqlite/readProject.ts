@@ -29,8 +29,8 @@ export async function readProject(database: Database, projectId: string): Promis
   const [projectRow] = await database.getAllAsync(SELECT_PROJECT, [projectId]);
   if (projectRow === undefined) return null;
 
-  const { id, region, result, createdAt, updatedAt, ...inputFields } =
+  const { id, region, result, wiring, quote, createdAt, updatedAt, ...inputFields } =
     projectWithResultRowSchema.parse(projectRow);
   const demands = await readDemands(database, projectId);
-  return { id, input: { ...inputFields, demands }, region, result, createdAt, updatedAt };
+  return { id, input: { ...inputFields, demands }, region, result, wiring, quote, createdAt, updatedAt };
 }

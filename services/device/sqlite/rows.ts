@@ -17,8 +17,10 @@ import { buildStoredShape } from '@/utils/numberSchemas';
 
 import { jsonTextSchema } from '../schemas/jsonText';
 import { monthSchema } from '../schemas/months';
+import { quoteSchema } from '../schemas/quote';
 import { regionLocationSchema, regionSnapshotSchema } from '../schemas/region';
 import { sizingResultSchema } from '../schemas/sizingResult';
+import { wiringSchema } from '../schemas/wiring';
 
 const resultColumnSchema = jsonTextSchema.pipe(sizingResultSchema);
 
@@ -33,6 +35,8 @@ const projectRowSchema = hydraulicsChoicesSchema.extend({
   ...buildStoredShape(HYDRAULICS_FIELDS),
   wellGeometry: jsonTextSchema.pipe(wellGeometrySchema).nullable(),
   equipment: jsonTextSchema.pipe(equipmentSchema),
+  wiring: jsonTextSchema.pipe(wiringSchema).nullable(),
+  quote: jsonTextSchema.pipe(quoteSchema).nullable(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });

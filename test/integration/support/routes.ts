@@ -20,4 +20,6 @@ export const ROUTE_URLS = [
   '/projects/project-1',
   '/projects/project-1/compare',
   '/projects/project-1/equipment',
+  '/projects/project-1/wiring',
+  '/projects/project-1/quote',
 ] as const;

@@ -1,0 +1,1 @@
+export { WiringScreen as default } from '@/components/wiring/WiringScreen';
