@@ -58,6 +58,13 @@ export const WELL_SHEET_FIELDS = {
   pumpingDepthM: { kind: 'length', range: { min: 0, max: 400 }, isOptional: true },
 } satisfies FieldTable;
 
+/** The fields that have one value for each source type, or for each outlet type. */
+export const SWAPPED_FIELDS = {
+  drawdownM: HYDRAULICS_FIELDS.drawdownM,
+  wellYieldM3h: HYDRAULICS_FIELDS.wellYieldM3h,
+  tankHeightM: WELL_GEOMETRY_FIELDS.tankHeightM,
+} satisfies FieldTable;
+
 export const EQUIPMENT_FIELDS = {
   pumpFlowM3h: { kind: 'flow', range: { min: 0.01, max: 1000 }, isOptional: true },
   panelCount: { kind: 'count', range: { min: 1, max: 10_000 }, isOptional: true },

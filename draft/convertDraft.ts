@@ -4,6 +4,7 @@ import {
   HYDRAULICS_FIELDS,
   LIVESTOCK_LINE_FIELDS,
   PEOPLE_FIELDS,
+  SWAPPED_FIELDS,
   WELL_SHEET_FIELDS,
   type NumberFieldName,
 } from '@/constants/numberFields';
@@ -55,7 +56,7 @@ function convertHydraulics(hydraulics: HydraulicsValues, conversion: Conversion)
   return {
     ...convertEntries(HYDRAULICS_FIELDS, hydraulics, conversion),
     well: convertEntries(WELL_SHEET_FIELDS, hydraulics.well, conversion),
-    inactiveSource: { drawdownM: convertEntry(hydraulics.inactiveSource.drawdownM, 'drawdownM', conversion) },
+    inactiveEntries: convertEntries(SWAPPED_FIELDS, hydraulics.inactiveEntries, conversion),
   };
 }
 

@@ -1,13 +1,14 @@
 import { AUTOMATIC_EQUIPMENT, DEFAULT_HYDRAULICS_CHOICES } from '@/constants/defaults';
-import { HYDRAULICS_FIELDS, WELL_SHEET_FIELDS } from '@/constants/numberFields';
+import { HYDRAULICS_FIELDS, SWAPPED_FIELDS, WELL_SHEET_FIELDS } from '@/constants/numberFields';
 import { getDefaultStorageDays } from '@/domain/demand/cropDemand';
-import { buildDirectOutlet } from '@/domain/hydraulics/outlet';
+import { buildDirectOutlet, findEmitterMethod } from '@/domain/hydraulics/outlet';
 import { computePipeLengthM, computePumpingDepthM } from '@/domain/hydraulics/wellGeometry';
 import type { Draft, DraftValues, HydraulicsValues } from '@/types/draft';
 import type { Project, ProjectInput } from '@/types/project';
 import type { RegionSnapshot } from '@/types/region';
 import type { InputFormat } from '@/types/settings';
-import { createAutomaticEntry, createNumberEntries } from '@/utils/numberEntry';
+import { createNumberEntries } from '@/utils/numberEntry';
+import { hasAutomaticPipe } from './completeInput';
 import { buildCriticalMonthAnswer } from './criticalMonthQuestion';
 import { createDemandValues, createEmptyDemandValues } from './demandValues';
 
@@ -34,7 +35,8 @@ function createHydraulicsValues(input: Partial<ProjectInput>, format: InputForma
     wellGeometry,
     ...createNumberEntries(HYDRAULICS_FIELDS, { values: input, defaults }, format),
     well: createNumberEntries(WELL_SHEET_FIELDS, { values: { ...wellGeometry, pumpingDepthM } }, format),
-    inactiveSource: { drawdownM: createAutomaticEntry(0, 'drawdownM', format) },
+    inactiveEntries: createNumberEntries(SWAPPED_FIELDS, {}, format),
+    emitterMethod: outletType === 'emitters' ? findEmitterMethod(demands) : null,
   };
 }
 
@@ -76,6 +78,10 @@ export function createEditDraft(project: Project, inputFormat: InputFormat): Dra
   // A project is saved in `lowest` mode only after its critical month was declined.
   const criticalMonthAnswer =
     input.designMonthMode === 'lowest' ? buildCriticalMonthAnswer(input.demands, region) : null;
-  const values = { ...createDraftValues(project, inputFormat), criticalMonthAnswer };
+  const emptyPipe = hasAutomaticPipe(project) ? { pipeSizeId: null, pipeDiameterMm: undefined } : {};
+  const values = {
+    ...createDraftValues({ id, input: { ...input, ...emptyPipe }, region }, inputFormat),
+    criticalMonthAnswer,
+  };
   return { projectId: id, createdAt, inputFormat, step: 'site', values };
 }

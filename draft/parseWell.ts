@@ -34,7 +34,7 @@ export function parseWell(values: HydraulicsValues, format: InputFormat): Well |
   return drawdownM === null ? null : { ...geometry, sourceType: values.sourceType, drawdownM };
 }
 
-export function computeDerivedValues(well: Well): Record<DerivedField, number | null> {
+function computeDerivedValues(well: Well): Record<DerivedField, number | null> {
   return {
     staticHeadM: computeStaticHeadM(well),
     drawdownM: well.drawdownM,
@@ -47,4 +47,10 @@ export function findOutOfRangeField(well: Well): DerivedField | undefined {
   return DERIVED_FIELDS.find(
     (field) => values[field] !== null && !isWithinRange(values[field], HYDRAULICS_FIELDS[field].range),
   );
+}
+
+/** Like `parseWell`, but also null when a derived value is out of range. */
+export function parseValidWell(values: HydraulicsValues, format: InputFormat): Well | null {
+  const well = parseWell(values, format);
+  return well && !findOutOfRangeField(well) ? well : null;
 }

@@ -4,13 +4,15 @@ import { createEditDraft } from './createDraft';
 
 function listChangedFields(before: ProjectInput, after: ProjectInput): string[] {
   const fields = Object.keys(after) as (keyof ProjectInput)[];
-  const changedFields = fields.filter(
+  const changedFields: string[] = fields.filter(
     (field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]),
   );
   // These fields are valid only together.
   if (changedFields.includes('pipeSizeId')) changedFields.push('pipeMaterial', 'pipeDiameterMm');
   if (changedFields.includes('designMonth')) changedFields.push('designMonthMode');
   if (changedFields.includes('designMonthMode')) changedFields.push('designMonth');
+  if (changedFields.includes('wellGeometry')) changedFields.push('well');
+  if (changedFields.includes('outletHeadM')) changedFields.push('emitterMethod');
   return changedFields;
 }
 

@@ -3,17 +3,18 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDraftStore } from '@/contexts/DraftContext';
+import { useLocalizer } from '@/contexts/LocalizerContext';
+import { useNotice } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { hasPumpOrPanelOverride, resetPumpAndPanels } from '@/domain/equipment';
+import { hasPumpOrPanelOverride } from '@/domain/equipment';
 import { useProjectWriter } from '@/hooks/projectQueries';
+import type { Project } from '@/types/project';
 import { playLightHaptic } from '@/utils/haptics';
 import { sizeProject } from '@/utils/projects';
+import { applyEquipmentChoice, type EquipmentChoice } from './applyEquipmentChoice';
 import { completeInput, hasDutyChanged } from './completeInput';
 import type { ValidDraft } from './draftSchema';
 import { useDraftForm } from './useDraftForm';
-
-export const EQUIPMENT_CHOICES = ['reset', 'keep'] as const;
-export type EquipmentChoice = (typeof EQUIPMENT_CHOICES)[number];
 
 type Calculation = {
   /** Sizes and saves the draft, then opens Results. Without `equipmentChoice`, it may ask for one instead. */
@@ -31,6 +32,8 @@ function returnToSite(): void {
 
 export function useCalculate(): Calculation {
   const { projectStore } = useServices();
+  const { t, formatQuantity } = useLocalizer();
+  const { showNotice } = useNotice();
   const { handleSubmit } = useDraftForm();
   const draftStore = useDraftStore();
   const writeProject = useProjectWriter();
@@ -47,28 +50,36 @@ export function useCalculate(): Calculation {
     discardDraft();
   }
 
+  function reportLoweredFlow({ id, result }: Project): void {
+    const values = {
+      power: formatQuantity(result.pumpKw, 'powerInWatts'),
+      flow: formatQuantity(result.flowM3h, 'flow'),
+    };
+    showNotice(t('equipment.flowLowered', values), `/projects/${id}`);
+  }
+
   async function saveProject({
-    input: draftInput,
     region,
-    equipmentChoice,
+    equipmentChoice: choice,
+    ...validDraft
   }: ValidDraft & { equipmentChoice?: EquipmentChoice }): Promise<void> {
     const { draft } = draftStore.getState();
-    let input = completeInput(draftInput, region);
-    if (!draft || !input) return;
+    const editedInput = completeInput(validDraft.input, region);
+    if (!draft || !editedInput) return;
 
+    const edited = { input: editedInput, region };
     const savedProject = draft.createdAt === null ? null : await projectStore.getProject(draft.projectId);
-    const isEquipmentOutdated =
-      savedProject &&
-      hasPumpOrPanelOverride(input.equipment) &&
-      hasDutyChanged(savedProject, { input, region });
-    if (isEquipmentOutdated && !equipmentChoice) return setNeedsEquipmentChoice(true);
-
-    if (equipmentChoice === 'reset') {
-      const changes = resetPumpAndPanels(input);
-      // An empty diameter is recommended again, for the automatic flow.
-      input = completeInput({ ...draftInput, ...changes }, region) ?? { ...input, ...changes };
+    let input = editedInput;
+    if (savedProject && hasPumpOrPanelOverride(input.equipment) && hasDutyChanged(savedProject, edited)) {
+      if (!choice) return setNeedsEquipmentChoice(true);
+      input = applyEquipmentChoice(edited, { choice, savedPumpKw: savedProject.result.pumpKw });
     }
-    await writeProject(sizeProject({ ...savedProject, id: draft.projectId, input, region }));
+
+    const project = sizeProject({ ...savedProject, id: draft.projectId, input, region });
+    await writeProject(project);
+    if (choice === 'keep' && input.equipment.pumpFlowM3h !== editedInput.equipment.pumpFlowM3h) {
+      reportLoweredFlow(project);
+    }
     openResults();
   }
 

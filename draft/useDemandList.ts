@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useLocalizer } from '@/contexts/LocalizerContext';
+import type { DemandMethod } from '@/types/demand';
 import { createEmptyDemandValues, isDemandEmpty } from './demandValues';
 import { useDraftForm } from './useDraftForm';
 
@@ -13,13 +14,15 @@ type DemandList = {
   addDemand: () => Promise<void>;
   openDemand: (index: number) => Promise<void>;
   removeOpenDemand: () => void;
+  /** Moves one unselected tab of the open demand into a demand of its own. */
+  extractDemand: (method: DemandMethod) => void;
 };
 
 /** Keeps one demand open. A demand collapses only while it is valid, so that no error is hidden. */
 export function useDemandList(): DemandList {
   const { inputFormat } = useLocalizer();
   const { control, getValues, setValue, trigger } = useDraftForm();
-  const { fields, append, remove } = useFieldArray({ control, name: 'demands' });
+  const { fields, append, remove, update } = useFieldArray({ control, name: 'demands' });
   const openIndex = useWatch({ control, name: 'openDemandIndex' });
 
   function validateOpenDemand(): Promise<boolean> {
@@ -45,12 +48,24 @@ export function useDemandList(): DemandList {
     else if (await validateOpenDemand()) setValue('openDemandIndex', index);
   }
 
+  function extractDemand(demandMethod: DemandMethod): void {
+    if (getValues('demands').length !== fields.length) return;
+    const emptyValues = createEmptyDemandValues(randomUUID(), inputFormat);
+    const openValues = getValues(`demands.${openIndex}`);
+    append(
+      { ...emptyValues, demandMethod, [demandMethod]: openValues[demandMethod] },
+      { shouldFocus: false },
+    );
+    update(openIndex, { ...openValues, [demandMethod]: emptyValues[demandMethod] });
+  }
+
   return {
     demandCount: fields.length,
     openIndex,
     openKey: fields[openIndex].id,
     addDemand,
     openDemand,
+    extractDemand,
     removeOpenDemand: () => replaceOpenDemand(openIndex === 0 ? 1 : openIndex - 1),
   };
 }

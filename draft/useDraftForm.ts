@@ -7,6 +7,7 @@ import type { DraftValues, HydraulicsValues } from '@/types/draft';
 import type { DemandInput } from '@/types/project';
 import type { Region } from '@/types/region';
 import type { InputFormat } from '@/types/settings';
+import { isDemandEmpty } from './demandValues';
 import { buildDraftSchemas, type DraftSchemas, type ValidDraft } from './draftSchema';
 
 export type DraftForm = UseFormReturn<DraftValues, unknown, ValidDraft>;
@@ -25,14 +26,16 @@ export function useDraftSchemas(): DraftSchemas {
   return useMemo(() => buildDraftSchemas(inputFormat), [inputFormat]);
 }
 
-/** The demands as typed so far, or null while one of their fields is empty or invalid. */
+/** The demands as typed so far, without an untouched one. Null while one of their fields is empty or invalid. */
 export function useDemandPreview(region: Region): DemandPreview | null {
   const { control } = useDraftForm();
   const [values, designMonthMode, designMonth] = useWatch({
     control,
     name: ['demands', 'site.designMonthMode', 'site.designMonth'],
   });
-  const { data: demands } = useDraftSchemas().demands.safeParse(values);
+  const { data: demands } = useDraftSchemas().demands.safeParse(
+    values.filter((demand) => !isDemandEmpty(demand)),
+  );
   if (!demands || (demands.some(isCrop) && !hasEt0(region))) return null;
 
   const input = { demands, designMonthMode, designMonth };

@@ -1,7 +1,7 @@
 import { GRAVITY_FEED_HEIGHT_M } from '@/constants/irrigation';
 import { MAX_SUCTION_LIFT_M } from '@/constants/limits';
 import { getFlowSource } from '@/domain/hydraulics/designFlow';
-import { findEmitterMethod } from '@/domain/hydraulics/outlet';
+import { findHighestPressureMethod } from '@/domain/hydraulics/outlet';
 import { isOutsideRange } from '@/domain/warnings';
 import type { Localizer } from '@/i18n/localizer';
 import type { EmitterMethod } from '@/types/demand';
@@ -39,9 +39,11 @@ export function describePumpNotes(
   return notes;
 }
 
-/** The emitter method of a system that fills a tank for drip or sprinkler crops only, otherwise null. */
+/** The emitter method of a system that fills a tank for a drip or sprinkler crop, otherwise null. */
 export function findGravityFedMethod({ input, result }: SizedSystem): EmitterMethod | null {
-  return input.outletType === 'tank' && !isOutsideRange(result) ? findEmitterMethod(input.demands) : null;
+  return input.outletType === 'tank' && !isOutsideRange(result)
+    ? findHighestPressureMethod(input.demands)
+    : null;
 }
 
 export function describeGravityFeed(method: EmitterMethod, { t, formatQuantity }: Localizer): string {

@@ -25,7 +25,9 @@ function describeDepths(input: ProjectInput, { t, formatQuantity }: Localizer): 
   if (!borehole) return undefined;
 
   function formatDepth(name: 'waterDepth' | 'pumpingDepth' | 'pumpDepth', depthM: number): string {
-    return t(`schematic.${name}`, { depth: formatQuantity(depthM, 'length') });
+    return t(`schematic.${name}`, {
+      depth: formatQuantity(depthM, name === 'pumpDepth' ? 'wholeLength' : 'length'),
+    });
   }
 
   return {

@@ -91,6 +91,12 @@ function buildMessage(code: WarningCode, system: SizedSystem, localizer: Localiz
   }
 }
 
+/** For a pipe that was recommended for a larger flow. A pipe that the user selected may already be installed. */
+function findNarrowerPipe({ input, result }: SizedSystem): PipeSize | null {
+  const size = input.isPipeRecommended ? recommendPipeSize({ ...input, flowM3h: result.flowM3h }) : null;
+  return size && size.innerDiameterMm < input.pipeDiameterMm ? size : null;
+}
+
 export function describeWarnings(system: SizedSystem, localizer: Localizer): WarningDescription[] {
   const { input, result } = system;
   const firstPipeWarning = result.warnings.find((code) => PIPE_WARNING_CODES.includes(code));
@@ -103,6 +109,8 @@ export function describeWarnings(system: SizedSystem, localizer: Localizer): War
       message: buildMessage(code, system, localizer),
       recommendedSize: null,
     };
+    if (code === 'lowVelocity' && !firstPipeWarning)
+      return { ...warning, recommendedSize: findNarrowerPipe(system) };
     if (code !== firstPipeWarning) return warning;
 
     const duty = { ...input, flowM3h: result.flowM3h };

@@ -5,10 +5,11 @@ import type {
   HYDRAULICS_FIELDS,
   LIVESTOCK_LINE_FIELDS,
   PEOPLE_FIELDS,
+  SWAPPED_FIELDS,
   WELL_SHEET_FIELDS,
 } from '../constants/numberFields';
-import type { AnimalType, DemandMethod, IrrigationMethod } from './demand';
-import type { NumberEntries, NumberEntry } from './numberField';
+import type { AnimalType, DemandMethod, EmitterMethod, IrrigationMethod } from './demand';
+import type { NumberEntries } from './numberField';
 import type { DesignMonthInput, Equipment, HydraulicsChoices } from './project';
 import type { CountryCode, RegionSnapshot } from './region';
 import type { InputFormat } from './settings';
@@ -47,8 +48,10 @@ export type HydraulicsValues = HydraulicsChoices &
   NumberEntries<typeof HYDRAULICS_FIELDS> & {
     /** The well sheet's text, whether or not it has been applied to `wellGeometry`. */
     well: NumberEntries<typeof WELL_SHEET_FIELDS>;
-    /** The drawdown of the source type that is not selected. Changing `sourceType` swaps it with `drawdownM`. */
-    inactiveSource: { drawdownM: NumberEntry };
+    /** The entries of the source type and the outlet type that are not selected. */
+    inactiveEntries: NumberEntries<typeof SWAPPED_FIELDS>;
+    /** The method to which `outletHeadM` applies. Null for a tank. */
+    emitterMethod: EmitterMethod | null;
   };
 
 /** The region and the critical month for which the user selected a design month mode. */

@@ -49,7 +49,14 @@ export type Equipment = NumberValues<typeof EQUIPMENT_FIELDS> & {
 
 /** All user input, in metric units. */
 export type ProjectInput = DemandInput &
-  HydraulicsInput & { name: string; countryCode: CountryCode; regionId: string; equipment: Equipment };
+  HydraulicsInput & {
+    name: string;
+    countryCode: CountryCode;
+    regionId: string;
+    equipment: Equipment;
+    /** Set when the diameter was left empty, so that an edit recommends the pipe again. */
+    isPipeRecommended?: true;
+  };
 
 /** An input with its result, whether or not it is saved. */
 export type SizedSystem = { input: ProjectInput; region: Region; result: SizingResult };

@@ -15,6 +15,7 @@ import { computeDesignDemand } from '@/domain/demand/designDemand';
 import { findLowestSunMonth, resolveDesignMonthMode } from '@/domain/demand/designMonth';
 import { isWithinRange } from '@/domain/math/ranges';
 import { buildCriticalMonthAnswer, needsCriticalMonthAnswer } from '@/draft/criticalMonthQuestion';
+import { isDemandEmpty } from '@/draft/demandValues';
 import { syncDemands } from '@/draft/hydraulicsUpdates';
 import {
   useDemandPreview,
@@ -27,10 +28,10 @@ import type { DemandInput, DesignMonthMode } from '@/types/project';
 import type { Region } from '@/types/region';
 import { CriticalMonthSheet } from './CriticalMonthSheet';
 
-type Props = { region: Region };
+type Props = { region: Region; onRemoveOpenDemand: () => void };
 
 /** The running total and Next, which resolves the design month before it checks the total. */
-export function DemandFooter({ region }: Props): ReactElement {
+export function DemandFooter({ region, onRemoveOpenDemand }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, formatMonth } = localizer;
   const { showNotice } = useNotice();
@@ -45,7 +46,10 @@ export function DemandFooter({ region }: Props): ReactElement {
     const { dailyVolumeM3 } = computeDesignDemand({ ...input, designMonthMode }, region);
     if (!isWithinRange(dailyVolumeM3, DAILY_VOLUME_RANGE)) return;
 
+    const outletType = getValues('hydraulics.outletType');
     updateHydraulics((values, format) => syncDemands(values, input.demands, format));
+    if (getValues('hydraulics.outletType') !== outletType)
+      showNotice(t('outlet.resetToTank'), '/draft/hydraulics');
     router.navigate('/draft/hydraulics');
   }
 
@@ -55,10 +59,10 @@ export function DemandFooter({ region }: Props): ReactElement {
     continueWithMode(input, designMonthMode);
   }
 
-  async function submitStep(): Promise<void> {
+  function submitStep(): void {
     Keyboard.dismiss();
-    await trigger('demands', { shouldFocus: true });
-    if (!preview) return;
+    if (!preview) return void trigger('demands', { shouldFocus: true });
+    if (isDemandEmpty(getValues(`demands.${getValues('openDemandIndex')}`))) onRemoveOpenDemand();
 
     const { input, designDemand } = preview;
     if (needsCriticalMonthAnswer(input, region, getValues('criticalMonthAnswer')))

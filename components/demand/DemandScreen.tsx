@@ -14,16 +14,22 @@ import { CollapsedDemands } from './CollapsedDemands';
 import { DemandFields } from './DemandFields';
 import { DemandFooter } from './DemandFooter';
 import { OpenDemandHeader } from './OpenDemandHeader';
+import { UncountedDemandBanner } from './UncountedDemandBanner';
 
 export function DemandScreen(): ReactElement {
   const { t } = useLocalizer();
   const { control } = useDraftForm();
   const region = useWatch({ control, name: 'site.region' });
-  const { demandCount, openIndex, openKey, addDemand, openDemand, removeOpenDemand } = useDemandList();
+  const { demandCount, openIndex, openKey, addDemand, openDemand, removeOpenDemand, extractDemand } =
+    useDemandList();
   if (!region) return <Redirect href="/draft/site" />;
 
   return (
-    <StepScreen step="demand" contentKey={openKey} footer={<DemandFooter region={region} />}>
+    <StepScreen
+      step="demand"
+      contentKey={openKey}
+      footer={<DemandFooter region={region} onRemoveOpenDemand={removeOpenDemand} />}
+    >
       {demandCount > 1 && (
         <>
           <CollapsedDemands region={region} openIndex={openIndex} onOpen={openDemand} />
@@ -32,7 +38,10 @@ export function DemandScreen(): ReactElement {
       )}
       <DemandFields index={openIndex} region={region} />
       {demandCount < MAX_DEMAND_COUNT ? (
-        <TextButton label={t('demand.add')} icon={ListPlus} isCentered onPress={addDemand} />
+        <>
+          <UncountedDemandBanner index={openIndex} region={region} onExtract={extractDemand} />
+          <TextButton label={t('demand.add')} icon={ListPlus} isCentered onPress={addDemand} />
+        </>
       ) : (
         <AppText variant="help" tone="secondary" style={layoutStyles.centeredText}>
           {t('demand.full', { max: MAX_DEMAND_COUNT })}

@@ -1,19 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { FieldRow } from '@/components/ui/FieldRow';
+import { LitresCorrection } from '@/components/ui/LitresCorrection';
 import { NumberField } from '@/components/ui/NumberField';
 import { SelectField } from '@/components/ui/SelectField';
 import { StepButtons } from '@/components/ui/StepButtons';
 import { EQUIPMENT_FIELDS } from '@/constants/numberFields';
 import { UNITS } from '@/constants/units';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { selectPumpClass } from '@/domain/hydraulics/pumpClass';
+import { listPossiblePumpClasses, selectPumpClass } from '@/domain/hydraulics/pumpClass';
 import { clampToRange } from '@/domain/math/ranges';
 import type { Localizer } from '@/i18n/localizer';
 import { describeRange } from '@/presenters/numberError';
 import { roundUpVolumeM3 } from '@/presenters/plan';
 import type { SizedSystem } from '@/types/project';
-import { STANDARD_PUMP_CLASSES } from '@/types/sizingResult';
 import { createNumberEntry, getValidValue } from '@/utils/numberEntry';
 import { EquipmentCard } from './EquipmentCard';
 import type { EquipmentValues, PowerError } from './equipmentForm';
@@ -66,7 +66,10 @@ export function PumpFields({
         label={t('equipment.pumpClass')}
         options={[
           { value: AUTOMATIC_CLASS, label: automaticLabel },
-          ...STANDARD_PUMP_CLASSES.map((value) => ({ value, label: t(`pumpClasses.${value}.name`) })),
+          ...listPossiblePumpClasses(input).map((value) => ({
+            value,
+            label: t(`pumpClasses.${value}.name`),
+          })),
         ]}
         value={pumpClass.value ?? AUTOMATIC_CLASS}
         onChange={(value) => pumpClass.onChange(value === AUTOMATIC_CLASS ? null : value)}
@@ -118,6 +121,7 @@ export const TankFields = memo(function TankFields({
         field="tankVolumeM3"
         placeholderValue={tankVolumeM3 && roundUpVolumeM3(tankVolumeM3, localizer)}
       />
+      <LitresCorrection field="tankVolumeM3" name="tankVolumeM3" />
     </EquipmentCard>
   );
 });

@@ -11,7 +11,6 @@ import type { Schematic } from '@/graphics/buildSchematicSvg';
 import { describeField } from '@/presenters/fieldText';
 import type { OutletType, SourceType } from '@/types/project';
 import { getValidValue } from '@/utils/numberEntry';
-import { WellSheet } from './WellSheet';
 
 type Props = { sourceType: SourceType; outletType: OutletType };
 
@@ -38,24 +37,22 @@ function LiveSchematic({
   return <SchematicCard schematic={schematic}>{children}</SchematicCard>;
 }
 
-export function HeadFields({ sourceType, outletType }: Props): ReactElement {
+export function HeadFields({
+  sourceType,
+  outletType,
+  onOpenWellSheet,
+}: Props & { onOpenWellSheet: () => void }): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const updateHydraulics = useHydraulicsUpdate();
   const [highlight, setHighlight] = useState<Schematic['highlight']>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const staticHeadHelp = describeField('staticHeadM', { sourceType, outletType }, localizer).help;
   const pipeLengthHelp = describeField('pipeLengthM', { sourceType, outletType }, localizer).help;
 
   return (
     <>
       <LiveSchematic sourceType={sourceType} outletType={outletType} highlight={highlight}>
-        <Button
-          label={t(`well.${sourceType}.open`)}
-          variant="light"
-          icon={Ruler}
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <Button label={t(`well.${sourceType}.open`)} variant="light" icon={Ruler} onPress={onOpenWellSheet} />
       </LiveSchematic>
       <FieldRow helpTexts={[staticHeadHelp, pipeLengthHelp]}>
         <NumberField
@@ -72,7 +69,6 @@ export function HeadFields({ sourceType, outletType }: Props): ReactElement {
           onFocusChange={(isFocused) => setHighlight(isFocused ? 'pipe' : undefined)}
         />
       </FieldRow>
-      {isSheetOpen && <WellSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

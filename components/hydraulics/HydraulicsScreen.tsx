@@ -20,6 +20,7 @@ import { CalculateFooter } from './CalculateFooter';
 import { HeadFields } from './HeadFields';
 import { OutletField } from './OutletField';
 import { PipeFields } from './PipeFields';
+import { WellSheet } from './WellSheet';
 
 const SOURCE_ICONS = { borehole: ArrowDownToLine, surface: Waves };
 
@@ -35,6 +36,7 @@ export function HydraulicsScreen(): ReactElement {
   const [isAdvancedOpen, setIsAdvancedOpen] = useState(() =>
     ADVANCED_FIELDS.some((field) => describeNumberError(getValues(`hydraulics.${field}`), field, localizer)),
   );
+  const [isWellSheetOpen, setIsWellSheetOpen] = useState(false);
   const [focusRequest, setFocusRequest] = useState<{ field: HydraulicsField } | null>(null);
 
   // In an effect, so that a field under Advanced has mounted. Taking focus scrolls the field into view.
@@ -65,8 +67,12 @@ export function HydraulicsScreen(): ReactElement {
         value={sourceType}
         onChange={(value) => updateHydraulics((values, format) => changeSourceType(values, value, format))}
       />
-      <OutletField region={region} />
-      <HeadFields sourceType={sourceType} outletType={outletType} />
+      <OutletField region={region} onHeightNeeded={() => setIsWellSheetOpen(true)} />
+      <HeadFields
+        sourceType={sourceType}
+        outletType={outletType}
+        onOpenWellSheet={() => setIsWellSheetOpen(true)}
+      />
       <PipeFields region={region} />
       {overrides && (
         <AlertBanner
@@ -77,6 +83,7 @@ export function HydraulicsScreen(): ReactElement {
       )}
       <NumberField parentPath="hydraulics" field="minorLossPct" />
       <AdvancedFields isOpen={isAdvancedOpen} onToggle={() => setIsAdvancedOpen(!isAdvancedOpen)} />
+      {isWellSheetOpen && <WellSheet onClose={() => setIsWellSheetOpen(false)} />}
     </StepScreen>
   );
 }

@@ -9,16 +9,21 @@ import { findEmitterMethod } from '@/domain/hydraulics/outlet';
 import { changeOutletType } from '@/draft/hydraulicsUpdates';
 import { useDemandPreview, useDraftForm, useHydraulicsUpdate } from '@/draft/useDraftForm';
 import { describeGravityFeed } from '@/presenters/pump';
+import type { OutletType } from '@/types/project';
 import type { Region } from '@/types/region';
 import { getValidValue } from '@/utils/numberEntry';
 
-type Props = { region: Region };
+type Props = {
+  region: Region;
+  /** Called when the static head came from the well sheet, which has no height for the new outlet. */
+  onHeightNeeded: () => void;
+};
 
 /** Shown only when every demand is a drip or sprinkler crop. */
-export function OutletField({ region }: Props): ReactElement | null {
+export function OutletField({ region, onHeightNeeded }: Props): ReactElement | null {
   const localizer = useLocalizer();
   const { t, inputFormat, formatQuantity } = localizer;
-  const { control } = useDraftForm();
+  const { control, getValues } = useDraftForm();
   const updateHydraulics = useHydraulicsUpdate();
   const [outletType, outletEntry] = useWatch({
     control,
@@ -27,6 +32,12 @@ export function OutletField({ region }: Props): ReactElement | null {
   const demands = useDemandPreview(region)?.input.demands ?? [];
   const method = findEmitterMethod(demands);
   if (method === null) return null;
+
+  function selectOutlet(nextType: OutletType): void {
+    const hadWellGeometry = getValues('hydraulics.wellGeometry') !== null;
+    updateHydraulics((values, format) => changeOutletType(values, { outletType: nextType, demands }, format));
+    if (hadWellGeometry && getValues('hydraulics.wellGeometry') === null) onHeightNeeded();
+  }
 
   const pressure = formatQuantity(
     getValidValue(outletEntry, 'outletHeadM', inputFormat) ?? 0,
@@ -42,11 +53,7 @@ export function OutletField({ region }: Props): ReactElement | null {
           { value: 'emitters', label: t(`outlet.${method}.name`), icon: Droplets },
         ]}
         value={outletType}
-        onChange={(value) =>
-          updateHydraulics((values, format) =>
-            changeOutletType(values, { outletType: value, demands }, format),
-          )
-        }
+        onChange={selectOutlet}
       />
     </FieldFrame>
   );

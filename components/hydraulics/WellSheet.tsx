@@ -11,10 +11,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { HYDRAULICS_FIELDS } from '@/constants/numberFields';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { applyWell } from '@/draft/hydraulicsUpdates';
-import { computeDerivedValues, DERIVED_FIELDS, findOutOfRangeField, parseWell } from '@/draft/parseWell';
+import { DERIVED_FIELDS, findOutOfRangeField, parseValidWell, parseWell } from '@/draft/parseWell';
 import { useDraftForm, useHydraulicsUpdate } from '@/draft/useDraftForm';
 import { describeNumberError } from '@/presenters/numberError';
 import { describeField } from '@/presenters/fieldText';
+import { getValidValue } from '@/utils/numberEntry';
 
 const PATH = 'hydraulics.well';
 const GEOMETRY_FIELDS = ['waterDepthM', 'tankHeightM', 'tankDistanceM'] as const;
@@ -22,10 +23,11 @@ const GEOMETRY_FIELDS = ['waterDepthM', 'tankHeightM', 'tankDistanceM'] as const
 /** The values that the sheet will fill in. */
 function DerivedValues(): ReactElement {
   const { t, inputFormat, formatQuantity } = useLocalizer();
-  const well = parseWell(useWatch({ control: useDraftForm().control, name: 'hydraulics' }), inputFormat);
-  const values = well && !findOutOfRangeField(well) ? computeDerivedValues(well) : null;
+  const values = useWatch({ control: useDraftForm().control, name: 'hydraulics' });
+  const well = parseValidWell(values, inputFormat);
+  const nextValues = well && applyWell(values, well, inputFormat);
   const details = DERIVED_FIELDS.map((field) => {
-    const valueM = values?.[field] ?? null;
+    const valueM = nextValues && getValidValue(nextValues[field], field, inputFormat);
     return {
       label: t(`fields.${field}.label`),
       value: valueM === null ? '–' : formatQuantity(valueM, 'length'),
@@ -71,6 +73,15 @@ export function WellSheet({ onClose }: Props): ReactElement {
     }
   }
 
+  /** A static head that came from this sheet follows its entries, so that the two never disagree. */
+  function closeSheet(): void {
+    updateHydraulics((values, format) => {
+      const well = values.wellGeometry && parseValidWell(values, format);
+      return well ? applyWell(values, well, format) : values;
+    });
+    onClose();
+  }
+
   const footer = (
     <>
       {isSubmitted && <DerivedValueError />}
@@ -86,7 +97,7 @@ export function WellSheet({ onClose }: Props): ReactElement {
   );
 
   return (
-    <Sheet title={t(`well.${sourceType}.title.${outletType}`)} footer={footer} onClose={onClose}>
+    <Sheet title={t(`well.${sourceType}.title.${outletType}`)} footer={footer} onClose={closeSheet}>
       {GEOMETRY_FIELDS.map((field) => (
         <NumberField
           key={field}

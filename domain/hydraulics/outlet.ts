@@ -4,13 +4,17 @@ import type { Demand, EmitterMethod } from '../../types/demand';
 import type { HydraulicsInput } from '../../types/project';
 import { isCrop } from '../demand/cropDemand';
 
-/** The method that needs the most pressure when every demand is a drip or sprinkler crop, otherwise null. */
-export function findEmitterMethod(demands: Demand[]): EmitterMethod | null {
-  if (demands.length === 0 || !demands.every(isCrop)) return null;
+/** The method that needs the most pressure among the crops of `demands`, or null without drip or sprinklers. */
+export function findHighestPressureMethod(demands: Demand[]): EmitterMethod | null {
+  const methods = demands.filter(isCrop).map((crop) => crop.irrigationMethod);
+  if (methods.includes('sprinkler')) return 'sprinkler';
+  return methods.includes('drip') ? 'drip' : null;
+}
 
-  const methods = demands.map((crop) => crop.irrigationMethod);
-  if (methods.includes('furrow')) return null;
-  return methods.includes('sprinkler') ? 'sprinkler' : 'drip';
+/** `findHighestPressureMethod` when every demand is a drip or sprinkler crop, otherwise null. */
+export function findEmitterMethod(demands: Demand[]): EmitterMethod | null {
+  const hasOnlyEmitters = demands.every((demand) => isCrop(demand) && demand.irrigationMethod !== 'furrow');
+  return hasOnlyEmitters ? findHighestPressureMethod(demands) : null;
 }
 
 /** The outlet that feeds the emitters of `demands` directly, or an open tank when they cannot be fed so. */

@@ -1,5 +1,6 @@
-import type { SourceType } from '../../types/project';
-import type { PumpClass } from '../../types/sizingResult';
+import { MAX_SUCTION_LIFT_M } from '../../constants/limits';
+import type { HydraulicsInput, SourceType } from '../../types/project';
+import { STANDARD_PUMP_CLASSES, type PumpClass, type StandardPumpClass } from '../../types/sizingResult';
 import { removeFloatingPointError } from '../math/rounding';
 
 const MAX_TDH_M = 450;
@@ -18,4 +19,16 @@ export function selectPumpClass({ sourceType, flowM3h, tdhM }: DutyPoint): PumpC
   if (isHelicalFlow && tdhM > HELICAL_MIN_TDH_M) return 'helicalRotor';
   if (tdhM <= SUBMERSIBLE_MAX_TDH_M) return 'submersibleCentrifugal';
   return 'outOfRange';
+}
+
+/** The classes that a user can select. A surface pump cannot draw from a borehole deeper than its suction lift. */
+export function listPossiblePumpClasses({
+  sourceType,
+  wellGeometry,
+  staticHeadM,
+  drawdownM,
+}: HydraulicsInput): StandardPumpClass[] {
+  const pumpingDepthM = (wellGeometry?.waterDepthM ?? staticHeadM) + drawdownM;
+  const allowsSuction = sourceType === 'surface' || pumpingDepthM <= MAX_SUCTION_LIFT_M;
+  return STANDARD_PUMP_CLASSES.filter((pumpClass) => allowsSuction || pumpClass !== 'surfaceCentrifugal');
 }

@@ -49,3 +49,18 @@ export function computeRiserLengthM(input: HydraulicsInput): number {
   const borehole = getBorehole(input);
   return borehole ? Math.min(computePumpDepthM(borehole), input.pipeLengthM) : 0;
 }
+
+/** The changes for an outlet at `tankHeightM`. The pipe length follows only if it was derived from the geometry. */
+export function changeOutletHeight(
+  { wellGeometry, sourceType, drawdownM, pipeLengthM }: HydraulicsInput & { wellGeometry: WellGeometry },
+  tankHeightM: number,
+): Pick<HydraulicsInput, 'wellGeometry' | 'staticHeadM' | 'pipeLengthM'> {
+  const well = { ...wellGeometry, sourceType, drawdownM };
+  const nextWell = { ...well, tankHeightM };
+  const nextLengthM = computePipeLengthM(well) === pipeLengthM ? computePipeLengthM(nextWell) : null;
+  return {
+    wellGeometry: { ...wellGeometry, tankHeightM },
+    staticHeadM: computeStaticHeadM(nextWell),
+    pipeLengthM: nextLengthM ?? pipeLengthM,
+  };
+}

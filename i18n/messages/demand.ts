@@ -57,7 +57,7 @@ const en = {
       off: 'The same amount in every month',
       none: 'No month here is hot enough to add any',
       peak: 'Up to %{volume} in %{month}',
-      peakLabel: 'In the heat of %{month}',
+      peakLabel: 'In %{month}, with the heat',
     },
     people: {
       summary: { one: '1 person', other: '%{formattedCount} people' },
@@ -66,6 +66,7 @@ const en = {
         us: 'About 13 gallons with one tap in the yard, 26 with taps indoors, 77 for a typical US home.',
       },
     },
+    uncounted: { message: 'Not counted: %{demand}. Only the selected tab counts.', action: 'Count it too' },
   },
   fields: {
     directVolumeM3: { label: 'Daily volume', help: 'All the water you use in one day.' },
@@ -150,7 +151,7 @@ const es: typeof en = {
       off: 'La misma cantidad todos los meses',
       none: 'Aquí ningún mes es tan caluroso como para sumar agua',
       peak: 'Hasta %{volume} en %{month}',
-      peakLabel: 'Con el calor de %{month}',
+      peakLabel: 'En %{month}, con el calor',
     },
     people: {
       summary: { one: '1 persona', other: '%{formattedCount} personas' },
@@ -158,6 +159,10 @@ const es: typeof en = {
         metric: 'Unos 50 litros con una llave en el patio, 100 con agua dentro de la casa y 300 con jardín.',
         us: 'Unos 13 galones con una llave en el patio, 26 con agua dentro de la casa y 77 en un hogar típico de EE. UU.',
       },
+    },
+    uncounted: {
+      message: 'No se cuenta: %{demand}. Solo cuenta la pestaña elegida.',
+      action: 'Contarlo también',
     },
   },
   fields: {
@@ -243,7 +248,7 @@ const pt: typeof en = {
       off: 'A mesma quantidade em todos os meses',
       none: 'Aqui nenhum mês é quente a ponto de somar água',
       peak: 'Até %{volume} em %{month}',
-      peakLabel: 'No calor de %{month}',
+      peakLabel: 'Em %{month}, com o calor',
     },
     people: {
       summary: { one: '1 pessoa', other: '%{formattedCount} pessoas' },
@@ -252,6 +257,10 @@ const pt: typeof en = {
           'Cerca de 50 litros com uma torneira no quintal, 100 com água dentro de casa e 300 com jardim.',
         us: 'Cerca de 13 galões com uma torneira no quintal, 26 com água dentro de casa e 77 em uma casa típica dos EUA.',
       },
+    },
+    uncounted: {
+      message: 'Fora da conta: %{demand}. Só a aba escolhida é contada.',
+      action: 'Contar também',
     },
   },
   fields: {

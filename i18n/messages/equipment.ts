@@ -28,6 +28,7 @@ const en = {
       reset: { title: 'Size them again', description: 'Automatic, for the new figures' },
       keep: { title: 'Keep mine', description: 'Check that the pump still gives its flow at the new head' },
     },
+    flowLowered: 'At the new head, a pump of %{power} gives about %{flow}. Check its chart.',
   },
   fields: {
     pumpFlowM3h: {
@@ -80,6 +81,7 @@ const es: typeof en = {
         description: 'Revise que la bomba siga dando su caudal con la nueva carga',
       },
     },
+    flowLowered: 'Con la nueva carga, una bomba de %{power} da unos %{flow}. Revise su curva.',
   },
   fields: {
     pumpFlowM3h: {
@@ -94,7 +96,10 @@ const es: typeof en = {
       label: 'Cantidad de paneles',
       help: 'Con más paneles, la bomba arranca antes y sigue funcionando con nubes.',
     },
-    tiltDeg: { label: 'Inclinación', help: 'Ángulo desde la horizontal. Más favorece el invierno.' },
+    tiltDeg: {
+      label: 'Inclinación',
+      help: 'El ángulo desde la horizontal. Más inclinación favorece el invierno.',
+    },
     tankVolumeM3: { label: 'Volumen del tanque', help: 'Todos los tanques que llena esta bomba, sumados.' },
   },
 };
@@ -129,6 +134,7 @@ const pt: typeof en = {
       reset: { title: 'Dimensionar de novo', description: 'Automático, com os novos dados' },
       keep: { title: 'Manter os meus', description: 'Confira se a bomba ainda dá sua vazão na nova altura' },
     },
+    flowLowered: 'Na nova altura, uma bomba de %{power} dá cerca de %{flow}. Confira a curva dela.',
   },
   fields: {
     pumpFlowM3h: {
@@ -143,7 +149,10 @@ const pt: typeof en = {
       label: 'Número de painéis',
       help: 'Com mais painéis, a bomba liga mais cedo e segue funcionando com nuvens.',
     },
-    tiltDeg: { label: 'Inclinação', help: 'Ângulo com a horizontal. Mais favorece o inverno.' },
+    tiltDeg: {
+      label: 'Inclinação',
+      help: 'O ângulo a partir da horizontal. Mais inclinação favorece o inverno.',
+    },
     tankVolumeM3: {
       label: 'Volume do reservatório',
       help: 'Todos os reservatórios que esta bomba enche, somados.',

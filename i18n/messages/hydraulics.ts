@@ -75,8 +75,7 @@ const en = {
     label: 'Water goes to',
     tank: 'A tank',
     pressureHelp: 'The head includes %{pressure} to run them. You can change it under Advanced.',
-    changed:
-      'The head now includes %{pressure}, and there is no tank. Under Edit, check that the static head ends at the field.',
+    changed: 'The head now includes %{pressure}, and there is no tank.',
     drip: {
       name: 'The drippers',
       gravityFeed: 'To run drippers, the tank must stand %{height} above the field.',
@@ -88,6 +87,9 @@ const en = {
       feedDirectly: 'Feed the sprinklers directly',
     },
     gravityTitle: 'This pump only fills a tank',
+    resetToTank: 'These uses cannot share a line under pressure, so the water now goes to a tank.',
+    checkStaticHead: 'Under Edit, check that the static head ends at the field.',
+    fieldTitle: 'Your field',
   },
   surfaceFields: {
     waterDepthM: { label: 'How far below the bank is the water?', help: 'At its lowest level of the year.' },
@@ -198,8 +200,7 @@ const es: typeof en = {
     label: 'El agua va a',
     tank: 'Un tanque',
     pressureHelp: 'La carga incluye %{pressure} para que funcionen. Puede cambiarlo en Avanzado.',
-    changed:
-      'La carga ahora incluye %{pressure} y no hay tanque. En Editar, revise que la carga estática llegue hasta la parcela.',
+    changed: 'La carga ahora incluye %{pressure} y no hay tanque.',
     drip: {
       name: 'Los goteros',
       gravityFeed: 'Para que funcionen los goteros, el tanque debe estar %{height} por encima de la parcela.',
@@ -212,6 +213,9 @@ const es: typeof en = {
       feedDirectly: 'Bombear directo a los aspersores',
     },
     gravityTitle: 'Esta bomba solo llena un tanque',
+    resetToTank: 'Estos usos no pueden compartir una línea a presión, así que ahora el agua va a un tanque.',
+    checkStaticHead: 'En Editar, revise que la carga estática llegue hasta la parcela.',
+    fieldTitle: 'Su parcela',
   },
   surfaceFields: {
     waterDepthM: {
@@ -324,8 +328,7 @@ const pt: typeof en = {
     label: 'A água vai para',
     tank: 'Reservatório',
     pressureHelp: 'A altura inclui %{pressure} para que funcionem. Você pode mudar em Avançado.',
-    changed:
-      'A altura agora inclui %{pressure} e não há reservatório. Em Editar, confira se a altura geométrica termina na lavoura.',
+    changed: 'A altura agora inclui %{pressure}, e não há reservatório.',
     drip: {
       name: 'Gotejadores',
       gravityFeed: 'Para os gotejadores funcionarem, o reservatório deve ficar %{height} acima da lavoura.',
@@ -337,6 +340,10 @@ const pt: typeof en = {
       feedDirectly: 'Bombear direto para os aspersores',
     },
     gravityTitle: 'Esta bomba só enche um reservatório',
+    resetToTank:
+      'Estes usos não podem dividir uma linha pressurizada, então a água agora vai para um reservatório.',
+    checkStaticHead: 'Em Editar, confira se a altura geométrica termina na lavoura.',
+    fieldTitle: 'Sua lavoura',
   },
   surfaceFields: {
     waterDepthM: { label: 'Quanto abaixo da margem está a água?', help: 'No nível mais baixo do ano.' },

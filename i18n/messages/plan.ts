@@ -14,8 +14,8 @@ const en = {
     storage: { one: '1 day of water for cloudy spells.', other: '%{days} days of water for cloudy spells.' },
     pipeRating: 'Pipe rated above %{pressure}',
     pipe: 'The pressure at the pump; allow 20% more for surges. Sized for %{length} of %{pipe}.',
-    ownCount: 'The number that you chose.',
-    belowMinimum: 'The number that you chose. It takes %{minimum} to reach the minimum array.',
+    ownCount: 'You chose the number of panels.',
+    belowMinimum: 'You chose the number of panels. It takes %{minimum} to reach the minimum array.',
     smallerPanel: 'One panel of %{power} would do.',
     ownTank: {
       one: 'The size that you chose: 1 day of water.',
@@ -90,8 +90,9 @@ const es: typeof en = {
     },
     pipeRating: 'Tubo para más de %{pressure}',
     pipe: 'Es la presión en la bomba; prevea un 20% más por golpe de ariete. Cálculo con %{length} de %{pipe}.',
-    ownCount: 'La cantidad que usted eligió.',
-    belowMinimum: 'La cantidad que usted eligió. Hacen falta %{minimum} para alcanzar el arreglo mínimo.',
+    ownCount: 'Usted eligió la cantidad de paneles.',
+    belowMinimum:
+      'Usted eligió la cantidad de paneles. Se necesitan %{minimum} para llegar al arreglo mínimo.',
     smallerPanel: 'Bastaría un panel de %{power}.',
     ownTank: {
       one: 'El tamaño que usted eligió: 1 día de agua.',
@@ -163,8 +164,9 @@ const pt: typeof en = {
     storage: { one: '1 dia de água para tempo nublado.', other: '%{days} dias de água para tempo nublado.' },
     pipeRating: 'Tubo para mais de %{pressure}',
     pipe: 'É a pressão na bomba; preveja 20% a mais para golpe de aríete. Cálculo com %{length} de %{pipe}.',
-    ownCount: 'A quantidade que você escolheu.',
-    belowMinimum: 'A quantidade que você escolheu. São necessários %{minimum} para atingir o arranjo mínimo.',
+    ownCount: 'Você escolheu a quantidade de painéis.',
+    belowMinimum:
+      'Você escolheu a quantidade de painéis. São necessários %{minimum} para chegar ao arranjo mínimo.',
     smallerPanel: 'Bastaria um painel de %{power}.',
     ownTank: {
       one: 'O tamanho que você escolheu: 1 dia de água.',
@@ -212,7 +214,7 @@ const pt: typeof en = {
       well: 'O limite é o poço: reduza a demanda ou use mais uma fonte.',
       source: 'O limite é a fonte: reduza a demanda ou use mais uma.',
       pump: 'O limite é a bomba: ela precisa de mais vazão.',
-      panels: 'O limite são os painéis: é preciso ter mais.',
+      panels: 'O limite são os painéis: instale mais.',
     },
   },
 };

@@ -44,6 +44,15 @@ describe('Equipment', () => {
     expect(listScreenTexts()).toContain('The tank is too small');
   });
 
+  it('converts a tank of "22500" to litres in one tap', async () => {
+    const services = await renderEquipment();
+
+    await typeText('Tank volume', '22500');
+    await pressControls('I meant 22,500 litres', CONFIRM);
+
+    expect((await getSingleProject(services)).input.equipment.tankVolumeM3).toBe(22.5);
+  });
+
   it('warns of a pump flow above the well yield', async () => {
     await renderEquipment(buildProject({ wellYieldM3h: 3 }));
 
@@ -121,6 +130,23 @@ describe('the pump power', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^No pump gives that flow on this power/);
   });
+
+  it.each([
+    { staticHead: '60', expectedFlowM3h: 1.25 },
+    { staticHead: '20', expectedFlowM3h: 2.5 },
+  ])(
+    'stays on "Keep mine" at $staticHead m, with a flow of $expectedFlowM3h',
+    async ({ staticHead, expectedFlowM3h }) => {
+      const services = await typePump('400');
+      await pressControls(CONFIRM, 'Edit', 'Next', 'Next');
+
+      await typeText('Static head', staticHead);
+      await pressControls('Calculate', /^Keep mine/, 'Continue');
+
+      const { result } = await getSingleProject(services);
+      expect(result).toMatchObject({ pumpKw: expect.closeTo(0.4), flowM3h: expect.closeTo(expectedFlowM3h) });
+    },
+  );
 
   it('no longer sets the efficiency after a reset of the pump', async () => {
     const services = await typePump('400');

@@ -115,6 +115,37 @@ describe('standard pipe sizes', () => {
     expect((await getSingleProject(services)).input).toMatchObject(SIZE_32_MM);
   });
 
+  it('recommends the pipe again in an edit when the diameter was left empty', async () => {
+    const services = await renderDraft('hydraulics', { pipeDiameterMm: undefined });
+    await pressControls('Calculate', 'Edit', 'Next');
+
+    await typeText('Daily volume', '20');
+    await pressControls('Next', 'Calculate');
+
+    // At 5 m³/h, the 40 mm size loses 3.7 m of the 3 m allowed.
+    expect((await getSingleProject(services)).input.pipeSizeId).toBe('pvcMetric-50');
+  });
+
+  it('keeps a selected size in an edit', async () => {
+    const services = await renderDraft('hydraulics', SIZE_32_MM);
+    await pressControls('Calculate', 'Edit', 'Next');
+
+    await typeText('Daily volume', '20');
+    await pressControls('Next', 'Calculate');
+
+    expect((await getSingleProject(services)).input).toMatchObject(SIZE_32_MM);
+  });
+
+  it('offers a narrower size than the recommended one after the pump flow is lowered', async () => {
+    await renderDraft('hydraulics', { pipeDiameterMm: undefined });
+    await pressControls('Calculate', /^Try other equipment/);
+
+    await typeText(/^Flow at \d+\sm$/, '1');
+    await pressControl('Use this equipment');
+
+    expect(getControl(/^Use PVC NBR 5648, 25 mm/)).toBeOnTheScreen();
+  });
+
   it('empties the diameter of a standard size when the material changes', async () => {
     await renderDraft('hydraulics', SIZE_32_MM);
 
@@ -208,6 +239,20 @@ describe('a pipe length of "1.500" at a static head of 40 m', () => {
 });
 
 describe('Advanced', () => {
+  it.each([
+    { controls: ['Surface'], expectedText: '' },
+    { controls: ['Surface', 'Borehole'], expectedText: '0.8' },
+  ])(
+    'shows a borehole yield of 0.8 as "$expectedText" after $controls',
+    async ({ controls, expectedText }) => {
+      await renderDraft('hydraulics', { wellYieldM3h: 0.8 });
+
+      await pressControls(...controls, 'Advanced');
+
+      expect(getField(/yield$/)).toHaveDisplayValue(expectedText);
+    },
+  );
+
   it('lists a changed value on the collapsed Advanced section', async () => {
     await renderDraft('hydraulics', { drawdownM: 20 });
 

@@ -70,6 +70,33 @@ describe('"Add another use"', () => {
   });
 });
 
+it('drops an untouched second demand on Next', async () => {
+  const services = await renderDraft('demand');
+
+  await pressControls('Add another use', 'Next', 'Calculate');
+
+  expect((await getSingleProject(services)).input.demands).toEqual([buildDirectDemand(10)]);
+});
+
+describe('a valid demand on an unselected tab', () => {
+  beforeEach(async () => {
+    await renderDraft('demand', { demands: [buildPeopleDemand(20)] });
+    await pressControl('Direct');
+    await typeText('Daily volume', '4');
+  });
+
+  it('is named as not counted', () => {
+    expect(screen.getByText(/^Not counted: 20 people/)).toBeOnTheScreen();
+  });
+
+  it('joins the total in one tap', async () => {
+    await pressControl('Count it too');
+
+    expect(screen.getByText('6.0 m³/day')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Not counted/)).not.toBeOnTheScreen();
+  });
+});
+
 describe('a collapsed demand', () => {
   it('opens with its values', async () => {
     await renderDraft('demand', TWO_DEMANDS);

@@ -4,10 +4,10 @@ import { findBundledRegion } from '@/scripts/sizeExample';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
 import { buildCropDemand } from '@/test/fixtures/builders';
 
-import { getLatestReportText, listScreenTexts } from './support/queries';
+import { getField, getLatestReportText, listScreenTexts } from './support/queries';
 import { renderDraft } from './support/renderApp';
 import { getSingleProject } from './support/storedData';
-import { pressControl, pressControls, selectOption, typeText } from './support/user';
+import { fillFields, pressControl, pressControls, selectOption, typeText } from './support/user';
 
 /** 2 bar ÷ 0.0981 bar/m */
 const DRIP_HEAD_M = expect.closeTo(20.39);
@@ -71,6 +71,63 @@ describe('the emitters outlet', () => {
     await pressControls('Next', 'Calculate');
 
     expect((await getSingleProject(services)).input).toMatchObject({ outletType: 'tank', outletHeadM: 0 });
+  });
+
+  it('shows a notice when another demand resets it', async () => {
+    await pressControls('Back', 'Add another use');
+    await typeText('Daily volume', '2');
+    await pressControl('Next');
+
+    expect(screen.getByText(/the water now goes to a tank/)).toBeOnTheScreen();
+  });
+});
+
+it('states the tank height for drippers beside another demand, without the offer to feed them directly', async () => {
+  await pressControls('Back', 'Add another use');
+  await typeText('Daily volume', '2');
+  await pressControls('Next', 'Calculate');
+
+  expect(screen.getByRole('alert', { name: /must stand 10 m above the field/ })).toBeOnTheScreen();
+  expect(screen.queryByText('Feed the drippers directly')).not.toBeOnTheScreen();
+});
+
+describe('with water 2 m below the bank and a tank 12 m above it', () => {
+  beforeEach(async () => {
+    await pressControl('Work it out from the site');
+    await fillFields({
+      'How far below the bank is the water?': '2',
+      'How high is the tank inlet?': '12',
+      'How far away is the tank?': '150',
+    });
+    await pressControl('Use these figures');
+  });
+
+  it('the emitters outlet asks for the height of the field', async () => {
+    await pressControl('The drippers');
+    await typeText('How high is the field?', '1');
+    await pressControl('Use these figures');
+
+    expect(getField('Static head')).toHaveDisplayValue('3');
+  });
+
+  it('the emitters outlet has no static head until that height is given', async () => {
+    await pressControls('The drippers', 'Close');
+
+    expect(getField('Static head')).toHaveDisplayValue('');
+  });
+
+  it('returning to the tank outlet restores its static head', async () => {
+    await pressControls('The drippers', 'Close', 'A tank');
+
+    expect(getField('Static head')).toHaveDisplayValue('14');
+  });
+
+  it('"Feed the drippers directly" asks for the height of the field', async () => {
+    await pressControls('Calculate', 'Feed the drippers directly');
+    await typeText('How high is the field?', '1');
+    await pressControl('Continue');
+
+    expect((await getSingleProject(services)).input).toMatchObject({ staticHeadM: 3, pipeLengthM: 153 });
   });
 });
 

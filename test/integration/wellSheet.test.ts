@@ -44,6 +44,37 @@ it('stays open with an error when the pumping level is above the water', async (
   expect(listOverlays()).toHaveLength(1);
 });
 
+it('keeps a typed pipe length when it is confirmed again with the same geometry', async () => {
+  await submitWell({ [DEPTH]: '25', [HEIGHT]: '3', [DISTANCE]: '100' });
+  await typeText('Pipe length', '250');
+
+  await pressControls(OPEN_SHEET, CONFIRM);
+
+  expect(getField('Pipe length')).toHaveDisplayValue('250');
+});
+
+describe('Close', () => {
+  it('keeps a typed static head', async () => {
+    await renderDraft('hydraulics', { staticHeadM: 30 });
+    await pressControl(OPEN_SHEET);
+    await fillFields({ [DEPTH]: '70', [HEIGHT]: '3' });
+
+    await pressControl('Close');
+
+    expect(getField('Static head')).toHaveDisplayValue('30');
+  });
+
+  it('updates a static head that came from the sheet', async () => {
+    await submitWell({ [DEPTH]: '25', [HEIGHT]: '3' });
+    await pressControl(OPEN_SHEET);
+    await typeText(DEPTH, '70');
+
+    await pressControl('Close');
+
+    expect(getField('Static head')).toHaveDisplayValue('73');
+  });
+});
+
 it('warns only of the pipe inside the well for rural poly and water at 75 m', async () => {
   const input = {
     region: await findBundledRegion('AU', 'Hughenden'),

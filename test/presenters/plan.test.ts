@@ -29,7 +29,7 @@ describe('the panels instruction', () => {
 
   it('states the minimum when the override is below it', () => {
     expect(describePart('panels', { panelCount: 1 }, { panelCount: 1 })).toBe(
-      '1 panel, 400 Wp. The number that you chose. It takes 2 to reach the minimum array.',
+      '1 panel, 400 Wp. You chose the number of panels. It takes 2 to reach the minimum array.',
     );
   });
 });

@@ -6,6 +6,7 @@ import { MONTHS } from '@/constants/months';
 import {
   NUMBER_FIELDS,
   PEOPLE_FIELDS,
+  SWAPPED_FIELDS,
   WELL_SHEET_FIELDS,
   type NumberFieldName,
 } from '@/constants/numberFields';
@@ -116,7 +117,8 @@ function migrateHydraulics({ inputFormat: format, values: { demand, hydraulics }
     outletType: 'tank',
     wellGeometry: null,
     well: createNumberEntries(WELL_SHEET_FIELDS, {}, format),
-    inactiveSource: { drawdownM: createAutomaticEntry(0, 'drawdownM', format) },
+    inactiveEntries: createNumberEntries(SWAPPED_FIELDS, {}, format),
+    emitterMethod: null,
   };
 }
 

@@ -49,6 +49,7 @@ export const MIGRATE_TO_SCHEMA_2 = `
 
   ALTER TABLE projects ADD COLUMN outletType TEXT NOT NULL DEFAULT 'tank';
   ALTER TABLE projects ADD COLUMN wellGeometry TEXT;
+  ALTER TABLE projects ADD COLUMN isPipeRecommended INTEGER;
   ALTER TABLE projects ADD COLUMN wiring TEXT;
   ALTER TABLE projects ADD COLUMN quote TEXT;
   ALTER TABLE projects ADD COLUMN equipment TEXT NOT NULL

@@ -7,6 +7,7 @@ import {
   HYDRAULICS_FIELDS,
   LIVESTOCK_LINE_FIELDS,
   PEOPLE_FIELDS,
+  SWAPPED_FIELDS,
   WELL_SHEET_FIELDS,
   type NumberFieldName,
 } from '@/constants/numberFields';
@@ -74,7 +75,8 @@ const demandValuesSchema: z.ZodType<DemandValues> = z.object({
 const hydraulicsValuesSchema: z.ZodType<HydraulicsValues> = hydraulicsChoicesSchema.extend({
   ...buildEntryShape(HYDRAULICS_FIELDS),
   well: z.object(buildEntryShape(WELL_SHEET_FIELDS)),
-  inactiveSource: z.object({ drawdownM: numberEntrySchema }),
+  inactiveEntries: z.object(buildEntryShape(SWAPPED_FIELDS)),
+  emitterMethod: z.enum(IRRIGATION_METHODS).exclude(['furrow']).nullable(),
 });
 
 /** Checks the structure only: a draft may hold text that the form rejects. */

@@ -35,6 +35,7 @@ const projectRowSchema = hydraulicsChoicesSchema.extend({
   ...buildStoredShape(HYDRAULICS_FIELDS),
   wellGeometry: jsonTextSchema.pipe(wellGeometrySchema).nullable(),
   equipment: jsonTextSchema.pipe(equipmentSchema),
+  isPipeRecommended: z.literal([1, null]).transform((flag) => flag === 1 || undefined),
   wiring: jsonTextSchema.pipe(wiringSchema).nullable(),
   quote: jsonTextSchema.pipe(quoteSchema).nullable(),
   createdAt: z.iso.datetime(),

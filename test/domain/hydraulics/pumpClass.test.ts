@@ -1,4 +1,5 @@
-import { selectPumpClass } from '@/domain/hydraulics/pumpClass';
+import { listPossiblePumpClasses, selectPumpClass } from '@/domain/hydraulics/pumpClass';
+import { buildProjectInput } from '@/test/fixtures/builders';
 
 describe('selectPumpClass', () => {
   it.each([
@@ -21,3 +22,14 @@ describe('selectPumpClass', () => {
     expect(selectPumpClass({ sourceType: 'borehole', flowM3h: 20.1 / 4.02, tdhM: 250 })).toBe('helicalRotor');
   });
 });
+
+it.each([
+  { sourceType: 'borehole', staticHeadM: 30, expected: false },
+  { sourceType: 'borehole', staticHeadM: 4, expected: true },
+  { sourceType: 'surface', staticHeadM: 30, expected: true },
+] as const)(
+  'lists surfaceCentrifugal for a $sourceType at $staticHeadM m: $expected',
+  ({ expected, ...input }) => {
+    expect(listPossiblePumpClasses(buildProjectInput(input)).includes('surfaceCentrifugal')).toBe(expected);
+  },
+);
