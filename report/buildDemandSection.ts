@@ -51,8 +51,10 @@ function buildDemandBlock(demand: Demand, system: SizedSystem, localizer: Locali
     formatMonthRanges(demand.activeMonths, localizer),
   ]);
   const volumeM3 = computeDemandVolumeM3(demand, system.region, system.result.usedMonth);
+  const assumptions =
+    isCrop(demand) && markup`<span class="note">${localizer.t('demand.crop.assumptions')}</span>`;
   return markup`<div class="demand">
-    <h3><span>${title}</span><span>${localizer.formatQuantity(volumeM3, 'dailyVolume')}</span></h3>
+    <h3><span>${title} ${assumptions}</span><span>${localizer.formatQuantity(volumeM3, 'dailyVolume')}</span></h3>
     ${buildSplitDetailTable(describeDemandInputs(demand, system, localizer))}
   </div>`;
 }
@@ -64,6 +66,5 @@ export function buildDemandSection(system: SizedSystem, localizer: Localizer): M
   return markup`<section class="breakable">
     <h2>${t('figures.waterNeededIn', { month: formatMonth(result.usedMonth) })}: ${formatQuantity(result.dailyVolumeM3, 'dailyVolume')}</h2>
     ${input.demands.map((demand) => buildDemandBlock(demand, system, localizer))}
-    ${input.demands.some(isCrop) && markup`<p class="note">${t('demand.crop.assumptions')}</p>`}
   </section>`;
 }

@@ -14,7 +14,7 @@ section, header, footer, tr, .alert, .columns, .demand, .line, .unbroken { break
 .breakable { break-inside: auto; }
 h2 { break-after: avoid; }
 h3 { display: flex; justify-content: space-between; gap: 12px; padding-top: 3px; font-size: 1em; }
-section { margin-top: 16px; }
+section { margin-top: 13px; }
 h1 { font-size: 21px; line-height: 1.2; }
 h2 { font-size: 1.1em; padding-bottom: 3px; margin-bottom: 3px; border-bottom: 2px solid ${colors.accent}; }
 table { width: 100%; border-collapse: collapse; font: inherit; }
@@ -22,9 +22,9 @@ th, td { padding: 4px 0; border-bottom: 1px solid ${colors.cardDivider}; vertica
 th { text-align: left; font-weight: 400; color: ${colors.cardTextSecondary}; }
 td { text-align: right; }
 header { display: flex; align-items: center; gap: 12px; margin-bottom: 12px; }
-footer { margin-top: 18px; font-size: 10px; color: ${colors.cardTextSecondary}; }
+footer { margin-top: 13px; font-size: 10px; color: ${colors.cardTextSecondary}; }
 .secondary { color: ${colors.cardTextSecondary}; }
-.note { margin-top: 4px; font-size: 10px; color: ${colors.cardTextSecondary}; }
+.note { margin-top: 4px; font-size: 10px; font-weight: 400; color: ${colors.cardTextSecondary}; }
 .logo { flex: none; width: 44px; }
 .title { flex: 1; min-width: 0; }
 .author { max-width: 32%; text-align: right; }
@@ -41,9 +41,9 @@ footer { margin-top: 18px; font-size: 10px; color: ${colors.cardTextSecondary}; 
 .success { background: ${badgeColors.success.background}; color: ${badgeColors.success.text}; }
 .info { background: ${colors.cardField}; color: ${alertColors.info.background}; }
 .request { margin-top: 8px; }
-.schematic { max-width: 316px; margin: 4px auto 0; }
+.schematic { max-width: 290px; margin: 4px auto 0; }
 .details td { padding-left: 10px; font-weight: 700; }
-.design-point th, .design-point td { padding: 7px 0; }
+.design-point th, .design-point td { padding: 5px 0; }
 .swatch { display: inline-block; width: 8px; height: 8px; margin-right: 6px; border-radius: 2px; }
 .head-bar { margin: 8px 0 4px; }
 .legend { display: flex; flex-wrap: wrap; align-items: center; gap: 0 10px; margin-top: 4px; font-size: 0.9em; color: ${colors.cardTextSecondary}; }
@@ -71,9 +71,10 @@ sup { line-height: 0; }
 .compact h1 { font-size: 15px; }
 .compact section, .compact footer { margin-top: 10px; }
 .compact th, .compact td { padding-top: 1.5px; padding-bottom: 1.5px; }
-.compact .design-point th, .compact .design-point td { padding: 5px 0; }
 .compact .schematic { max-width: 256px; }
 .dense { font-size: 9.5px; }
+.dense .note { font-size: 9px; }
+.dense th, .dense td { padding-top: 1px; padding-bottom: 1px; }
 .dense .alert { margin-top: 3px; padding-top: 3px; padding-bottom: 3px; }
 .dense .design-point th, .dense .design-point td { padding: 2px 0; }
 .dense .schematic { max-width: 200px; }

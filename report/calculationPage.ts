@@ -15,11 +15,10 @@ import type { Project, ProjectInput } from '@/types/project';
 import { mapFields } from '@/utils/numberEntry';
 import { buildDemandSection, describeDemandInputs } from './buildDemandSection';
 import { buildFormulaSection } from './buildFormulaSection';
-import { buildSection, buildSplitDetailTable } from './layout';
+import { buildSection, buildSplitDetailTable, selectDensity } from './layout';
 import { markup, type Markup } from './markup';
 
-/** With more rows in the demand section, the page is set tighter so that it still fits on Letter paper in WebKit. */
-const MAX_REGULAR_DEMAND_ROW_COUNT = 3;
+const MAX_DEMAND_ROW_COUNTS = { regular: 3, compact: 11 };
 
 /** One line for each numeric Hydraulics field that has a value and affects the result. */
 function describeNumberFields(input: ProjectInput, localizer: Localizer): Detail[] {
@@ -106,14 +105,13 @@ function buildSourceSection({ t }: Localizer): Markup {
   return buildSection(t('report.sources'), markup`<p class="note">${credits}</p>`);
 }
 
-/** Page 2, from which an engineer can repeat the calculation. */
+/** The last page, from which an engineer can repeat the calculation. */
 export function buildCalculationPage(project: Project, localizer: Localizer): Markup {
   // Each demand takes a heading, and its lines in two columns.
   const rowCounts = project.input.demands.map(
     (demand) => 1 + Math.ceil(describeDemandInputs(demand, project, localizer).length / 2),
   );
-  const isCompact = computeSum(rowCounts) > MAX_REGULAR_DEMAND_ROW_COUNT;
-  return markup`<div class="calculation ${isCompact && 'compact'}">
+  return markup`<div class="calculation ${selectDensity(computeSum(rowCounts), MAX_DEMAND_ROW_COUNTS)}">
     <h1>${joinPhrases([localizer.t('report.calculation'), project.input.name])}</h1>
     ${buildDemandSection(project, localizer)}
     ${buildInputSection(project, localizer)}

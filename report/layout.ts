@@ -47,3 +47,9 @@ export function buildHeadline(headline: {
 export function buildInstruction({ title, description }: { title: string; description: string }): Markup {
   return markup`<p class="instruction"><b>${title}.</b> <span class="secondary">${description}</span></p>`;
 }
+
+/** The CSS classes that set a page with `itemCount` variable items tighter, so that it fits on Letter paper in WebKit. */
+export function selectDensity(itemCount: number, maxCounts: { regular: number; compact: number }): string {
+  if (itemCount <= maxCounts.regular) return '';
+  return itemCount <= maxCounts.compact ? 'compact' : 'compact dense';
+}

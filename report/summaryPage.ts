@@ -31,13 +31,13 @@ import {
   buildHeadline,
   buildInstruction,
   buildSection,
+  selectDensity,
 } from './layout';
 import { markup, trustMarkup, type Markup } from './markup';
 
 const SUPPLY_CHART_FRAME = { width: 700, height: 120, medium: 'print' } as const;
 const HEAD_BAR_WIDTH = 420;
-const MAX_REGULAR_ALERT_COUNT = 0;
-const MAX_COMPACT_ALERT_COUNT = 3;
+const MAX_ALERT_COUNTS = { regular: 0, compact: 3 };
 
 export type ReportSubject = { project: Project; author: ReportAuthor; date: Date };
 
@@ -158,19 +158,13 @@ function buildInstallationSection(project: Project, plan: InstallationPlan, loca
   return buildSection(localizer.t('results.installation'), markup`${instructions}`);
 }
 
-/** The CSS classes that set the page tighter, so that it still fits on Letter paper in WebKit. */
-function selectDensity(alertCount: number): string {
-  if (alertCount <= MAX_REGULAR_ALERT_COUNT) return '';
-  return alertCount <= MAX_COMPACT_ALERT_COUNT ? 'compact' : 'compact dense';
-}
-
 /** Page 1, for the client. */
 export function buildSummaryPage(subject: ReportSubject, localizer: Localizer): Markup {
   const { t } = localizer;
   const { project } = subject;
   const plan = getInstallationPlan(project.result);
   const alerts = buildAlerts(project, localizer);
-  return markup`<div class="summary ${selectDensity(alerts.length)}">
+  return markup`<div class="summary ${selectDensity(alerts.length, MAX_ALERT_COUNTS)}">
     ${buildHeader(subject, localizer)}
     ${buildHeadlines(project, localizer)}
     ${alerts}
