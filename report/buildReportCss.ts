@@ -71,6 +71,7 @@ sup { line-height: 0; }
 .compact h1 { font-size: 15px; }
 .compact section, .compact footer { margin-top: 10px; }
 .compact th, .compact td { padding-top: 1.5px; padding-bottom: 1.5px; }
+.compact .design-point th, .compact .design-point td { padding: 3px 0; }
 .compact .schematic { max-width: 256px; }
 .dense { font-size: 9.5px; }
 .dense .note { font-size: 9px; }

@@ -14,12 +14,7 @@ import { UNITS } from '@/constants/units';
 import { ANIMAL_TYPES } from '@/types/demand';
 import type { NumberEntry } from '@/types/numberField';
 import type { InputFormat } from '@/types/settings';
-import {
-  createAutomaticEntry,
-  createNumberEntries,
-  createNumberEntry,
-  getValidValue,
-} from '@/utils/numberEntry';
+import { createNumberEntries, createNumberEntry, getValidValue } from '@/utils/numberEntry';
 
 import { inputFormatSchema } from '../schemas/draft';
 
