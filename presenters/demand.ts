@@ -82,7 +82,8 @@ export function describeHeatPeak(
   region: Region,
   { t, formatMonth, formatQuantity }: Localizer,
 ): Detail[] {
-  const peak = findHeatPeak(demands, region);
+  const herds = demands.filter(({ demandMethod }) => demandMethod === 'livestock');
+  const peak = findHeatPeak(herds, region);
   if (!peak) return [];
   return [
     {

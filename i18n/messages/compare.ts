@@ -14,7 +14,7 @@ const en = {
     cropDescription: 'Design months and irrigation',
     emittersIntroduction:
       '%{area} under each method, each with the pressure that it needs. Furrows need none, and are fed from a tank.',
-    automaticNote: 'Each row uses an automatic pump and panel count.',
+    automaticNote: 'In each row, Noria chooses the pump and panel count.',
     replacesOwnNote: 'Using one replaces the pump and panel count that you chose.',
     minimumArray: 'min. %{power}',
   },
@@ -27,7 +27,7 @@ const es: typeof en = {
     monthIntroduction:
       'El mismo proyecto, calculado para cada mes. Un sistema más pequeño cuesta menos, pero puede abastecer menos meses.',
     tankIntroduction:
-      '%{area} con cada método. Los tres llenan un tanque; los goteros y aspersores necesitan presión después de él.',
+      '%{area} con cada método. Los tres llenan un tanque; los goteros y aspersores necesitan presión a la salida del tanque.',
     pump: 'bomba de %{power}',
     current: 'Actual',
     useThis: 'Usar esta opción',
@@ -36,7 +36,7 @@ const es: typeof en = {
     cropDescription: 'Meses de diseño y riego',
     emittersIntroduction:
       '%{area} con cada método, cada uno con la presión que necesita. Los surcos no necesitan presión y se riegan desde un tanque.',
-    automaticNote: 'Cada opción usa bomba y cantidad de paneles automáticas.',
+    automaticNote: 'En cada opción, Noria elige la bomba y la cantidad de paneles.',
     replacesOwnNote: 'Al usar una, se reemplazan la bomba y la cantidad de paneles que eligió.',
     minimumArray: 'mín. %{power}',
   },
@@ -49,7 +49,7 @@ const pt: typeof en = {
     monthIntroduction:
       'O mesmo projeto, dimensionado para cada mês. Um sistema menor custa menos, mas pode atender menos meses.',
     tankIntroduction:
-      '%{area} com cada método. Os três enchem um reservatório; gotejadores e aspersores precisam de pressão depois dele.',
+      '%{area} com cada método. Os três enchem um reservatório; gotejadores e aspersores precisam de pressão na saída dele.',
     pump: 'bomba de %{power}',
     current: 'Atual',
     useThis: 'Usar esta opção',
@@ -57,8 +57,8 @@ const pt: typeof en = {
     description: 'Meses de projeto',
     cropDescription: 'Meses de projeto e irrigação',
     emittersIntroduction:
-      '%{area} com cada método, cada um com a pressão de que precisa. Os sulcos não precisam de pressão e saem de um reservatório.',
-    automaticNote: 'Cada opção usa bomba e número de painéis automáticos.',
+      '%{area} com cada método, cada um com a pressão de que precisa. Os sulcos não precisam de pressão e recebem água de um reservatório.',
+    automaticNote: 'Em cada opção, o Noria escolhe a bomba e o número de painéis.',
     replacesOwnNote: 'Usar uma delas substitui a bomba e o número de painéis que você escolheu.',
     minimumArray: 'mín. %{power}',
   },

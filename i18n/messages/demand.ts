@@ -57,7 +57,7 @@ const en = {
       off: 'The same amount in every month',
       none: 'No month here is hot enough to add any',
       peak: 'Up to %{volume} in %{month}',
-      peakLabel: 'In %{month}, with the heat',
+      peakLabel: 'Animals in the heat of %{month}',
     },
     people: {
       summary: { one: '1 person', other: '%{formattedCount} people' },
@@ -149,9 +149,9 @@ const es: typeof en = {
       label: 'Considerar el calor',
       help: 'Los animales beben más en los meses calurosos',
       off: 'La misma cantidad todos los meses',
-      none: 'Aquí ningún mes es tan caluroso como para sumar agua',
+      none: 'Aquí ningún mes es tan caluroso como para aumentar el consumo',
       peak: 'Hasta %{volume} en %{month}',
-      peakLabel: 'En %{month}, con el calor',
+      peakLabel: 'Animales con el calor de %{month}',
     },
     people: {
       summary: { one: '1 persona', other: '%{formattedCount} personas' },
@@ -162,7 +162,7 @@ const es: typeof en = {
     },
     uncounted: {
       message: 'No se cuenta: %{demand}. Solo cuenta la pestaña elegida.',
-      action: 'Contarlo también',
+      action: 'Contar también',
     },
   },
   fields: {
@@ -171,7 +171,7 @@ const es: typeof en = {
     litresPerHead: { label: 'Cada uno bebe', help: 'Lo que bebe un animal en un día templado.' },
     cropKc: {
       label: 'Coeficiente del cultivo (Kc)',
-      help: 'Cuánta agua usa el cultivo ya crecido frente al pasto, que vale 1.',
+      help: 'El consumo del cultivo ya crecido frente al del pasto: 1.2 significa 20% más.',
     },
     cropAreaHa: { label: 'Superficie', help: 'El terreno que riega esta bomba.' },
     personCount: { label: 'Personas', help: 'Todas las personas que usan esta agua.' },
@@ -246,9 +246,9 @@ const pt: typeof en = {
       label: 'Considerar o calor',
       help: 'Os animais bebem mais nos meses quentes',
       off: 'A mesma quantidade em todos os meses',
-      none: 'Aqui nenhum mês é quente a ponto de somar água',
+      none: 'Aqui nenhum mês é quente a ponto de aumentar o consumo',
       peak: 'Até %{volume} em %{month}',
-      peakLabel: 'Em %{month}, com o calor',
+      peakLabel: 'Animais no calor de %{month}',
     },
     people: {
       summary: { one: '1 pessoa', other: '%{formattedCount} pessoas' },
@@ -269,7 +269,7 @@ const pt: typeof en = {
     litresPerHead: { label: 'Cada um bebe', help: 'O que um animal bebe em um dia ameno.' },
     cropKc: {
       label: 'Coeficiente da cultura (Kc)',
-      help: 'Quanta água a cultura adulta usa em relação à grama, que vale 1.',
+      help: 'O consumo da cultura adulta em relação ao da grama: 1,2 significa 20% a mais.',
     },
     cropAreaHa: { label: 'Área', help: 'A área que esta bomba irriga.' },
     personCount: { label: 'Pessoas', help: 'Todas as pessoas que usam esta água.' },

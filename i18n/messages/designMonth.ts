@@ -38,7 +38,7 @@ const es: typeof en = {
     title: 'Mes de diseño: %{month}',
     defaultOption: 'Mes con menos sol (por defecto)',
     glossary:
-      'Las horas sol pico cuentan el sol de un día como horas de sol pleno. La ET0 es el agua que usa el pasto en un día.',
+      'Las horas sol pico expresan el sol de un día en horas de sol pleno. La ET0 es el agua que usa el pasto en un día.',
     lowest: {
       help: 'Calcula para el mes con menos sol, para cubrir todo el año una demanda constante.',
       reason: 'El mes con menos sol del lugar',
@@ -72,7 +72,7 @@ const pt: typeof en = {
     title: 'Mês de projeto: %{month}',
     defaultOption: 'Mês de menos sol (padrão)',
     glossary:
-      'As horas de sol pleno somam o sol de um dia como se fosse sempre forte. A ET0 é a água que a grama usa em um dia.',
+      'As horas de sol pleno indicam a quantas horas de sol forte equivale o dia. A ET0 é a água que a grama usa em um dia.',
     lowest: {
       help: 'Dimensiona para o mês com menos sol, para atender o ano todo uma demanda constante.',
       reason: 'O mês de menos sol no local',

@@ -86,7 +86,7 @@ const es: typeof en = {
   fields: {
     pumpFlowM3h: {
       label: 'Caudal de la bomba',
-      help: 'Léalo en la curva de la bomba. La caja indica el caudal máximo y la altura máxima, nunca los dos a la vez.',
+      help: 'Léalo en la curva de la bomba. La caja indica el caudal máximo y la carga (altura) máxima, que nunca se dan a la vez.',
     },
     pumpPowerKw: {
       label: 'Potencia (opcional)',
@@ -139,7 +139,7 @@ const pt: typeof en = {
   fields: {
     pumpFlowM3h: {
       label: 'Vazão da bomba',
-      help: 'Leia na curva da bomba. A caixa informa a vazão máxima e a altura máxima, nunca as duas ao mesmo tempo.',
+      help: 'Leia na curva da bomba. A embalagem informa a vazão máxima e a altura máxima, que nunca ocorrem ao mesmo tempo.',
     },
     pumpPowerKw: {
       label: 'Potência (opcional)',

@@ -93,7 +93,7 @@ const es: typeof en = {
     loadProject: { title: 'No se pudo abrir este proyecto', message: 'Sigue en este teléfono.' },
     saveProject: {
       title: 'No se pudo guardar el proyecto',
-      message: 'Sus datos siguen aquí. Libere espacio en el teléfono y toque Calcular de nuevo.',
+      message: 'Sus datos siguen aquí. Libere espacio en el teléfono y vuelva a tocar Calcular.',
     },
     reviseProject: {
       title: 'No se pudo guardar',
@@ -122,7 +122,7 @@ const es: typeof en = {
     },
     autosave: {
       title: 'No se pudo guardar',
-      message: 'Lo que escribió sigue aquí. Libere espacio en el teléfono y pulse Listo.',
+      message: 'Lo que escribió sigue aquí. Libere espacio en el teléfono y toque Listo.',
       discardMessage: 'Sus últimos cambios no se pudieron guardar y se perderán si sale.',
       invalidMessage: 'Un campo marcado en rojo no se puede guardar así. Todo lo demás está guardado.',
     },
@@ -160,7 +160,7 @@ const pt: typeof en = {
     loadProject: { title: 'Não foi possível abrir este projeto', message: 'Ele continua neste celular.' },
     saveProject: {
       title: 'Não foi possível salvar o projeto',
-      message: 'Seus dados continuam aqui. Libere espaço no celular e toque em Calcular de novo.',
+      message: 'Seus dados continuam aqui. Libere espaço no celular e toque de novo em Calcular.',
     },
     reviseProject: {
       title: 'Não foi possível salvar',

@@ -11,7 +11,7 @@ const en = {
     saving: 'Saving…',
     enterField: 'Enter “%{field}” to continue',
     checkField: 'Check “%{field}” to continue',
-    totalHead: 'Total lift, with friction: %{head}',
+    totalHead: 'Total head, with friction: %{head}',
   },
   fields: {
     staticHeadM: { label: 'Static head', help: 'Height from the water level to the tank inlet.' },
@@ -119,7 +119,7 @@ const en = {
 const es: typeof en = {
   sourceTypes: { borehole: 'Pozo', surface: 'Río o laguna' },
   hydraulics: {
-    shortPipe: '%{length} de tubo no llegan a esa altura',
+    shortPipe: 'Un tubo de %{length} no llega a esa altura',
     title: 'Hidráulica',
     source: 'Fuente de agua',
     material: 'Material del tubo',
@@ -129,10 +129,10 @@ const es: typeof en = {
     saving: 'Guardando…',
     enterField: 'Complete “%{field}” para continuar',
     checkField: 'Revise “%{field}” para continuar',
-    totalHead: 'Altura total, con fricción: %{head}',
+    totalHead: 'Carga total, con fricción: %{head}',
   },
   fields: {
-    staticHeadM: { label: 'Carga estática', help: 'Desnivel del agua a la entrada del tanque.' },
+    staticHeadM: { label: 'Carga estática', help: 'Del nivel del agua a la entrada del tanque.' },
     pipeLengthM: { label: 'Largo de tubería', help: 'Incluya el tramo dentro del pozo.' },
     pipeDiameterMm: {
       label: 'Diámetro interior',
@@ -140,7 +140,7 @@ const es: typeof en = {
     },
     minorLossPct: {
       label: 'Accesorios (pérdidas menores)',
-      help: 'Fricción extra por codos y válvulas. El 10% sirve para la mayoría de las líneas.',
+      help: 'Fricción extra por codos y válvulas, normalmente 10%.',
     },
     efficiency: {
       label: 'Eficiencia de bomba y motor',
@@ -148,7 +148,7 @@ const es: typeof en = {
     },
     derate: {
       label: 'Factor de rendimiento de los paneles',
-      help: 'La parte de su potencia nominal que los paneles entregan con calor y polvo. 1 es sin pérdidas.',
+      help: 'La parte de la potencia nominal que los paneles entregan con calor y polvo. 1 significa sin pérdidas.',
     },
     drawdownM: { label: 'Abatimiento', help: 'Cuánto baja el agua mientras se bombea.' },
     wellYieldM3h: {
@@ -163,14 +163,14 @@ const es: typeof en = {
       label: 'Potencia de un panel',
       help: 'Los watts de la etiqueta de los paneles que puede comprar.',
     },
-    storageDays: { label: 'Días de reserva', help: 'Cuánto debe durar el tanque sin sol.' },
+    storageDays: { label: 'Días de reserva', help: 'Cuánto debe durar el agua del tanque sin sol.' },
     waterDepthM: {
       label: '¿A qué profundidad está el agua?',
       help: 'Del suelo al agua, con la bomba apagada.',
     },
     tankHeightM: {
       label: '¿A qué altura entra el agua al tanque?',
-      help: 'Sobre el suelo junto a la fuente, con el desnivel del terreno. Ingrese 0 si el tanque queda más abajo.',
+      help: 'Sobre el suelo junto a la fuente, incluido el desnivel del terreno. Ingrese 0 si el tanque queda más abajo.',
     },
     pumpingDepthM: { label: 'Nivel dinámico', help: 'Del suelo al agua, con la bomba funcionando.' },
     tankDistanceM: {
@@ -214,22 +214,19 @@ const es: typeof en = {
     },
     gravityTitle: 'Esta bomba solo llena un tanque',
     resetToTank: 'Estos usos no pueden compartir una línea a presión, así que ahora el agua va a un tanque.',
-    checkStaticHead: 'En Editar, revise que la carga estática llegue hasta la parcela.',
+    checkStaticHead: 'En Editar, revise que la carga estática esté medida hasta la parcela.',
     fieldTitle: 'Su parcela',
   },
   surfaceFields: {
-    waterDepthM: {
-      label: '¿Cuánto más abajo de la orilla está el agua?',
-      help: 'En su nivel más bajo del año.',
-    },
+    waterDepthM: { label: '¿Qué desnivel hay de la orilla al agua?', help: 'En su nivel más bajo del año.' },
     wellYieldM3h: {
       label: 'Caudal de la fuente',
-      help: 'El caudal de una vertiente o un arroyo. Déjelo vacío para un río o una laguna.',
+      help: 'El caudal de un manantial o un arroyo. Déjelo vacío para un río o una laguna.',
     },
     pipeLengthM: { label: 'Largo de tubería', help: 'Toda la tubería, desde el agua hasta el final.' },
   },
   emitterFields: {
-    staticHeadM: { label: 'Carga estática', help: 'Desnivel del agua al punto más alto de la parcela.' },
+    staticHeadM: { label: 'Carga estática', help: 'Del nivel del agua al punto más alto de la parcela.' },
     tankHeightM: {
       label: '¿A qué altura está la parcela?',
       help: 'Su punto más alto, sobre el suelo junto a la fuente. Ingrese 0 si la parcela queda más abajo.',
@@ -248,7 +245,7 @@ const es: typeof en = {
 const pt: typeof en = {
   sourceTypes: { borehole: 'Poço', surface: 'Rio ou açude' },
   hydraulics: {
-    shortPipe: '%{length} de tubo não chegam a essa altura',
+    shortPipe: 'Um tubo de %{length} não chega a essa altura',
     title: 'Hidráulica',
     source: 'Fonte de água',
     material: 'Material do tubo',
@@ -258,7 +255,7 @@ const pt: typeof en = {
     saving: 'Salvando…',
     enterField: 'Preencha “%{field}” para continuar',
     checkField: 'Confira “%{field}” para continuar',
-    totalHead: 'Altura total, com atrito: %{head}',
+    totalHead: 'Altura total, com perdas: %{head}',
   },
   fields: {
     staticHeadM: { label: 'Altura geométrica', help: 'Do nível da água à entrada do reservatório.' },
@@ -269,7 +266,7 @@ const pt: typeof en = {
     },
     minorLossPct: {
       label: 'Conexões (perdas localizadas)',
-      help: 'Atrito extra de curvas e registros. 10% atende à maioria das linhas.',
+      help: 'Perda de carga extra em curvas e registros, em geral 10%.',
     },
     efficiency: {
       label: 'Rendimento da motobomba',
@@ -277,7 +274,7 @@ const pt: typeof en = {
     },
     derate: {
       label: 'Fator de desempenho dos painéis',
-      help: 'A parte da potência nominal que os painéis entregam com calor e poeira. 1 é sem perdas.',
+      help: 'A parte da potência nominal que os painéis entregam com calor e poeira. 1 significa sem perdas.',
     },
     drawdownM: { label: 'Rebaixamento', help: 'Quanto a água desce durante o bombeamento.' },
     wellYieldM3h: {
@@ -292,14 +289,14 @@ const pt: typeof en = {
       label: 'Potência de um painel',
       help: 'Os watts na etiqueta dos painéis que você pode comprar.',
     },
-    storageDays: { label: 'Dias de reserva', help: 'Quanto o reservatório deve durar sem sol.' },
+    storageDays: { label: 'Dias de reserva', help: 'Quanto a água do reservatório deve durar sem sol.' },
     waterDepthM: {
       label: 'A que profundidade está a água?',
       help: 'Do chão até a água, com a bomba desligada.',
     },
     tankHeightM: {
       label: 'A que altura a água entra no reservatório?',
-      help: 'Acima do chão junto à fonte, com o desnível do terreno. Informe 0 se o reservatório fica mais baixo.',
+      help: 'Acima do chão junto à fonte, incluindo o desnível do terreno. Informe 0 se o reservatório ficar mais baixo.',
     },
     pumpingDepthM: { label: 'Nível dinâmico', help: 'Do chão até a água, com a bomba ligada.' },
     tankDistanceM: {
@@ -341,12 +338,12 @@ const pt: typeof en = {
     },
     gravityTitle: 'Esta bomba só enche um reservatório',
     resetToTank:
-      'Estes usos não podem dividir uma linha pressurizada, então a água agora vai para um reservatório.',
-    checkStaticHead: 'Em Editar, confira se a altura geométrica termina na lavoura.',
+      'Estes usos não podem compartilhar uma linha pressurizada, então a água agora vai para um reservatório.',
+    checkStaticHead: 'Em Editar, confira se a altura geométrica foi medida até a lavoura.',
     fieldTitle: 'Sua lavoura',
   },
   surfaceFields: {
-    waterDepthM: { label: 'Quanto abaixo da margem está a água?', help: 'No nível mais baixo do ano.' },
+    waterDepthM: { label: 'Qual é o desnível da margem até a água?', help: 'No nível mais baixo do ano.' },
     wellYieldM3h: {
       label: 'Vazão da fonte',
       help: 'A vazão de uma nascente ou córrego. Deixe em branco para rio ou açude.',
@@ -357,7 +354,7 @@ const pt: typeof en = {
     staticHeadM: { label: 'Altura geométrica', help: 'Do nível da água ao ponto mais alto da lavoura.' },
     tankHeightM: {
       label: 'A que altura fica a lavoura?',
-      help: 'O ponto mais alto, acima do chão junto à fonte. Informe 0 se a lavoura fica mais baixa.',
+      help: 'O ponto mais alto, acima do chão junto à fonte. Informe 0 se a lavoura ficar mais baixa.',
     },
     tankDistanceM: {
       label: 'A que distância fica a lavoura?',
@@ -365,7 +362,7 @@ const pt: typeof en = {
     },
     outletHeadM: {
       label: 'Pressão na saída',
-      help: 'A que os gotejadores ou aspersores exigem, com o filtro e os tubos da lavoura.',
+      help: 'A pressão que os gotejadores ou aspersores exigem, incluindo o filtro e os tubos da lavoura.',
     },
   },
 };

@@ -63,7 +63,7 @@ const en = {
       well: 'The well is the limit: lower the demand or add a source.',
       source: 'The source is the limit: lower the demand or add another.',
       pump: 'The pump is the limit: it needs more flow.',
-      panels: 'The panels are the limit: it needs more of them.',
+      panels: 'The panels are the limit: add more.',
     },
   },
 };
@@ -117,8 +117,8 @@ const es: typeof en = {
       season: 'El agua alcanza en todos los meses de uso',
       noShortage: 'El tanque debería aguantar los días nublados.',
       shortage: {
-        one: 'Con tiempo nublado, el tanque se vacía cerca de 1 día al año.',
-        other: 'Con tiempo nublado, el tanque se vacía unos %{formattedCount} días al año.',
+        one: 'Con tiempo nublado, el tanque queda vacío cerca de 1 día al año.',
+        other: 'Con tiempo nublado, el tanque queda vacío unos %{formattedCount} días al año.',
       },
     },
     exceedsWellYield: {
@@ -126,7 +126,7 @@ const es: typeof en = {
       detail: 'Los paneles alcanzan, pero la bomba extrae más de lo que da la fuente.',
     },
     frequentShortage: {
-      title: 'El tanque se vacía unos %{days} días al año',
+      title: 'El tanque queda vacío unos %{days} días al año',
       largerTank: 'Con un tanque de %{volume} serían %{days} días o menos.',
       noTank: 'Ni 10 días de reserva lo resuelven. Agregue paneles u otra fuente.',
     },
@@ -150,9 +150,9 @@ const pt: typeof en = {
     panelCount: { one: '1 painel', other: '%{formattedCount} painéis' },
     total: { one: '1 painel, %{power}', other: '%{formattedCount} painéis, %{power} no total' },
     addedReason: {
-      one: 'Com sol fraco a bomba deixa de funcionar, por isso a verificação mês a mês somou 1 painel ao arranjo mínimo.',
+      one: 'Com sol fraco a bomba desliga, por isso a verificação mês a mês somou 1 painel ao arranjo mínimo.',
       other:
-        'Com sol fraco a bomba deixa de funcionar, por isso a verificação mês a mês somou %{formattedCount} painéis ao arranjo mínimo.',
+        'Com sol fraco a bomba desliga, por isso a verificação mês a mês somou %{formattedCount} painéis ao arranjo mínimo.',
     },
     noneAdded: 'O menor número que atinge o arranjo mínimo.',
     orientation: {
@@ -164,9 +164,9 @@ const pt: typeof en = {
     storage: { one: '1 dia de água para tempo nublado.', other: '%{days} dias de água para tempo nublado.' },
     pipeRating: 'Tubo para mais de %{pressure}',
     pipe: 'É a pressão na bomba; preveja 20% a mais para golpe de aríete. Cálculo com %{length} de %{pipe}.',
-    ownCount: 'Você escolheu a quantidade de painéis.',
+    ownCount: 'Você escolheu o número de painéis.',
     belowMinimum:
-      'Você escolheu a quantidade de painéis. São necessários %{minimum} para chegar ao arranjo mínimo.',
+      'Você escolheu o número de painéis. São necessários %{minimum} para chegar ao arranjo mínimo.',
     smallerPanel: 'Bastaria um painel de %{power}.',
     ownTank: {
       one: 'O tamanho que você escolheu: 1 dia de água.',
@@ -191,8 +191,8 @@ const pt: typeof en = {
       season: 'Água suficiente em todos os meses de uso',
       noShortage: 'O reservatório deve aguentar os dias nublados.',
       shortage: {
-        one: 'Com tempo nublado, o reservatório esvazia cerca de 1 dia por ano.',
-        other: 'Com tempo nublado, o reservatório esvazia cerca de %{formattedCount} dias por ano.',
+        one: 'Com tempo nublado, o reservatório fica vazio cerca de 1 dia por ano.',
+        other: 'Com tempo nublado, o reservatório fica vazio cerca de %{formattedCount} dias por ano.',
       },
     },
     exceedsWellYield: {
@@ -200,7 +200,7 @@ const pt: typeof en = {
       detail: 'Os painéis bastam, mas a bomba retira mais do que a fonte fornece.',
     },
     frequentShortage: {
-      title: 'O reservatório esvazia cerca de %{days} dias por ano',
+      title: 'O reservatório fica vazio cerca de %{days} dias por ano',
       largerTank: 'Com um reservatório de %{volume} seriam %{days} dias ou menos.',
       noTank: 'Nem 10 dias de reserva resolvem. Acrescente painéis ou outra fonte.',
     },

@@ -44,7 +44,7 @@ const es: typeof en = {
     footer: 'Sol y clima: NASA POWER. Evapotranspiración: FAO-56. Hecho con Noria.',
     pumpingHours: '%{hours} de bombeo',
     flowSources: { wellYield: 'el caudal de la fuente', equipment: 'el caudal de la bomba elegida' },
-    heatAllowance: '“Necesaria” incluye lo que los animales beben de más en los meses de más de 20 °C.',
+    heatAllowance: '“Necesaria” incluye el consumo adicional de los animales en los meses de más de 20 °C.',
   },
 };
 

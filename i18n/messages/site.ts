@@ -54,10 +54,7 @@ const en = {
       message:
         'Check the numbers and their signs. If the well is not in the country you chose (%{country}), go back and change it.',
     },
-    latitudeLimit: {
-      title: 'Alaska north of 60° is not covered',
-      message: 'It gets too little winter sun.',
-    },
+    latitudeLimit: { title: 'Alaska north of 60° is not covered', message: 'It gets too little winter sun.' },
     ambiguousSigns: {
       title: 'More than one point fits',
       message: 'The numbers do not say north or south. Choose the point where the well is.',
@@ -79,7 +76,7 @@ const es: typeof en = {
     countryPlaceholder: 'Elija un país',
     region: 'Región (localidad más cercana)',
     chartSubtitle: 'Por día, promedio de 20 años',
-    chartPlaceholder: 'Elija una localidad para ver su sol a lo largo del año.',
+    chartPlaceholder: 'Elija una localidad para ver cuánto sol recibe cada mes.',
     lowestMonth: 'Mínimo: %{month}',
     useUsUnits: 'Usar pies y galones',
     usUnitsNotice: 'Ahora en pies y galones. Puede cambiarlo en Ajustes.',
@@ -120,7 +117,7 @@ const es: typeof en = {
     linkWithoutCoordinates: {
       title: 'Este enlace no tiene coordenadas',
       message:
-        'Ábralo en su app de mapas, mantenga presionado sobre el pozo y copie las coordenadas que aparecen.',
+        'Ábralo en su app de mapas, mantenga presionado el punto del pozo y copie las coordenadas que aparecen.',
     },
     outsideCountry: {
       title: 'Este punto está fuera del país',
@@ -151,7 +148,7 @@ const pt: typeof en = {
     countryPlaceholder: 'Escolha um país',
     region: 'Região (cidade mais próxima)',
     chartSubtitle: 'Por dia, média de 20 anos',
-    chartPlaceholder: 'Escolha uma cidade para ver o sol ao longo do ano.',
+    chartPlaceholder: 'Escolha uma cidade para ver quanto sol ela recebe em cada mês.',
     lowestMonth: 'Mínimo: %{month}',
     useUsUnits: 'Usar pés e galões',
     usUnitsNotice: 'Agora em pés e galões. Você pode mudar isso em Ajustes.',

@@ -39,7 +39,7 @@ const en = {
     lowHead: {
       title: 'Check the lift',
       message:
-        'The water rises only %{lift}, so this pump could hardly lift it at all. Measure from the water level to where the pipe ends.',
+        'This pump is sized to lift the water only %{lift}, so it may be too weak. Measure from the water level to where the pipe ends.',
     },
     lowPsh: {
       title: 'Very little sun',
@@ -83,16 +83,16 @@ const es: typeof en = {
     riserOverpressure: {
       title: 'Use un tubo más resistente dentro del pozo',
       message:
-        'Los %{length} dentro del pozo deben resistir más de %{pressure}. Desde la boca del pozo, el tubo trabaja a solo %{wellheadPressure}.',
+        'Los %{length} de tubo dentro del pozo deben resistir más de %{pressure}. Desde la boca del pozo, el tubo trabaja a solo %{wellheadPressure}.',
     },
     pipeTooShort: {
       title: 'La tubería es demasiado corta',
-      message: '%{length} de tubo no pueden subir %{head}. Revise ambos valores.',
+      message: 'Un tubo de %{length} no alcanza una altura de %{head}. Revise ambos valores.',
     },
     lowHead: {
       title: 'Revise la altura',
       message:
-        'El agua sube solo %{lift}, así que esta bomba casi no podría elevarla. Mida desde el nivel del agua hasta donde termina el tubo.',
+        'Esta bomba está calculada para subir el agua solo %{lift}, así que puede quedarse corta. Mida desde el nivel del agua hasta donde termina el tubo.',
     },
     lowPsh: {
       title: 'Muy poco sol',
@@ -134,16 +134,16 @@ const pt: typeof en = {
     riserOverpressure: {
       title: 'Use um tubo mais resistente dentro do poço',
       message:
-        'Os %{length} dentro do poço precisam suportar mais de %{pressure}. Da boca do poço em diante, o tubo trabalha a só %{wellheadPressure}.',
+        'Os %{length} de tubo dentro do poço precisam suportar mais de %{pressure}. Da boca do poço em diante, o tubo trabalha a apenas %{wellheadPressure}.',
     },
     pipeTooShort: {
       title: 'O tubo é curto demais',
-      message: '%{length} de tubo não sobem %{head}. Confira os dois valores.',
+      message: 'Um tubo de %{length} não alcança uma altura de %{head}. Confira os dois valores.',
     },
     lowHead: {
       title: 'Confira a altura',
       message:
-        'A água sobe só %{lift}, então esta bomba quase não conseguiria elevá-la. Meça do nível da água até onde o tubo termina.',
+        'Esta bomba foi dimensionada para elevar a água só %{lift}, então pode não dar conta. Meça do nível da água até onde o tubo termina.',
     },
     lowPsh: {
       title: 'Muito pouco sol',

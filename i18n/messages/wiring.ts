@@ -6,7 +6,7 @@ const en = {
     circuits: { dc: 'DC', singlePhase: 'Single-phase', threePhase: 'Three-phase' },
     stale: {
       title: 'Check the wiring figures',
-      message: 'The pump, the panels or the site changed after they were entered.',
+      message: 'The pump, the panels or the site changed after these figures were entered.',
       confirm: 'I have checked them',
     },
   },
@@ -70,7 +70,7 @@ const es: typeof en = {
     circuits: { dc: 'CC', singlePhase: 'Monofásico', threePhase: 'Trifásico' },
     stale: {
       title: 'Revise los datos del cableado',
-      message: 'La bomba, los paneles o el sitio cambiaron después de ingresarlos.',
+      message: 'La bomba, los paneles o el sitio cambiaron después de que se ingresaron estos datos.',
       confirm: 'Ya los revisé',
     },
   },
@@ -79,11 +79,11 @@ const es: typeof en = {
     placeholder: 'Ingrese el voltaje del motor para obtener el calibre del cable.',
     size: 'Cobre de %{size}',
     sizeWithAlternative: 'Cobre de %{size} (o %{alternative})',
-    drop: 'pierde el %{percent} del voltaje',
+    drop: 'caída de voltaje de %{percent}',
     none: {
       title: 'Ningún calibre sirve',
       message:
-        'Ningún calibre estándar lleva %{current} a lo largo de %{length} con una caída de %{percent} o menos. Un motor de mayor voltaje consume menos corriente.',
+        'Ningún calibre estándar conduce %{current} a lo largo de %{length} con una caída de voltaje de %{percent} o menos. Un motor de mayor voltaje consume menos corriente.',
     },
     smallMotor:
       'La bomba necesita unos %{power}, más que este motor. Revise la potencia del motor, o el cable puede quedar muy delgado.',
@@ -115,14 +115,17 @@ const es: typeof en = {
   },
   fields: {
     motorVoltageV: { label: 'Voltaje', help: 'El voltaje de la placa del motor.' },
-    motorPowerKw: { label: 'Potencia', help: 'La potencia máxima que consume el motor, en vatios.' },
-    cableLengthM: { label: 'Longitud', help: 'Desde el controlador hasta la bomba.' },
+    motorPowerKw: { label: 'Potencia', help: 'La potencia máxima que consume el motor, en watts.' },
+    cableLengthM: { label: 'Largo', help: 'Desde el controlador hasta la bomba.' },
     panelVocV: { label: 'Voc del panel', help: 'El voltaje de circuito abierto, en la etiqueta del panel.' },
     minVoltageV: { label: 'Controlador, mín.', help: 'El menor voltaje de paneles con el que funciona.' },
-    maxVoltageV: { label: 'Controlador, máx.', help: 'Un voltaje de paneles mayor lo daña.' },
+    maxVoltageV: {
+      label: 'Controlador, máx.',
+      help: 'Si los paneles superan este voltaje, el controlador se quema.',
+    },
     minDesignTemperatureC: {
       label: 'Mañana más fría',
-      help: 'El frío sube el voltaje del panel. Cámbielo si conoce la mínima histórica del lugar.',
+      help: 'El frío sube el voltaje del panel. Cambie este valor si conoce la mínima histórica del lugar.',
     },
   },
 };
@@ -130,12 +133,12 @@ const es: typeof en = {
 const pt: typeof en = {
   wiring: {
     title: 'Ligação elétrica',
-    description: 'Bitola do cabo e séries de painéis',
+    description: 'Bitola do cabo e strings de painéis',
     disclaimer: 'As normas elétricas locais e o manual do fabricante têm prioridade.',
     circuits: { dc: 'CC', singlePhase: 'Monofásico', threePhase: 'Trifásico' },
     stale: {
       title: 'Confira os dados da ligação',
-      message: 'A bomba, os painéis ou o local mudaram depois que eles foram informados.',
+      message: 'A bomba, os painéis ou o local mudaram depois que estes dados foram informados.',
       confirm: 'Já conferi',
     },
   },
@@ -144,11 +147,11 @@ const pt: typeof en = {
     placeholder: 'Informe a tensão do motor para obter a bitola do cabo.',
     size: 'Cobre de %{size}',
     sizeWithAlternative: 'Cobre de %{size} (ou %{alternative})',
-    drop: 'perde %{percent} da tensão',
+    drop: 'queda de tensão de %{percent}',
     none: {
       title: 'Nenhuma bitola serve',
       message:
-        'Nenhuma bitola padrão conduz %{current} por %{length} com queda de até %{percent}. Um motor de tensão mais alta puxa menos corrente.',
+        'Nenhuma bitola padrão conduz %{current} por %{length} com queda de tensão de até %{percent}. Um motor de tensão mais alta puxa menos corrente.',
     },
     smallMotor:
       'A bomba precisa de cerca de %{power}, mais que este motor. Confira a potência do motor, ou o cabo pode ficar fino demais.',
@@ -156,35 +159,38 @@ const pt: typeof en = {
     motor: 'Motor',
   },
   strings: {
-    title: 'Séries de painéis',
+    title: 'Strings de painéis',
     placeholder:
       'Informe as tensões das etiquetas do painel e do controlador para ver como ligar os painéis.',
-    layout: { one: '1 série de %{panels}', other: '%{formattedCount} séries de %{panels}' },
+    layout: { one: '1 string de %{panels}', other: '%{formattedCount} strings de %{panels}' },
     voltages: 'Até %{cold} em uma manhã fria, cerca de %{hot} no calor',
-    parallelNote: 'Séries em paralelo somam suas correntes. Confira se o controlador aceita a soma.',
-    fuseNote: 'Instale um fusível em cada série.',
+    parallelNote: 'Strings em paralelo somam suas correntes. Confira se o controlador aceita a soma.',
+    fuseNote: 'Instale um fusível em cada string.',
     noLayout: {
       title: 'Não há como ligar %{panels} com segurança',
       message:
-        'Com séries iguais, a tensão fica fora da faixa do controlador, de %{min} a %{max}. Funciona com %{panels}.',
+        'Com strings iguais, a tensão fica fora da faixa do controlador, de %{min} a %{max}. Funciona com %{panels}.',
       use: 'Usar %{panels}',
     },
     mismatch: {
       title: 'Estes painéis não servem para este controlador',
       message:
-        'Cada painel dá até %{cold} no frio e cerca de %{hot} no calor, então nenhuma série fica entre %{min} e %{max}. Escolha outros painéis ou outro controlador.',
+        'Cada painel dá até %{cold} no frio e cerca de %{hot} no calor, então nenhuma string fica entre %{min} e %{max}. Escolha outros painéis ou outro controlador.',
     },
     invertedRange: 'Deve ser maior que a tensão mínima.',
     controller: 'Controlador',
     drawing: 'Desenho: %{layout}, com ligação ao controlador e à bomba.',
   },
   fields: {
-    motorVoltageV: { label: 'Tensão', help: 'A tensão na etiqueta do motor.' },
+    motorVoltageV: { label: 'Tensão', help: 'A tensão na placa do motor.' },
     motorPowerKw: { label: 'Potência', help: 'A potência máxima que o motor consome, em watts.' },
-    cableLengthM: { label: 'Extensão', help: 'Do controlador até a bomba.' },
+    cableLengthM: { label: 'Comprimento', help: 'Do controlador até a bomba.' },
     panelVocV: { label: 'Voc do painel', help: 'A tensão de circuito aberto, na etiqueta do painel.' },
     minVoltageV: { label: 'Controlador, mín.', help: 'A menor tensão dos painéis com que ele funciona.' },
-    maxVoltageV: { label: 'Controlador, máx.', help: 'Uma tensão dos painéis maior que essa o queima.' },
+    maxVoltageV: {
+      label: 'Controlador, máx.',
+      help: 'Se os painéis passarem desta tensão, o controlador queima.',
+    },
     minDesignTemperatureC: {
       label: 'Manhã mais fria',
       help: 'O frio aumenta a tensão do painel. Altere se souber a mínima histórica do local.',

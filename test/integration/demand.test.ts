@@ -89,13 +89,13 @@ describe('the heat allowance of 800 beef cattle at Quilpie', () => {
   it('is stated on Results', async () => {
     await pressControls('Next', 'Calculate');
 
-    expect(screen.getByText('In January, with the heat')).toBeOnTheScreen();
+    expect(screen.getByText('Animals in the heat of January')).toBeOnTheScreen();
   });
 
   it('is absent from Results when it is switched off', async () => {
     await pressControls('Allow for heat', 'Next', 'Calculate');
 
-    expect(screen.queryByText('In January, with the heat')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Animals in the heat of January')).not.toBeOnTheScreen();
   });
 });
 

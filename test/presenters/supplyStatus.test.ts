@@ -26,7 +26,7 @@ describe('explainSupplyStatus', () => {
   it.each([
     [
       { ...DEFICIT, panelCount: 1 },
-      'In June it gives about 7.0 m³/day of the 10.0 m³/day needed. The panels are the limit: it needs more of them.',
+      'In June it gives about 7.0 m³/day of the 10.0 m³/day needed. The panels are the limit: add more.',
     ],
     [
       { monthlySupplyM3Day: buildMonthlyValues(12, { 6: 9.98 }) },
