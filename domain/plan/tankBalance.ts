@@ -7,6 +7,8 @@ const YEAR_COUNT = 30;
 const REPEAT_PROBABILITY = 0.45;
 /** Fixed, so that equal inputs give equal results. It is the default seed of MINSTD. */
 const SEED = 1;
+/** Relative. Without it, 9.6 − 3.2 − 3.2 − 3.2 is below 0 in floating point and counts as a shortage. */
+const CAPACITY_TOLERANCE = 1e-9;
 
 export type TankBalance = {
   /** By month index, then by day class in ascending order of irradiation. */
@@ -46,17 +48,18 @@ export function computeMonthlyShortageDays({
   );
   const monthlyMinInflowM3 = monthlyNetInflowsM3.map((netInflowsM3) => Math.min(...netInflowsM3));
   const shortageDayCounts = MONTHS.map(() => 0);
-  let levelM3 = tankVolumeM3;
+  const capacityM3 = tankVolumeM3 * (1 + CAPACITY_TOLERANCE);
+  let levelM3 = capacityM3;
 
   for (const { monthIndex, dayClasses } of SYNTHETIC_MONTHS) {
     // Most months keep a full tank full, and skipping them saves most of the run time.
-    if (levelM3 === tankVolumeM3 && monthlyMinInflowM3[monthIndex] >= 0) continue;
+    if (levelM3 === capacityM3 && monthlyMinInflowM3[monthIndex] >= 0) continue;
 
     const netInflowsM3 = monthlyNetInflowsM3[monthIndex];
     for (let dayIndex = 0; dayIndex < dayClasses.length; dayIndex += 1) {
       levelM3 += netInflowsM3[dayClasses[dayIndex]];
-      if (levelM3 > tankVolumeM3) {
-        levelM3 = tankVolumeM3;
+      if (levelM3 > capacityM3) {
+        levelM3 = capacityM3;
       } else if (levelM3 < 0) {
         levelM3 = 0;
         shortageDayCounts[monthIndex] += 1;

@@ -15,6 +15,16 @@ describe('computeMonthlyShortageDays', () => {
     );
   });
 
+  it('counts no shortage on the day that exactly empties the tank', () => {
+    const shortageDays = computeMonthlyShortageDays({
+      dailySuppliesM3: buildMonthlyValues(20, { 6: 0 }).map((supplyM3) => Array(5).fill(supplyM3)),
+      monthlyDemandM3Day: buildMonthlyValues(3.2),
+      tankVolumeM3: 9.6,
+    });
+
+    expect(computeSum(shortageDays)).toBe(30 - 3);
+  });
+
   // One day in five is dark, and follows a dark day with probability 0.45 + 0.55 ÷ 5 = 0.56.
   // The tolerance of 5 days is about twice the standard error of a 30-year mean.
   it.each([
