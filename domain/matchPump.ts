@@ -1,10 +1,12 @@
 import { W_PER_KW } from '../constants/conversions';
+import { EQUIPMENT_FIELDS } from '../constants/numberFields';
 import type { ProjectInput } from '../types/project';
 import type { Region } from '../types/region';
 import type { InstallationPlan, SizingResult } from '../types/sizingResult';
 import { createBaseline, sizeAlternative, type Alternative, type Baseline } from './compare';
 import { resetPumpAndPanels } from './equipment';
-import { listDeficitMonths, MAX_SUFFICIENT_SHORTAGE_DAYS } from './plan/supplyStatus';
+import { isWithinRange } from './math/ranges';
+import { isAsReliable, listDeficitMonths } from './plan/supplyStatus';
 import { meetsShortageLimit, meetsSupplyRatio } from './plan/waterBalance';
 import { sizePump, sizeWithSampler } from './sizeSystem';
 import { listAddedWarnings } from './warnings';
@@ -26,9 +28,11 @@ function computeSystemSizeW({ input, result, plan }: PlannedSystem): number {
 function listCandidates(baseline: Baseline): Candidate[] {
   const { equipment } = resetPumpAndPanels(baseline.input);
   const { flowM3h } = sizePump({ ...baseline.input, equipment }, baseline.region);
-  const pumpFlowsM3h = [null, ...REDUCED_FLOW_PERCENTAGES.map((percentage) => (flowM3h * percentage) / 100)];
+  const reducedFlowsM3h = REDUCED_FLOW_PERCENTAGES.map((percentage) => (flowM3h * percentage) / 100).filter(
+    (pumpFlowM3h) => isWithinRange(pumpFlowM3h, EQUIPMENT_FIELDS.pumpFlowM3h.range),
+  );
 
-  return pumpFlowsM3h
+  return [null, ...reducedFlowsM3h]
     .flatMap((pumpFlowM3h) => {
       const alternative = sizeAlternative(baseline, { equipment: { ...equipment, pumpFlowM3h } });
       const { input, result } = alternative;
@@ -40,19 +44,6 @@ function listCandidates(baseline: Baseline): Candidate[] {
 function meetsPanelCountRule({ input, result, plan }: PlannedSystem, { samplePlane }: Baseline): boolean {
   const context = { input, sizing: result, samplePlane };
   return meetsSupplyRatio(context, plan) && meetsShortageLimit(context, plan);
-}
-
-/** True when the candidate adds no warning, no deficit month, and no shortage days above the sufficient count. */
-function isAsReliable({ result, plan }: PlannedSystem, current: SizingResult): boolean {
-  const currentPlan = current.installationPlan;
-  const maxShortageDays = Math.max(currentPlan?.shortageDaysPerYear ?? 0, MAX_SUFFICIENT_SHORTAGE_DAYS);
-  const addsDeficitMonth =
-    currentPlan !== null && listDeficitMonths(plan).length > listDeficitMonths(currentPlan).length;
-  return (
-    listAddedWarnings(result, current).length === 0 &&
-    !addsDeficitMonth &&
-    (plan.shortageDaysPerYear ?? 0) <= maxShortageDays
-  );
 }
 
 /** True when a target month is in deficit or the shortage limit is exceeded. Every accepted candidate cures both. */
@@ -71,7 +62,10 @@ export function matchPump(input: ProjectInput, region: Region): Alternative | nu
   if (result.pumpKw < MIN_PUMP_KW) return null;
 
   const match = listCandidates(baseline).find(
-    (candidate) => isAsReliable(candidate, result) && meetsPanelCountRule(candidate, baseline),
+    (candidate) =>
+      listAddedWarnings(candidate.result, result).length === 0 &&
+      isAsReliable(candidate.plan, result.installationPlan) &&
+      meetsPanelCountRule(candidate, baseline),
   );
   if (!match) return null;
   if (!result.installationPlan) return match.alternative;

@@ -26,6 +26,14 @@ export function listDeficitMonths({ monthlySupplyM3Day, monthlyDemandM3Day }: In
   return MONTHS.filter((month) => monthlySupplyM3Day[month - 1] < monthlyDemandM3Day[month - 1]);
 }
 
+/** True when `plan` has no more deficit months than `baseline`, and adds no shortage days above the sufficient count. */
+export function isAsReliable(plan: InstallationPlan, baseline: InstallationPlan | null): boolean {
+  const maxShortageDays = Math.max(baseline?.shortageDaysPerYear ?? 0, MAX_SUFFICIENT_SHORTAGE_DAYS);
+  const addsDeficitMonth =
+    baseline !== null && listDeficitMonths(plan).length > listDeficitMonths(baseline).length;
+  return !addsDeficitMonth && (plan.shortageDaysPerYear ?? 0) <= maxShortageDays;
+}
+
 /** The volume that holds `storageDays` of the highest monthly demand. */
 export function computeStorageVolumeM3(
   { monthlyDemandM3Day }: InstallationPlan,

@@ -42,6 +42,15 @@ describe('matchPump', () => {
     ).toBeNull();
   });
 
+  it('returns no pumpFlowM3h below the minimum of the field, 0.01', () => {
+    const input = buildProjectInput({
+      demands: [buildDirectDemand(0.06)],
+      equipment: buildEquipment({ pumpFlowM3h: 1 }),
+    });
+
+    expect(matchPump(input, buildRegion())?.input.equipment.pumpFlowM3h).toBeGreaterThanOrEqual(0.01);
+  });
+
   it('returns a larger system when it cures a deficit', () => {
     const match = matchPump(
       buildProjectInput({ equipment: buildEquipment({ pumpFlowM3h: 0.9, panelCount: 1 }) }),
