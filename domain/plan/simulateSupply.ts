@@ -29,7 +29,7 @@ export function buildPumpSystem(
   };
 }
 
-/** The volume pumped on each of a month's five day classes. */
+/** The volume pumped on each of a month's five day classes. The inner loop avoids calls, which are slow without a JIT. */
 export function simulateDailySuppliesM3({ days, stepDurationH }: PlaneSamples, system: PumpSystem): number[] {
   const { flowM3h, curve } = system;
   const maxFlowM3h = system.wellYieldM3h ?? flowM3h;
@@ -37,11 +37,11 @@ export function simulateDailySuppliesM3({ days, stepDurationH }: PlaneSamples, s
   const loadPerKwM2 = ((system.installedWp / W_PER_KW) * system.derate) / system.pumpKw;
 
   return days.map((irradiancesKwM2) => {
-    const flowSumM3h = irradiancesKwM2.reduce(
-      (sum, irradianceKwM2) =>
-        sum + Math.min(maxFlowM3h, flowM3h * computeFlowFraction(curve, loadPerKwM2 * irradianceKwM2)),
-      0,
-    );
+    let flowSumM3h = 0;
+    for (let stepIndex = 0; stepIndex < irradiancesKwM2.length; stepIndex += 1) {
+      const stepFlowM3h = flowM3h * computeFlowFraction(curve, loadPerKwM2 * irradiancesKwM2[stepIndex]);
+      flowSumM3h += stepFlowM3h < maxFlowM3h ? stepFlowM3h : maxFlowM3h;
+    }
     return flowSumM3h * stepDurationH;
   });
 }

@@ -17,7 +17,19 @@ export type TankBalance = {
   tankVolumeM3: number;
 };
 
-type SyntheticMonth = { monthIndex: number; dayClasses: number[] };
+/** Consecutive days of one class. Their net inflow is constant, so the balance takes them in one step. */
+type DayRun = { dayClass: number; dayCount: number };
+type SyntheticMonth = { monthIndex: number; runs: DayRun[] };
+
+function encodeRuns(dayClasses: number[]): DayRun[] {
+  const runs: DayRun[] = [];
+  for (const dayClass of dayClasses) {
+    const lastRun = runs.at(-1);
+    if (lastRun?.dayClass === dayClass) lastRun.dayCount += 1;
+    else runs.push({ dayClass, dayCount: 1 });
+  }
+  return runs;
+}
 
 /** A first-order Markov chain over the day classes. */
 function generateSyntheticMonths(): SyntheticMonth[] {
@@ -31,7 +43,7 @@ function generateSyntheticMonths(): SyntheticMonth[] {
 
   return Array.from({ length: YEAR_COUNT * MONTHS.length }, (_, index) => {
     const monthIndex = index % MONTHS.length;
-    return { monthIndex, dayClasses: Array.from({ length: DAYS_PER_MONTH[monthIndex] }, drawDayClass) };
+    return { monthIndex, runs: encodeRuns(Array.from({ length: DAYS_PER_MONTH[monthIndex] }, drawDayClass)) };
   });
 }
 
@@ -46,23 +58,33 @@ export function computeMonthlyShortageDays({
   const monthlyNetInflowsM3 = dailySuppliesM3.map((suppliesM3, monthIndex) =>
     suppliesM3.map((supplyM3) => supplyM3 - monthlyDemandM3Day[monthIndex]),
   );
-  const monthlyMinInflowM3 = monthlyNetInflowsM3.map((netInflowsM3) => Math.min(...netInflowsM3));
+  const hasOnlySurplusDays = monthlyNetInflowsM3.map((netInflowsM3) => Math.min(...netInflowsM3) >= 0);
+  const hasOnlyDeficitDays = monthlyNetInflowsM3.map((netInflowsM3) => Math.max(...netInflowsM3) < 0);
   const shortageDayCounts = MONTHS.map(() => 0);
   const capacityM3 = tankVolumeM3 * (1 + CAPACITY_TOLERANCE);
   let levelM3 = capacityM3;
 
-  for (const { monthIndex, dayClasses } of SYNTHETIC_MONTHS) {
-    // Most months keep a full tank full, and skipping them saves most of the run time.
-    if (levelM3 === capacityM3 && monthlyMinInflowM3[monthIndex] >= 0) continue;
+  for (const { monthIndex, runs } of SYNTHETIC_MONTHS) {
+    // Most months keep a full tank full or an empty one empty, and skipping them saves most of the run time.
+    if (levelM3 === capacityM3 && hasOnlySurplusDays[monthIndex]) continue;
+    if (levelM3 === 0 && hasOnlyDeficitDays[monthIndex]) {
+      shortageDayCounts[monthIndex] += DAYS_PER_MONTH[monthIndex];
+      continue;
+    }
 
     const netInflowsM3 = monthlyNetInflowsM3[monthIndex];
-    for (let dayIndex = 0; dayIndex < dayClasses.length; dayIndex += 1) {
-      levelM3 += netInflowsM3[dayClasses[dayIndex]];
-      if (levelM3 > capacityM3) {
+    const runCount = runs.length;
+    for (let runIndex = 0; runIndex < runCount; runIndex += 1) {
+      const run = runs[runIndex];
+      const nextLevelM3 = levelM3 + netInflowsM3[run.dayClass] * run.dayCount;
+      if (nextLevelM3 > capacityM3) {
         levelM3 = capacityM3;
-      } else if (levelM3 < 0) {
+      } else if (nextLevelM3 >= 0) {
+        levelM3 = nextLevelM3;
+      } else {
+        const suppliedDayCount = Math.floor(levelM3 / -netInflowsM3[run.dayClass]);
+        shortageDayCounts[monthIndex] += run.dayCount - suppliedDayCount;
         levelM3 = 0;
-        shortageDayCounts[monthIndex] += 1;
       }
     }
   }
