@@ -1,55 +1,64 @@
 import { W_PER_KW } from '../constants/conversions';
 import { EQUIPMENT_FIELDS } from '../constants/numberFields';
-import type { ProjectInput } from '../types/project';
+import type { Equipment, ProjectInput } from '../types/project';
 import type { Region } from '../types/region';
-import type { InstallationPlan, SizingResult } from '../types/sizingResult';
+import type { InstallationPlan, PumpSizing, SizingResult } from '../types/sizingResult';
 import { createBaseline, sizeAlternative, type Alternative, type Baseline } from './compare';
 import { resetPumpAndPanels } from './equipment';
 import { isWithinRange } from './math/ranges';
+import { computeMinimumPanelCount } from './plan/installationPlan';
 import { isAsReliable, listDeficitMonths } from './plan/supplyStatus';
-import { meetsShortageLimit, meetsSupplyRatio } from './plan/waterBalance';
+import { computeShortageMarginDays, computeSupplyRatioMargin } from './plan/waterBalance';
 import { sizePump, sizeWithSampler } from './sizeSystem';
 import { listAddedWarnings } from './warnings';
 
-const REDUCED_FLOW_PERCENTAGES = [95, 90, 85, 80, 75, 70, 65, 60, 55, 50, 45, 40, 35, 30];
+const REDUCED_FLOW_PERCENTAGES = [30, 35, 40, 45, 50, 55, 60, 65, 70, 75, 80, 85, 90, 95];
 /** Below this power the smallest pumps on sale apply, so a lower flow saves nothing. */
 const MIN_PUMP_KW = 0.15;
 const MAX_SIZE_RATIO = 0.8;
 
 type PlannedSystem = { input: ProjectInput; result: SizingResult; plan: InstallationPlan };
-type Candidate = PlannedSystem & { alternative: Alternative };
+/** `minSizeW` is a lower bound of the system size that needs no simulation. */
+type Candidate = { equipment: Equipment; sizing: PumpSizing; minSizeW: number };
 
 /** Installed Wp + pump W: the proxy for cost that the match minimizes. */
-function computeSystemSizeW({ input, result, plan }: PlannedSystem): number {
-  return plan.panelCount * input.panelWp + result.pumpKw * W_PER_KW;
+function computeSystemSizeW({ panelWp }: ProjectInput, { pumpKw }: PumpSizing, panelCount: number): number {
+  return panelCount * panelWp + pumpKw * W_PER_KW;
 }
 
-/** The automatic flow and each reduced flow that has a plan, in ascending order of system size. */
+/** Each reduced flow and the automatic flow, in ascending order. */
 function listCandidates(baseline: Baseline): Candidate[] {
-  const { equipment } = resetPumpAndPanels(baseline.input);
-  const { flowM3h } = sizePump({ ...baseline.input, equipment }, baseline.region);
+  const input = { ...baseline.input, ...resetPumpAndPanels(baseline.input) };
+  const { flowM3h } = sizePump(input, baseline.region);
   const reducedFlowsM3h = REDUCED_FLOW_PERCENTAGES.map((percentage) => (flowM3h * percentage) / 100).filter(
     (pumpFlowM3h) => isWithinRange(pumpFlowM3h, EQUIPMENT_FIELDS.pumpFlowM3h.range),
   );
 
-  return [null, ...reducedFlowsM3h]
-    .flatMap((pumpFlowM3h) => {
-      const alternative = sizeAlternative(baseline, { equipment: { ...equipment, pumpFlowM3h } });
-      const { input, result } = alternative;
-      return result.installationPlan ? { alternative, input, result, plan: result.installationPlan } : [];
-    })
-    .sort((first, second) => computeSystemSizeW(first) - computeSystemSizeW(second));
+  return [...reducedFlowsM3h, null].map((pumpFlowM3h) => {
+    const equipment = { ...input.equipment, pumpFlowM3h };
+    const sizing = sizePump({ ...input, equipment }, baseline.region);
+    const minSizeW = computeSystemSizeW(input, sizing, computeMinimumPanelCount(input, sizing));
+    return { equipment, sizing, minSizeW };
+  });
 }
 
 function meetsPanelCountRule({ input, result, plan }: PlannedSystem, { samplePlane }: Baseline): boolean {
   const context = { input, sizing: result, samplePlane };
-  return meetsSupplyRatio(context, plan) && meetsShortageLimit(context, plan);
+  return computeSupplyRatioMargin(context, plan) >= 0 && computeShortageMarginDays(context, plan) >= 0;
 }
 
 /** True when a target month is in deficit or the shortage limit is exceeded. Every accepted candidate cures both. */
 function hasShortfall({ input, result, plan }: PlannedSystem, { samplePlane }: Baseline): boolean {
   const hasTargetDeficit = listDeficitMonths(plan).some((month) => plan.targetMonths.includes(month));
-  return hasTargetDeficit || !meetsShortageLimit({ input, sizing: result, samplePlane }, plan);
+  return hasTargetDeficit || computeShortageMarginDays({ input, sizing: result, samplePlane }, plan) < 0;
+}
+
+/** The largest system worth offering. A cure for a shortfall or an out-of-range result may have any size. */
+function computeMaxSizeW(result: SizingResult, baseline: Baseline): number {
+  const { input } = baseline;
+  const plan = result.installationPlan;
+  if (!plan || hasShortfall({ input, result, plan }, baseline)) return Infinity;
+  return MAX_SIZE_RATIO * computeSystemSizeW(input, result, plan.panelCount);
 }
 
 /**
@@ -58,19 +67,24 @@ function hasShortfall({ input, result, plan }: PlannedSystem, { samplePlane }: B
  */
 export function matchPump(input: ProjectInput, region: Region): Alternative | null {
   const baseline = createBaseline(input, region);
-  const result = sizeWithSampler(input, region, baseline.samplePlane);
-  if (result.pumpKw < MIN_PUMP_KW) return null;
+  const current = sizeWithSampler(input, region, baseline.samplePlane);
+  if (current.pumpKw < MIN_PUMP_KW) return null;
 
-  const match = listCandidates(baseline).find(
-    (candidate) =>
-      listAddedWarnings(candidate.result, result).length === 0 &&
-      isAsReliable(candidate.plan, result.installationPlan) &&
-      meetsPanelCountRule(candidate, baseline),
-  );
-  if (!match) return null;
-  if (!result.installationPlan) return match.alternative;
+  let match: Alternative | null = null;
+  let maxSizeW = computeMaxSizeW(current, baseline);
+  for (const { equipment, sizing, minSizeW } of listCandidates(baseline)) {
+    if (minSizeW > maxSizeW || listAddedWarnings(sizing, current).length > 0) continue;
 
-  const current = { input, result, plan: result.installationPlan };
-  const isSmaller = computeSystemSizeW(match) <= MAX_SIZE_RATIO * computeSystemSizeW(current);
-  return isSmaller || hasShortfall(current, baseline) ? match.alternative : null;
+    const alternative = sizeAlternative(baseline, { equipment });
+    const plan = alternative.result.installationPlan;
+    if (!plan || !isAsReliable(plan, current.installationPlan)) continue;
+
+    // A tie goes to the higher flow.
+    const sizeW = computeSystemSizeW(input, sizing, plan.panelCount);
+    if (sizeW <= maxSizeW && meetsPanelCountRule({ ...alternative, plan }, baseline)) {
+      match = alternative;
+      maxSizeW = sizeW;
+    }
+  }
+  return match;
 }

@@ -1,23 +1,26 @@
 import { MONTHS } from '../../constants/months';
+import type { ProjectInput } from '../../types/project';
 import type { Region } from '../../types/region';
-import type { InstallationPlan } from '../../types/sizingResult';
+import type { InstallationPlan, PumpSizing } from '../../types/sizingResult';
 import { isCrop } from '../demand/cropDemand';
 import { resolveDesignMonthMode } from '../demand/designMonth';
 import { computeMonthlyDemandM3Day } from '../demand/heatAllowance';
 import { computePressureBar } from '../hydraulics/pipeHydraulics';
-import { findLowestInteger } from '../math/bisect';
+import { findZeroCrossing } from '../math/falsePosition';
 import { removeFloatingPointError, roundUpToTwoSignificantDigits } from '../math/rounding';
-import { computeMean, computeSum, findMaxBy } from '../math/statistics';
+import { computeSum, findMaxBy } from '../math/statistics';
 import { selectAzimuthDeg } from '../solar/solarGeometry';
 import { CENTRIFUGAL_CURVE } from './pumpCurve';
-import { buildPumpSystem, simulateDailySuppliesM3 } from './simulateSupply';
+import { buildPumpSystem } from './simulateSupply';
 import {
-  meetsShortageLimit,
-  meetsSupplyRatio,
+  computeMinSupplyRatio,
+  computeShortageMarginDays,
+  computeSupplyRatioMargin,
   simulateMonthlyShortageDays,
   simulateMonthlySupplyM3Day,
   type Installation,
   type SimulationContext,
+  type Targets,
 } from './waterBalance';
 
 const CANDIDATE_TILTS_DEG = [10, 15, 20, 25, 30, 35, 40, 45, 50];
@@ -25,8 +28,6 @@ const CANDIDATE_TILTS_DEG = [10, 15, 20, 25, 30, 35, 40, 45, 50];
 const TILT_ARRAY_FACTOR = 1.25;
 /** Beyond this multiple of the minimum count the pump is saturated, so more panels add little supply. */
 export const MAX_PANEL_COUNT_FACTOR = 2;
-
-type Targets = Pick<Installation, 'targetMonths' | 'monthlyDemandM3Day'>;
 
 function selectTargets({ input, sizing }: SimulationContext, region: Region): Targets {
   const mode = resolveDesignMonthMode(input, region);
@@ -44,15 +45,9 @@ function selectTiltDeg({ input, sizing, samplePlane }: SimulationContext, target
   const equivalentPanelCount = (TILT_ARRAY_FACTOR * sizing.arrayWp) / input.panelWp;
   const system = { ...buildPumpSystem(input, sizing, equivalentPanelCount), curve: CENTRIFUGAL_CURVE };
 
-  return findMaxBy(CANDIDATE_TILTS_DEG, (tiltDeg) => {
-    const monthlySamples = samplePlane(tiltDeg);
-    const supplyRatios = targets.targetMonths.map(
-      (month) =>
-        computeMean(simulateDailySuppliesM3(monthlySamples[month - 1], system)) /
-        targets.monthlyDemandM3Day[month - 1],
-    );
-    return Math.min(...supplyRatios);
-  });
+  return findMaxBy(CANDIDATE_TILTS_DEG, (tiltDeg) =>
+    computeMinSupplyRatio(system, samplePlane(tiltDeg), targets),
+  );
 }
 
 function selectTankVolumeM3(
@@ -64,6 +59,10 @@ function selectTankVolumeM3(
   return input.equipment.tankVolumeM3 ?? roundUpToTwoSignificantDigits(input.storageDays * peakDemandM3Day);
 }
 
+export function computeMinimumPanelCount({ panelWp }: ProjectInput, { arrayWp }: PumpSizing): number {
+  return Math.ceil(arrayWp / panelWp);
+}
+
 /** The lowest count that meets the supply ratio and the shortage limit, or the maximum count when none does. */
 function selectPanelCount(
   context: SimulationContext,
@@ -71,25 +70,24 @@ function selectPanelCount(
   minimumPanelCount: number,
 ): number {
   const max = minimumPanelCount * MAX_PANEL_COUNT_FACTOR;
-  const supplyPanelCount = findLowestInteger({ min: minimumPanelCount, max }, (panelCount) =>
-    meetsSupplyRatio(context, { ...layout, panelCount }),
+  const supplyPanelCount = findZeroCrossing({ min: minimumPanelCount, max }, (panelCount) =>
+    computeSupplyRatioMargin(context, { ...layout, panelCount }),
   );
-  // The tank balance is the slower test, and this count usually passes it.
-  if (meetsShortageLimit(context, { ...layout, panelCount: supplyPanelCount })) return supplyPanelCount;
-  return findLowestInteger({ min: supplyPanelCount, max }, (panelCount) =>
-    meetsShortageLimit(context, { ...layout, panelCount }),
+  // The tank balance is the slower test, and supplyPanelCount usually passes it.
+  return findZeroCrossing({ min: supplyPanelCount, max }, (panelCount) =>
+    computeShortageMarginDays(context, { ...layout, panelCount }),
   );
 }
 
 export function planInstallation(context: SimulationContext, region: Region): InstallationPlan {
-  const { equipment, panelWp } = context.input;
+  const { equipment } = context.input;
   const targets = selectTargets(context, region);
   const layout = {
     ...targets,
     tiltDeg: equipment.tiltDeg ?? selectTiltDeg(context, targets),
     tankVolumeM3: selectTankVolumeM3(context, targets),
   };
-  const minimumPanelCount = Math.ceil(context.sizing.arrayWp / panelWp);
+  const minimumPanelCount = computeMinimumPanelCount(context.input, context.sizing);
   const panelCount = equipment.panelCount ?? selectPanelCount(context, layout, minimumPanelCount);
 
   const installation = { ...layout, panelCount };

@@ -3,8 +3,8 @@ import type { ProjectInput } from '../../types/project';
 import type { InstallationPlan, PumpSizing } from '../../types/sizingResult';
 import { isCrop } from '../demand/cropDemand';
 import { computeMean, computeSum } from '../math/statistics';
-import type { PlaneSampler } from '../solar/planeSampler';
-import { buildPumpSystem, simulateDailySuppliesM3 } from './simulateSupply';
+import type { PlaneSampler, PlaneSamples } from '../solar/planeSampler';
+import { buildPumpSystem, simulateDailySuppliesM3, type PumpSystem } from './simulateSupply';
 import { computeMonthlyShortageDays } from './tankBalance';
 
 /** Supply ÷ demand. The margin covers the error of the simulation. */
@@ -13,10 +13,9 @@ const MAX_SHORTAGE_DAY_FRACTION = 0.05;
 
 export type SimulationContext = { input: ProjectInput; sizing: PumpSizing; samplePlane: PlaneSampler };
 
-export type Installation = Pick<
-  InstallationPlan,
-  'panelCount' | 'tiltDeg' | 'tankVolumeM3' | 'monthlyDemandM3Day' | 'targetMonths'
->;
+export type Targets = Pick<InstallationPlan, 'targetMonths' | 'monthlyDemandM3Day'>;
+
+export type Installation = Targets & Pick<InstallationPlan, 'panelCount' | 'tiltDeg' | 'tankVolumeM3'>;
 
 function simulateYear(
   { input, sizing, samplePlane }: SimulationContext,
@@ -44,22 +43,37 @@ export function simulateMonthlyShortageDays(
   });
 }
 
-export function meetsSupplyRatio(context: SimulationContext, installation: Installation): boolean {
-  const { targetMonths, monthlyDemandM3Day } = installation;
-  const supplyM3Day = simulateMonthlySupplyM3Day(context, installation);
-  return targetMonths.every(
-    (month) => supplyM3Day[month - 1] >= REQUIRED_SUPPLY_RATIO * monthlyDemandM3Day[month - 1],
+/** The lowest supply ÷ demand of the target months. */
+export function computeMinSupplyRatio(
+  system: PumpSystem,
+  monthlySamples: PlaneSamples[],
+  { targetMonths, monthlyDemandM3Day }: Targets,
+): number {
+  const supplyRatios = targetMonths.map(
+    (month) =>
+      computeMean(simulateDailySuppliesM3(monthlySamples[month - 1], system)) / monthlyDemandM3Day[month - 1],
+  );
+  return Math.min(...supplyRatios);
+}
+
+/** Negative when a target month is below `REQUIRED_SUPPLY_RATIO`. */
+export function computeSupplyRatioMargin(
+  { input, sizing, samplePlane }: SimulationContext,
+  installation: Installation,
+): number {
+  const system = buildPumpSystem(input, sizing, installation.panelCount);
+  return (
+    computeMinSupplyRatio(system, samplePlane(installation.tiltDeg), installation) - REQUIRED_SUPPLY_RATIO
   );
 }
 
-export function meetsShortageLimit(context: SimulationContext, installation: Installation): boolean {
+/** Allowed minus simulated shortage days of the target months. Infinite when the tank balance does not apply. */
+export function computeShortageMarginDays(context: SimulationContext, installation: Installation): number {
   function sumTargetMonths(monthlyValues: readonly number[]): number {
     return computeSum(installation.targetMonths.map((month) => monthlyValues[month - 1]));
   }
 
   const shortageDays = simulateMonthlyShortageDays(context, installation);
-  return (
-    shortageDays === null ||
-    sumTargetMonths(shortageDays) <= MAX_SHORTAGE_DAY_FRACTION * sumTargetMonths(DAYS_PER_MONTH)
-  );
+  if (shortageDays === null) return Infinity;
+  return MAX_SHORTAGE_DAY_FRACTION * sumTargetMonths(DAYS_PER_MONTH) - sumTargetMonths(shortageDays);
 }
