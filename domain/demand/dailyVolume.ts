@@ -5,10 +5,14 @@ import type { Region } from '../../types/region';
 import { computeSum } from '../math/statistics';
 import { computeCropVolumeM3 } from './cropDemand';
 
-export function computeLivestockVolumeM3(
-  lines: Pick<LivestockLine, 'headCount' | 'litresPerHead'>[],
-): number {
-  return computeSum(lines.map((line) => line.headCount * line.litresPerHead)) / LITRES_PER_M3;
+type LineIntake = Pick<LivestockLine, 'headCount' | 'litresPerHead'>;
+
+export function computeLineLitres({ headCount, litresPerHead }: LineIntake): number {
+  return headCount * litresPerHead;
+}
+
+export function computeLivestockVolumeM3(lines: LineIntake[]): number {
+  return computeSum(lines.map(computeLineLitres)) / LITRES_PER_M3;
 }
 
 /** The daily volume of `demand` in `month`, without the heat allowance. */

@@ -1,9 +1,10 @@
+import { LITRES_PER_M3 } from '../../constants/conversions';
 import { HEAT_RATE_PER_C } from '../../constants/livestock';
 import { MONTHS } from '../../constants/months';
 import type { Demand } from '../../types/demand';
 import type { Region } from '../../types/region';
 import { computeSum, findMaxBy } from '../math/statistics';
-import { computeLivestockVolumeM3, computeTotalVolumeM3 } from './dailyVolume';
+import { computeLineLitres, computeTotalVolumeM3 } from './dailyVolume';
 
 const BASE_TEMPERATURE_C = 20;
 
@@ -12,14 +13,18 @@ export type HeatPeak = { month: number; dailyVolumeM3: number };
 /** The daily volume that livestock drink in `month` in addition to their intake at `BASE_TEMPERATURE_C`. */
 function computeHeatAllowanceM3(demands: Demand[], region: Region, month: number): number {
   const temperatureC = region.monthlyTemperatureC?.[month - 1] ?? BASE_TEMPERATURE_C;
-  const lines = demands
+  if (temperatureC <= BASE_TEMPERATURE_C) return 0;
+
+  const herds = demands
     .filter((demand) => demand.demandMethod === 'livestock')
-    .filter((demand) => demand.hasHeatAllowance && demand.activeMonths.includes(month))
-    .flatMap((demand) => demand.livestockLines);
-  const slopeM3PerC = computeSum(
-    lines.map((line) => computeLivestockVolumeM3([line]) * HEAT_RATE_PER_C[line.animalType]),
-  );
-  return slopeM3PerC * Math.max(0, temperatureC - BASE_TEMPERATURE_C);
+    .filter((demand) => demand.hasHeatAllowance && demand.activeMonths.includes(month));
+  let slopeM3PerC = 0;
+  for (const herd of herds) {
+    for (const line of herd.livestockLines) {
+      slopeM3PerC += (computeLineLitres(line) / LITRES_PER_M3) * HEAT_RATE_PER_C[line.animalType];
+    }
+  }
+  return slopeM3PerC * (temperatureC - BASE_TEMPERATURE_C);
 }
 
 /** Each month's total daily volume, with the heat allowance. */
