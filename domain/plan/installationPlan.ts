@@ -44,10 +44,23 @@ function selectTargets({ input, sizing }: SimulationContext, region: Region): Ta
 function selectTiltDeg({ input, sizing, samplePlane }: SimulationContext, targets: Targets): number {
   const equivalentPanelCount = (TILT_ARRAY_FACTOR * sizing.arrayWp) / input.panelWp;
   const system = { ...buildPumpSystem(input, sizing, equivalentPanelCount), curve: CENTRIFUGAL_CURVE };
+  const designMonths = targets.targetMonths.filter((month) => month === sizing.usedMonth);
 
-  return findMaxBy(CANDIDATE_TILTS_DEG, (tiltDeg) =>
-    computeMinSupplyRatio(system, samplePlane(tiltDeg), targets),
-  );
+  function computeRatio(tiltDeg: number, targetMonths: number[]): number {
+    return computeMinSupplyRatio(system, samplePlane(tiltDeg), { ...targets, targetMonths });
+  }
+
+  // The ratio of the design month is an upper bound of the lowest ratio, and excludes most tilts at a twelfth of the cost.
+  const tilts = CANDIDATE_TILTS_DEG.map((tiltDeg) => ({
+    tiltDeg,
+    upperBound: computeRatio(tiltDeg, designMonths),
+  }));
+  const initialTilt = findMaxBy(tilts, ({ upperBound }) => upperBound);
+  const initialRatio = computeRatio(initialTilt.tiltDeg, targets.targetMonths);
+  const remainingTilts = tilts.filter(({ upperBound }) => upperBound >= initialRatio);
+  return findMaxBy(remainingTilts, (tilt) =>
+    tilt === initialTilt ? initialRatio : computeRatio(tilt.tiltDeg, targets.targetMonths),
+  ).tiltDeg;
 }
 
 function selectTankVolumeM3(
