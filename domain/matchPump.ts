@@ -8,7 +8,7 @@ import { resetPumpAndPanels } from './equipment';
 import { isWithinRange } from './math/ranges';
 import { computeMinimumPanelCount } from './plan/installationPlan';
 import { isAsReliable, listDeficitMonths } from './plan/supplyStatus';
-import { computeShortageMarginDays, computeSupplyRatioMargin } from './plan/waterBalance';
+import { createWaterBalance } from './plan/waterBalance';
 import { sizePump, sizeWithSampler } from './sizeSystem';
 import { listAddedWarnings } from './warnings';
 
@@ -43,14 +43,18 @@ function listCandidates(baseline: Baseline): Candidate[] {
 }
 
 function meetsPanelCountRule({ input, result, plan }: PlannedSystem, { samplePlane }: Baseline): boolean {
-  const context = { input, sizing: result, samplePlane };
-  return computeSupplyRatioMargin(context, plan) >= 0 && computeShortageMarginDays(context, plan) >= 0;
+  const balance = createWaterBalance({ input, sizing: result, samplePlane }, plan);
+  return (
+    balance.computeSupplyRatioMargin(plan.panelCount) >= 0 &&
+    balance.computeShortageMarginDays(plan.panelCount) >= 0
+  );
 }
 
 /** True when a target month is in deficit or the shortage limit is exceeded. Every accepted candidate cures both. */
 function hasShortfall({ input, result, plan }: PlannedSystem, { samplePlane }: Baseline): boolean {
   const hasTargetDeficit = listDeficitMonths(plan).some((month) => plan.targetMonths.includes(month));
-  return hasTargetDeficit || computeShortageMarginDays({ input, sizing: result, samplePlane }, plan) < 0;
+  const balance = createWaterBalance({ input, sizing: result, samplePlane }, plan);
+  return hasTargetDeficit || balance.computeShortageMarginDays(plan.panelCount) < 0;
 }
 
 /** The largest system worth offering. A cure for a shortfall or an out-of-range result may have any size. */

@@ -14,13 +14,10 @@ import { CENTRIFUGAL_CURVE } from './pumpCurve';
 import { buildPumpSystem } from './simulateSupply';
 import {
   computeMinSupplyRatio,
-  computeShortageMarginDays,
-  computeSupplyRatioMargin,
-  simulateMonthlyShortageDays,
-  simulateMonthlySupplyM3Day,
-  type Installation,
+  createWaterBalance,
   type SimulationContext,
   type Targets,
+  type WaterBalance,
 } from './waterBalance';
 
 const CANDIDATE_TILTS_DEG = [10, 15, 20, 25, 30, 35, 40, 45, 50];
@@ -77,19 +74,14 @@ export function computeMinimumPanelCount({ panelWp }: ProjectInput, { arrayWp }:
 }
 
 /** The lowest count that meets the supply ratio and the shortage limit, or the maximum count when none does. */
-function selectPanelCount(
-  context: SimulationContext,
-  layout: Omit<Installation, 'panelCount'>,
-  minimumPanelCount: number,
-): number {
+function selectPanelCount(balance: WaterBalance, minimumPanelCount: number): number {
   const max = minimumPanelCount * MAX_PANEL_COUNT_FACTOR;
-  const supplyPanelCount = findZeroCrossing({ min: minimumPanelCount, max }, (panelCount) =>
-    computeSupplyRatioMargin(context, { ...layout, panelCount }),
+  const supplyPanelCount = findZeroCrossing(
+    { min: minimumPanelCount, max },
+    balance.computeSupplyRatioMargin,
   );
   // The tank balance is the slower test, and supplyPanelCount usually passes it.
-  return findZeroCrossing({ min: supplyPanelCount, max }, (panelCount) =>
-    computeShortageMarginDays(context, { ...layout, panelCount }),
-  );
+  return findZeroCrossing({ min: supplyPanelCount, max }, balance.computeShortageMarginDays);
 }
 
 export function planInstallation(context: SimulationContext, region: Region): InstallationPlan {
@@ -100,17 +92,18 @@ export function planInstallation(context: SimulationContext, region: Region): In
     tiltDeg: equipment.tiltDeg ?? selectTiltDeg(context, targets),
     tankVolumeM3: selectTankVolumeM3(context, targets),
   };
+  const balance = createWaterBalance(context, layout);
   const minimumPanelCount = computeMinimumPanelCount(context.input, context.sizing);
-  const panelCount = equipment.panelCount ?? selectPanelCount(context, layout, minimumPanelCount);
+  const panelCount = equipment.panelCount ?? selectPanelCount(balance, minimumPanelCount);
 
-  const installation = { ...layout, panelCount };
-  const monthlyShortageDays = simulateMonthlyShortageDays(context, installation);
+  const monthlyShortageDays = balance.simulateMonthlyShortageDays(panelCount);
   return {
-    ...installation,
+    ...layout,
+    panelCount,
     minimumPanelCount,
     azimuthDeg: selectAzimuthDeg(region.lat),
     pipePressureBar: computePressureBar(context.sizing.tdhM),
-    monthlySupplyM3Day: simulateMonthlySupplyM3Day(context, installation),
+    monthlySupplyM3Day: balance.simulateMonthlySupplyM3Day(panelCount),
     shortageDaysPerYear: monthlyShortageDays && removeFloatingPointError(computeSum(monthlyShortageDays)),
   };
 }

@@ -7,11 +7,7 @@ import { computeSum } from '../math/statistics';
 import { createPlaneSampler } from '../solar/planeSampler';
 import { MAX_PANEL_COUNT_FACTOR } from './installationPlan';
 import { computeStorageVolumeM3, listDeficitMonths, MAX_SUFFICIENT_SHORTAGE_DAYS } from './supplyStatus';
-import {
-  simulateMonthlyShortageDays,
-  simulateMonthlySupplyM3Day,
-  type SimulationContext,
-} from './waterBalance';
+import { createWaterBalance, type SimulationContext } from './waterBalance';
 
 /** The resolution of the search for a tank volume. */
 const STEPS_PER_STORAGE_DAY = 10;
@@ -26,8 +22,10 @@ function createContext({ input, region, result }: SizedSystem): SimulationContex
 export function findLimitingPart(system: SizedSystem, plan: InstallationPlan): LimitingPart {
   if (plan.panelCount < plan.minimumPanelCount) return 'panels';
 
-  const panelCount = plan.minimumPanelCount * MAX_PANEL_COUNT_FACTOR;
-  const monthlySupplyM3Day = simulateMonthlySupplyM3Day(createContext(system), { ...plan, panelCount });
+  const balance = createWaterBalance(createContext(system), plan);
+  const monthlySupplyM3Day = balance.simulateMonthlySupplyM3Day(
+    plan.minimumPanelCount * MAX_PANEL_COUNT_FACTOR,
+  );
   if (listDeficitMonths({ ...plan, monthlySupplyM3Day }).length === 0) return 'panels';
 
   const { wellYieldM3h } = system.input;
@@ -46,10 +44,8 @@ export function findSufficientTankVolumeM3(system: SizedSystem, plan: Installati
   }
 
   function isSufficient(stepCount: number): boolean {
-    const shortageDays = simulateMonthlyShortageDays(context, {
-      ...plan,
-      tankVolumeM3: computeVolumeM3(stepCount),
-    });
+    const balance = createWaterBalance(context, { ...plan, tankVolumeM3: computeVolumeM3(stepCount) });
+    const shortageDays = balance.simulateMonthlyShortageDays(plan.panelCount);
     return computeSum(shortageDays ?? []) <= MAX_SUFFICIENT_SHORTAGE_DAYS;
   }
 

@@ -2,6 +2,7 @@ import { DAYS_PER_MONTH } from '../../constants/months';
 import type { ProjectInput } from '../../types/project';
 import type { InstallationPlan, PumpSizing } from '../../types/sizingResult';
 import { isCrop } from '../demand/cropDemand';
+import { memoizeByNumber } from '../math/memoize';
 import { computeMean, computeSum } from '../math/statistics';
 import type { PlaneSampler, PlaneSamples } from '../solar/planeSampler';
 import { buildPumpSystem, simulateDailySuppliesM3, type PumpSystem } from './simulateSupply';
@@ -15,33 +16,18 @@ export type SimulationContext = { input: ProjectInput; sizing: PumpSizing; sampl
 
 export type Targets = Pick<InstallationPlan, 'targetMonths' | 'monthlyDemandM3Day'>;
 
-export type Installation = Targets & Pick<InstallationPlan, 'panelCount' | 'tiltDeg' | 'tankVolumeM3'>;
+export type Layout = Targets & Pick<InstallationPlan, 'tiltDeg' | 'tankVolumeM3'>;
 
-function simulateYear(
-  { input, sizing, samplePlane }: SimulationContext,
-  { panelCount, tiltDeg }: Installation,
-): number[][] {
-  const system = buildPumpSystem(input, sizing, panelCount);
-  return samplePlane(tiltDeg).map((samples) => simulateDailySuppliesM3(samples, system));
-}
-
-export function simulateMonthlySupplyM3Day(context: SimulationContext, installation: Installation): number[] {
-  return simulateYear(context, installation).map(computeMean);
-}
-
-/** Null without a tank, and when every demand is a crop, because the soil holds water. */
-export function simulateMonthlyShortageDays(
-  context: SimulationContext,
-  installation: Installation,
-): number[] | null {
-  const { tankVolumeM3, monthlyDemandM3Day } = installation;
-  if (tankVolumeM3 === null || context.input.demands.every(isCrop)) return null;
-  return computeMonthlyShortageDays({
-    dailySuppliesM3: simulateYear(context, installation),
-    monthlyDemandM3Day,
-    tankVolumeM3,
-  });
-}
+/** The simulated figures of one `Layout`, as functions of the panel count. */
+export type WaterBalance = {
+  simulateMonthlySupplyM3Day: (panelCount: number) => number[];
+  /** Null without a tank, and when every demand is a crop, because the soil holds water. */
+  simulateMonthlyShortageDays: (panelCount: number) => number[] | null;
+  /** Negative when a target month is below `REQUIRED_SUPPLY_RATIO`. */
+  computeSupplyRatioMargin: (panelCount: number) => number;
+  /** Allowed minus simulated shortage days of the target months. Infinite when the tank balance does not apply. */
+  computeShortageMarginDays: (panelCount: number) => number;
+};
 
 /** The lowest supply ÷ demand of the target months. */
 export function computeMinSupplyRatio(
@@ -56,24 +42,40 @@ export function computeMinSupplyRatio(
   return Math.min(...supplyRatios);
 }
 
-/** Negative when a target month is below `REQUIRED_SUPPLY_RATIO`. */
-export function computeSupplyRatioMargin(
+/** Caches each simulation, because a search ends on a panel count that it has already evaluated. */
+export function createWaterBalance(
   { input, sizing, samplePlane }: SimulationContext,
-  installation: Installation,
-): number {
-  const system = buildPumpSystem(input, sizing, installation.panelCount);
-  return (
-    computeMinSupplyRatio(system, samplePlane(installation.tiltDeg), installation) - REQUIRED_SUPPLY_RATIO
-  );
-}
+  layout: Layout,
+): WaterBalance {
+  const { tiltDeg, tankVolumeM3, targetMonths, monthlyDemandM3Day } = layout;
+  const monthlySamples = samplePlane(tiltDeg);
 
-/** Allowed minus simulated shortage days of the target months. Infinite when the tank balance does not apply. */
-export function computeShortageMarginDays(context: SimulationContext, installation: Installation): number {
+  const simulateYear = memoizeByNumber((panelCount) => {
+    const system = buildPumpSystem(input, sizing, panelCount);
+    return monthlySamples.map((samples) => simulateDailySuppliesM3(samples, system));
+  });
+
+  const simulateMonthlyShortageDays = memoizeByNumber((panelCount) => {
+    if (tankVolumeM3 === null || input.demands.every(isCrop)) return null;
+    const dailySuppliesM3 = simulateYear(panelCount);
+    return computeMonthlyShortageDays({ dailySuppliesM3, monthlyDemandM3Day, tankVolumeM3 });
+  });
+
   function sumTargetMonths(monthlyValues: readonly number[]): number {
-    return computeSum(installation.targetMonths.map((month) => monthlyValues[month - 1]));
+    return computeSum(targetMonths.map((month) => monthlyValues[month - 1]));
   }
 
-  const shortageDays = simulateMonthlyShortageDays(context, installation);
-  if (shortageDays === null) return Infinity;
-  return MAX_SHORTAGE_DAY_FRACTION * sumTargetMonths(DAYS_PER_MONTH) - sumTargetMonths(shortageDays);
+  return {
+    simulateMonthlySupplyM3Day: (panelCount) => simulateYear(panelCount).map(computeMean),
+    simulateMonthlyShortageDays,
+    computeSupplyRatioMargin: (panelCount) => {
+      const system = buildPumpSystem(input, sizing, panelCount);
+      return computeMinSupplyRatio(system, monthlySamples, layout) - REQUIRED_SUPPLY_RATIO;
+    },
+    computeShortageMarginDays: (panelCount) => {
+      const shortageDays = simulateMonthlyShortageDays(panelCount);
+      if (shortageDays === null) return Infinity;
+      return MAX_SHORTAGE_DAY_FRACTION * sumTargetMonths(DAYS_PER_MONTH) - sumTargetMonths(shortageDays);
+    },
+  };
 }

@@ -1,5 +1,6 @@
 import { MONTHS } from '../../constants/months';
 import type { Region } from '../../types/region';
+import { memoizeByNumber } from '../math/memoize';
 import { listDailyIrradiationsKwhM2 } from './clearness';
 import { computeDailyProfile, computeDaySteps, type SkyState } from './dailyProfile';
 import { computeMeanSolarDay } from './solarGeometry';
@@ -33,7 +34,6 @@ function sampleSky({ lat: latitudeDeg, psh }: SolarResource, month: number): Mon
 /** Computes the sky once and caches each tilt, because neither depends on the system being sized. */
 export function createPlaneSampler(resource: SolarResource): PlaneSampler {
   const monthlySky = MONTHS.map((month) => sampleSky(resource, month));
-  const samplesByTilt = new Map<number, PlaneSamples[]>();
 
   function transposeSky(tiltDeg: number): PlaneSamples[] {
     const plane = buildPlane(tiltDeg);
@@ -43,9 +43,5 @@ export function createPlaneSampler(resource: SolarResource): PlaneSampler {
     }));
   }
 
-  return (tiltDeg) => {
-    const samples = samplesByTilt.get(tiltDeg) ?? transposeSky(tiltDeg);
-    samplesByTilt.set(tiltDeg, samples);
-    return samples;
-  };
+  return memoizeByNumber(transposeSky);
 }
