@@ -3,7 +3,7 @@ import { HEAT_RATE_PER_C } from '../../constants/livestock';
 import { MONTHS } from '../../constants/months';
 import type { Demand } from '../../types/demand';
 import type { Region } from '../../types/region';
-import { computeSum, findMaxBy } from '../math/statistics';
+import { findMaxBy } from '../math/statistics';
 import { computeLineLitres, computeTotalVolumeM3 } from './dailyVolume';
 
 const BASE_TEMPERATURE_C = 20;
