@@ -16,12 +16,14 @@ export function findZeroCrossing(
   if (upper.margin < 0) return max;
 
   let previousValue: number | null = null;
+  let hasPlateau = upper.margin === 0;
   while (upper.value - lower.value > 1) {
-    // A margin of 0 gives no slope toward the start of its plateau.
-    const fraction = upper.margin === 0 ? 0.5 : lower.margin / (lower.margin - upper.margin);
+    // A plateau gives no slope to interpolate, so the search bisects once it has met one.
+    const fraction = hasPlateau ? 0.5 : lower.margin / (lower.margin - upper.margin);
     const estimate = Math.round(lower.value + fraction * (upper.value - lower.value));
     const value = clampToRange(estimate, { min: lower.value + 1, max: upper.value - 1 });
     const margin = computeMargin(value);
+    hasPlateau ||= [0, lower.margin, upper.margin].includes(margin);
 
     // Halving the margin of a bound that is kept twice in a row prevents one-sided convergence.
     if (margin >= 0) {
