@@ -89,6 +89,7 @@ export function explainSupplyStatus(
       if (volumeM3 === null) return t('supplyStatus.frequentShortage.noTank');
       return t('supplyStatus.frequentShortage.largerTank', {
         volume: formatRequiredVolume(volumeM3, localizer),
+        panels: t('plan.panelCount', { count: plan.panelCount }),
         days: MAX_SUFFICIENT_SHORTAGE_DAYS,
       });
     }

@@ -6,6 +6,7 @@ import { isCrop } from '../demand/cropDemand';
 import { resolveDesignMonthMode } from '../demand/designMonth';
 import { computeMonthlyDemandM3Day } from '../demand/heatAllowance';
 import { computePressureBar } from '../hydraulics/pipeHydraulics';
+import { findLowestInteger } from '../math/bisect';
 import { findZeroCrossing } from '../math/falsePosition';
 import { removeFloatingPointError, roundUpToTwoSignificantDigits } from '../math/rounding';
 import { computeSum, findMaxBy } from '../math/statistics';
@@ -23,8 +24,12 @@ import {
 const CANDIDATE_TILTS_DEG = [10, 15, 20, 25, 30, 35, 40, 45, 50];
 /** The tilt is selected for this multiple of `arrayWp` on one curve, so that the panel count cannot change it. */
 const TILT_ARRAY_FACTOR = 1.25;
-/** Beyond this multiple of the minimum count the pump is saturated, so more panels add little supply. */
-export const MAX_PANEL_COUNT_FACTOR = 2;
+/** Beyond this multiple of the minimum count, more panels add too little supply to be worth a margin. */
+const MAX_PANEL_COUNT_FACTOR = 2;
+/** Up to this multiple, they are worth removing a deficit. */
+export const MAX_DEFICIT_PANEL_COUNT_FACTOR = 3;
+/** An array of this multiple of `arrayWp` saturates the pump for nearly all of the day. */
+const SATURATED_ARRAY_FACTOR = 4;
 
 function selectTargets({ input, sizing }: SimulationContext, region: Region): Targets {
   const mode = resolveDesignMonthMode(input, region);
@@ -73,13 +78,30 @@ export function computeMinimumPanelCount({ panelWp }: ProjectInput, { arrayWp }:
   return Math.ceil(arrayWp / panelWp);
 }
 
-/** The lowest count that meets the supply ratio and the shortage limit, or the maximum count when none does. */
-function selectPanelCount(balance: WaterBalance, minimumPanelCount: number): number {
+/** For a system that cannot reach the supply margin: the count that saturates the pump, or more to avoid a deficit. */
+function selectFallbackPanelCount({ input, sizing }: SimulationContext, balance: WaterBalance): number {
+  const minimumPanelCount = computeMinimumPanelCount(input, sizing);
+  const min = Math.min(
+    minimumPanelCount * MAX_PANEL_COUNT_FACTOR,
+    Math.ceil((SATURATED_ARRAY_FACTOR * sizing.arrayWp) / input.panelWp),
+  );
+  const hasAutomaticPump = input.equipment.pumpFlowM3h === null;
+  const max =
+    minimumPanelCount * (hasAutomaticPump ? MAX_DEFICIT_PANEL_COUNT_FACTOR : MAX_PANEL_COUNT_FACTOR);
+  return balance.meetsDemand(max) ? findLowestInteger({ min, max }, balance.meetsDemand) : min;
+}
+
+/** The lowest count that meets the supply ratio and, as far as the maximum count can, the shortage limit. */
+function selectPanelCount(context: SimulationContext, balance: WaterBalance): number {
+  const minimumPanelCount = computeMinimumPanelCount(context.input, context.sizing);
   const max = minimumPanelCount * MAX_PANEL_COUNT_FACTOR;
   const supplyPanelCount = findZeroCrossing(
     { min: minimumPanelCount, max },
     balance.computeSupplyRatioMargin,
   );
+  if (supplyPanelCount === max && balance.computeSupplyRatioMargin(max) < 0) {
+    return selectFallbackPanelCount(context, balance);
+  }
   // The tank balance is the slower test, and supplyPanelCount usually passes it.
   return findZeroCrossing({ min: supplyPanelCount, max }, balance.computeShortageMarginDays);
 }
@@ -94,7 +116,7 @@ export function planInstallation(context: SimulationContext, region: Region): In
   };
   const balance = createWaterBalance(context, layout);
   const minimumPanelCount = computeMinimumPanelCount(context.input, context.sizing);
-  const panelCount = equipment.panelCount ?? selectPanelCount(balance, minimumPanelCount);
+  const panelCount = equipment.panelCount ?? selectPanelCount(context, balance);
 
   const monthlyShortageDays = balance.simulateMonthlyShortageDays(panelCount);
   return {

@@ -5,7 +5,7 @@ import { findLowestInteger } from '../math/bisect';
 import { removeFloatingPointError, roundUpToTwoSignificantDigits } from '../math/rounding';
 import { computeSum } from '../math/statistics';
 import { createPlaneSampler } from '../solar/planeSampler';
-import { MAX_PANEL_COUNT_FACTOR } from './installationPlan';
+import { MAX_DEFICIT_PANEL_COUNT_FACTOR } from './installationPlan';
 import { computeStorageVolumeM3, listDeficitMonths, MAX_SUFFICIENT_SHORTAGE_DAYS } from './supplyStatus';
 import { createWaterBalance, type SimulationContext } from './waterBalance';
 
@@ -24,7 +24,7 @@ export function findLimitingPart(system: SizedSystem, plan: InstallationPlan): L
 
   const balance = createWaterBalance(createContext(system), plan);
   const monthlySupplyM3Day = balance.simulateMonthlySupplyM3Day(
-    plan.minimumPanelCount * MAX_PANEL_COUNT_FACTOR,
+    plan.minimumPanelCount * MAX_DEFICIT_PANEL_COUNT_FACTOR,
   );
   if (listDeficitMonths({ ...plan, monthlySupplyM3Day }).length === 0) return 'panels';
 

@@ -1,4 +1,4 @@
-import { DAYS_PER_MONTH } from '../../constants/months';
+import { DAYS_PER_MONTH, MONTHS } from '../../constants/months';
 import type { ProjectInput } from '../../types/project';
 import type { InstallationPlan, PumpSizing } from '../../types/sizingResult';
 import { isCrop } from '../demand/cropDemand';
@@ -23,6 +23,8 @@ export type WaterBalance = {
   simulateMonthlySupplyM3Day: (panelCount: number) => number[];
   /** Null without a tank, and when every demand is a crop, because the soil holds water. */
   simulateMonthlyShortageDays: (panelCount: number) => number[] | null;
+  /** True when no target month has a deficit. */
+  meetsDemand: (panelCount: number) => boolean;
   /** Negative when a target month is below `REQUIRED_SUPPLY_RATIO`. */
   computeSupplyRatioMargin: (panelCount: number) => number;
   /** Allowed minus simulated shortage days of the target months. Infinite when the tank balance does not apply. */
@@ -40,6 +42,13 @@ export function computeMinSupplyRatio(
       computeMean(simulateDailySuppliesM3(monthlySamples[month - 1], system)) / monthlyDemandM3Day[month - 1],
   );
   return Math.min(...supplyRatios);
+}
+
+function computeMarginDays(monthlyShortageDays: number[], months: number[]): number {
+  const dayCount = computeSum(months.map((month) => DAYS_PER_MONTH[month - 1]));
+  return (
+    MAX_SHORTAGE_DAY_FRACTION * dayCount - computeSum(months.map((month) => monthlyShortageDays[month - 1]))
+  );
 }
 
 /** Caches each simulation, because a search ends on a panel count that it has already evaluated. */
@@ -61,21 +70,27 @@ export function createWaterBalance(
     return computeMonthlyShortageDays({ dailySuppliesM3, monthlyDemandM3Day, tankVolumeM3 });
   });
 
-  function sumTargetMonths(monthlyValues: readonly number[]): number {
-    return computeSum(targetMonths.map((month) => monthlyValues[month - 1]));
+  const computeSupplyRatio = memoizeByNumber((panelCount) =>
+    computeMinSupplyRatio(buildPumpSystem(input, sizing, panelCount), monthlySamples, layout),
+  );
+
+  function computeShortageMarginDays(panelCount: number): number {
+    const shortageDays = simulateMonthlyShortageDays(panelCount);
+    if (shortageDays === null) return Infinity;
+
+    // A system that passes over all its months passes for one of them, or else one month would need more panels than twelve.
+    const demandMonths = MONTHS.filter((month) => monthlyDemandM3Day[month - 1] > 0);
+    return Math.max(
+      computeMarginDays(shortageDays, targetMonths),
+      computeMarginDays(shortageDays, demandMonths),
+    );
   }
 
   return {
     simulateMonthlySupplyM3Day: (panelCount) => simulateYear(panelCount).map(computeMean),
     simulateMonthlyShortageDays,
-    computeSupplyRatioMargin: (panelCount) => {
-      const system = buildPumpSystem(input, sizing, panelCount);
-      return computeMinSupplyRatio(system, monthlySamples, layout) - REQUIRED_SUPPLY_RATIO;
-    },
-    computeShortageMarginDays: (panelCount) => {
-      const shortageDays = simulateMonthlyShortageDays(panelCount);
-      if (shortageDays === null) return Infinity;
-      return MAX_SHORTAGE_DAY_FRACTION * sumTargetMonths(DAYS_PER_MONTH) - sumTargetMonths(shortageDays);
-    },
+    meetsDemand: (panelCount) => computeSupplyRatio(panelCount) >= 1,
+    computeSupplyRatioMargin: (panelCount) => computeSupplyRatio(panelCount) - REQUIRED_SUPPLY_RATIO,
+    computeShortageMarginDays,
   };
 }

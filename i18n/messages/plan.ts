@@ -50,7 +50,7 @@ const en = {
     },
     frequentShortage: {
       title: 'The tank runs empty about %{days} days a year',
-      largerTank: 'A tank of %{volume} would bring that down to %{days} days or fewer.',
+      largerTank: 'With %{panels}, a tank of %{volume} would bring that down to %{days} days or fewer.',
       noTank: 'Even 10 days of storage would not cure it. Add panels, or a second source.',
     },
     tankTooSmall: {
@@ -127,7 +127,7 @@ const es: typeof en = {
     },
     frequentShortage: {
       title: 'El tanque queda vacío unos %{days} días al año',
-      largerTank: 'Con un tanque de %{volume} serían %{days} días o menos.',
+      largerTank: 'Con %{panels}, un tanque de %{volume} lo reduciría a %{days} días o menos.',
       noTank: 'Ni 10 días de reserva lo resuelven. Agregue paneles u otra fuente.',
     },
     tankTooSmall: {
@@ -201,7 +201,7 @@ const pt: typeof en = {
     },
     frequentShortage: {
       title: 'O reservatório fica vazio cerca de %{days} dias por ano',
-      largerTank: 'Com um reservatório de %{volume} seriam %{days} dias ou menos.',
+      largerTank: 'Com %{panels}, um reservatório de %{volume} reduziria isso para %{days} dias ou menos.',
       noTank: 'Nem 10 dias de reserva resolvem. Acrescente painéis ou outra fonte.',
     },
     tankTooSmall: {

@@ -71,8 +71,8 @@ const en = {
   match: {
     smaller: { title: 'A smaller pump would do', description: 'It starts in weaker sun and runs longer.' },
     sufficient: {
-      title: 'This system would give enough',
-      description: 'The smallest pump and panels that meet your need.',
+      title: 'This system would do better',
+      description: 'It meets your need on an average day.',
     },
     current: 'Now',
     matched: 'Matched',
@@ -158,10 +158,7 @@ const es: typeof en = {
       title: 'Bastaría una bomba más pequeña',
       description: 'Arranca con menos sol y trabaja más horas.',
     },
-    sufficient: {
-      title: 'Este sistema sí alcanzaría',
-      description: 'La menor combinación de bomba y paneles que cubre su necesidad.',
-    },
+    sufficient: { title: 'Este sistema rendiría más', description: 'Cubre su necesidad en un día promedio.' },
     current: 'Ahora',
     matched: 'Sugerida',
     shortageDays: 'Días sin agua al año',
@@ -247,8 +244,8 @@ const pt: typeof en = {
       description: 'Ela liga com menos sol e trabalha mais horas.',
     },
     sufficient: {
-      title: 'Este sistema daria conta',
-      description: 'A menor combinação de bomba e painéis que atende você.',
+      title: 'Este sistema renderia mais',
+      description: 'Ele atende à sua necessidade em um dia médio.',
     },
     current: 'Agora',
     matched: 'Sugerida',

@@ -75,6 +75,32 @@ describe('panelCount', () => {
     expect(meetsLimit).toEqual([false, true]);
   });
 
+  it('exceeds twice minimumPanelCount only as far as a deficit requires', () => {
+    const input = { wellYieldM3h: 1.1, panelWp: 50 };
+    const { panelCount, minimumPanelCount } = computePlan(input);
+
+    const meetsDemand = [2 * minimumPanelCount, panelCount - 1, panelCount].map(
+      (count) =>
+        Math.min(
+          ...computePlan({ ...input, equipment: buildEquipment({ panelCount: count }) }).monthlySupplyM3Day,
+        ) >= 10,
+    );
+    expect(meetsDemand).toEqual([false, false, true]);
+  });
+
+  it('is 1 when one panel saturates a pump that cannot meet the demand', () => {
+    // 0.2 m³/h at 30 m needs 46 Wp.
+    expect(computePlan({ wellYieldM3h: 0.2, panelWp: 400 }).panelCount).toBe(1);
+  });
+
+  it('is no higher for the fixed lowest-sun month than for the whole year', () => {
+    const input = { panelWp: 50, storageDays: 2 };
+
+    const fixedPlan = computePlan({ ...input, designMonthMode: 'fixed', designMonth: 12 }, FORT_WORTH);
+
+    expect(fixedPlan.panelCount).toBeLessThanOrEqual(computePlan(input, FORT_WORTH).panelCount);
+  });
+
   it('is twice minimumPanelCount when no count meets the demand', () => {
     // 0.5 m³/h at 30 m needs 114 Wp.
     expect(computePlan({ wellYieldM3h: 0.5, panelWp: 50 })).toMatchObject({
