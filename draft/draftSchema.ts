@@ -7,7 +7,7 @@ import { DESIGN_MONTH_MODES, type HydraulicsInput, type ProjectInput } from '@/t
 import { COUNTRY_CODES, type RegionSnapshot } from '@/types/region';
 import type { InputFormat } from '@/types/settings';
 import { equipmentSchema, hydraulicsChoicesSchema } from '@/utils/inputSchemas';
-import { cleanName, isNameTooLong } from '@/utils/names';
+import { cleanName, isTextTooLong } from '@/utils/names';
 import { buildFormShape, buildOptionalNumberSchema } from '@/utils/numberSchemas';
 import { buildDemandSchema } from './demandSchema';
 
@@ -31,7 +31,7 @@ export type DraftSchemas = {
 
 export const projectNameSchema = z
   .string()
-  .refine((text) => !isNameTooLong(text, MAX_NAME_LENGTH), 'tooLong')
+  .refine((text) => !isTextTooLong(text, MAX_NAME_LENGTH), 'tooLong')
   .transform(cleanName)
   .refine((name) => name !== '', 'empty');
 

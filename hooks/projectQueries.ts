@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useDraftStore } from '@/contexts/DraftContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { ProjectList } from '@/services/ProjectStore';
@@ -38,16 +38,30 @@ export function useProjectWriter(): (project: Project) => Promise<void> {
   };
 }
 
-/** For a screen that saves the project without `useProjectWriter`. */
-export function useRefetchOnUnmount(id: string): void {
+/**
+ * Like `useProjectWriter`, but updates the queries only on unmount, so that a save does not re-render covered screens.
+ * Until the refetch, which waits for every pending save, the queries show the last project that was passed.
+ */
+export function useDeferredProjectWriter(): (project: Project) => Promise<void> {
+  const { projectStore } = useServices();
   const queryClient = useQueryClient();
+  const latestProjectRef = useRef<Project>(null);
+
   useEffect(
     () => () => {
-      void queryClient.invalidateQueries({ queryKey: buildProjectKey(id) });
+      const project = latestProjectRef.current;
+      if (!project) return;
+      queryClient.setQueryData(buildProjectKey(project.id), project);
+      void queryClient.invalidateQueries({ queryKey: buildProjectKey(project.id) });
       void queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
     },
-    [queryClient, id],
+    [queryClient],
   );
+
+  return (project) => {
+    latestProjectRef.current = project;
+    return projectStore.saveProject(project);
+  };
 }
 
 export function useDeleteProject(): UseMutationResult<void, Error, string> {

@@ -33,7 +33,7 @@ export function describeRange(range: Range, unit: Unit, { t, inputFormat, append
 }
 
 /** The two unambiguous spellings of text such as "1,500". */
-export function listReadings(text: string, { inputFormat }: Localizer): [integer: string, decimal: string] {
+function listReadings(text: string, { inputFormat }: Localizer): [integer: string, decimal: string] {
   const [integerDigits, fractionDigits] = text.trim().split(/[.,]/);
   const decimalFormat = { ...inputFormat, groupSeparator: '', decimals: 3, trimsZeros: true };
   return [

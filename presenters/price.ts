@@ -2,8 +2,7 @@ import { MINOR_UNITS_PER_UNIT } from '@/constants/currencies';
 import { MAX_PRICE } from '@/constants/limits';
 import type { Localizer } from '@/i18n/localizer';
 import { formatNumber, NO_BREAK_SPACE } from '@/utils/formatNumber';
-import { extractPriceNumber, type PriceError } from '@/utils/parsePrice';
-import { listReadings } from './numberError';
+import type { PriceError } from '@/utils/parsePrice';
 
 const EXAMPLE_PRICE_MINOR = 125_050;
 
@@ -26,9 +25,11 @@ export function formatPriceInput(priceMinor: number | null, { inputFormat }: Loc
   return formatNumber(priceMinor / MINOR_UNITS_PER_UNIT, { ...inputFormat, groupSeparator: '', decimals });
 }
 
-/** The two unambiguous spellings of an ambiguous price. */
+/** The two unambiguous spellings of an ambiguous price: as thousands, and rounded to two decimals. */
 export function listPriceReadings(text: string, localizer: Localizer): string[] {
-  return listReadings(extractPriceNumber(text) ?? '', localizer);
+  const thousandths = Number(text.replace(/\D/g, ''));
+  const readingsMinor = [thousandths * MINOR_UNITS_PER_UNIT, Math.round(thousandths / 10)];
+  return readingsMinor.map((priceMinor) => formatPriceInput(priceMinor, localizer));
 }
 
 export function describePriceError(error: PriceError, text: string, localizer: Localizer): string {

@@ -16,6 +16,7 @@ import type { InstallationPlan } from '@/types/sizingResult';
 import { joinPhrases } from './detail';
 import { describeMaterial, type MaterialTexts } from './materials';
 import { formatMoney, type MoneyFormat } from './price';
+import { describeCableProblem } from './wiring';
 
 /** A longer payback is stated in years. */
 const MAX_PAYBACK_MONTHS = 24;
@@ -58,7 +59,11 @@ function formatLineQuantity(line: QuoteLine, { appendUnit, formatMagnitude }: Lo
   return isLength ? appendUnit(magnitude, UNITS.length[line.unitSystem]) : magnitude;
 }
 
-function describeLineWarning(line: QuoteLine, { input, result }: Project, { t }: Localizer): string | null {
+function describeLineWarning(line: QuoteLine, project: Project, localizer: Localizer): string | null {
+  const { t } = localizer;
+  const { input, result } = project;
+  const cableProblem = line.id === 'cable' && describeCableProblem(project, localizer);
+  if (cableProblem) return cableProblem;
   if (line.id === 'pipe' && input.pipeSizeId !== null && result.warnings.includes('pipeOverpressure')) {
     return t('warnings.pipeOverpressure.title');
   }

@@ -11,6 +11,7 @@ import { joinPhrases } from '@/presenters/detail';
 import {
   describeCable,
   describeCableWarnings,
+  describeLowStringVoltage,
   describeParallelStrings,
   describeStrings,
 } from '@/presenters/wiring';
@@ -18,22 +19,20 @@ import type { Project } from '@/types/project';
 import { buildAlert, buildColumns, buildDetailTable, buildInstruction, buildSection } from './layout';
 import { markup, trustMarkup, type Markup } from './markup';
 
+function buildWarning(message: string): Markup {
+  return markup`<p class="alert warning">${message}</p>`;
+}
+
 function buildCableSection(project: Project, design: CableDesign, localizer: Localizer): Markup {
   const { t, formatQuantity } = localizer;
-  const { powerKw, voltageV, circuit, lengthM } = design.run;
+  const { powerKw, voltageV, lengthM } = design.run;
   const { title, description } = describeCable(design, localizer);
-  const motor = [
-    formatQuantity(powerKw, 'powerInWatts'),
-    formatQuantity(voltageV, 'voltage'),
-    t(`wiring.circuits.${circuit}`),
-  ];
+  const motor = [formatQuantity(powerKw, 'powerInWatts'), formatQuantity(voltageV, 'voltage')];
   const table = buildDetailTable([
     { label: t('cable.motor'), value: joinPhrases(motor) },
     { label: t('fields.cableLengthM.label'), value: formatQuantity(lengthM, 'orderLength') },
   ]);
-  const warnings = describeCableWarnings(project, design.run, localizer).map(
-    (message) => markup`<p class="alert warning">${message}</p>`,
-  );
+  const warnings = describeCableWarnings(project, design.run, localizer).map(buildWarning);
   const outcome = design.cable
     ? buildInstruction({ title, description })
     : buildAlert('error', title, description);
@@ -73,13 +72,15 @@ export function buildWiringSection(project: Project, localizer: Localizer): Mark
   const stringDesign = designStrings(project, wiring);
   if (!cableDesign && !stringDesign) return null;
 
-  const parallelNote = stringDesign?.layout ? describeParallelStrings(stringDesign.layout, localizer) : null;
+  const layout = stringDesign?.layout ?? null;
+  const voltageWarning = layout && describeLowStringVoltage(layout, wiring, localizer);
   return markup`<div class="unbroken">
     ${buildColumns([
       cableDesign && buildCableSection(project, cableDesign, localizer),
       stringDesign && buildStringSection(stringDesign, localizer),
     ])}
     ${isWiringStale(project, wiring) && buildAlert('warning', t('wiring.stale.title'), t('wiring.stale.message'))}
-    <p class="note">${parallelNote} ${t('wiring.disclaimer')}</p>
+    ${voltageWarning && buildWarning(voltageWarning)}
+    <p class="note">${layout && describeParallelStrings(layout, localizer)} ${t('wiring.disclaimer')}</p>
   </div>`;
 }

@@ -30,6 +30,6 @@ export function cleanLines(text: string): string {
 }
 
 /** `text` is the input's text, before `cleanName`. */
-export function isNameTooLong(text: string, maxLength: number): boolean {
+export function isTextTooLong(text: string, maxLength: number): boolean {
   return isInputTruncated(text) || countCharacters(cleanName(text)) > maxLength;
 }

@@ -15,6 +15,7 @@ const AFFIX_PATTERN = /^(\D*?)((?:(?<![a-z/])[.,])?\d(?:[\d\s.,'’´]*\d)?[.,]?
 const CURRENCY_SIGN_PATTERN = /^[a-z]{0,3}\p{Sc}[su]?$/u;
 /** The millions mark of "1'200.000". */
 const MILLIONS_MARK_PATTERN = /['’´](?=\d{3}([.,])\d{3})/;
+const NEGATIVE_PATTERN = /^\D*[-−]\s*\d/;
 const SINGLE_GROUP_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
 function normalizeAffix(text: string): string {
@@ -32,7 +33,7 @@ function isCurrencyAffix(text: string): boolean {
 }
 
 /** The digits and marks of a price, without its currency or a closing ".-". Null if it has any other text. */
-export function extractPriceNumber(text: string): string | null {
+function extractPriceNumber(text: string): string | null {
   if (text.length > MAX_NUMBER_LENGTH) return null;
   const match = AFFIX_PATTERN.exec(
     removeInvisibleCharacters(text)
@@ -50,7 +51,9 @@ export function extractPriceNumber(text: string): string | null {
 export function parsePrice(text: string, decimalSeparator: DecimalSeparator): PriceResult {
   if (text.trim() === '') return { priceMinor: null };
   const numberText = extractPriceNumber(text);
-  if (numberText === null) return { error: 'invalid' };
+  if (numberText === null) return { error: NEGATIVE_PATTERN.test(text) ? 'outOfRange' : 'invalid' };
+  // In "₡.500" the point may end the symbol.
+  if (/^[.,]\d{3}/.test(numberText)) return { error: 'invalid' };
 
   const groupMark = SINGLE_GROUP_PATTERN.exec(numberText)?.[1];
   if (groupMark === decimalSeparator) return { error: 'ambiguous' };

@@ -24,6 +24,7 @@ export function DemandScreen(): ReactElement {
     useDemandList();
   if (!region) return <Redirect href="/draft/site" />;
 
+  const canAddDemand = demandCount < MAX_DEMAND_COUNT;
   return (
     <StepScreen
       step="demand"
@@ -37,11 +38,13 @@ export function DemandScreen(): ReactElement {
         </>
       )}
       <DemandFields index={openIndex} region={region} />
-      {demandCount < MAX_DEMAND_COUNT ? (
-        <>
-          <UncountedDemandBanner index={openIndex} region={region} onExtract={extractDemand} />
-          <TextButton label={t('demand.add')} icon={ListPlus} isCentered onPress={addDemand} />
-        </>
+      <UncountedDemandBanner
+        index={openIndex}
+        region={region}
+        onExtract={canAddDemand ? extractDemand : undefined}
+      />
+      {canAddDemand ? (
+        <TextButton label={t('demand.add')} icon={ListPlus} isCentered onPress={addDemand} />
       ) : (
         <AppText variant="help" tone="secondary" style={layoutStyles.centeredText}>
           {t('demand.full', { max: MAX_DEMAND_COUNT })}

@@ -8,7 +8,7 @@ import { formatDemandTitle } from '@/presenters/demand';
 import { DEMAND_METHODS, type DemandMethod } from '@/types/demand';
 import type { Region } from '@/types/region';
 
-type Props = { index: number; region: Region; onExtract: (method: DemandMethod) => void };
+type Props = { index: number; region: Region; onExtract?: (method: DemandMethod) => void };
 
 /** While the selected tab and another both hold a valid demand, offers to count the other one too. */
 export function UncountedDemandBanner({ index, region, onExtract }: Props): ReactElement | null {
@@ -29,7 +29,9 @@ export function UncountedDemandBanner({ index, region, onExtract }: Props): Reac
     <AlertBanner
       severity="info"
       message={t('demand.uncounted.message', { demand: title })}
-      action={{ label: t('demand.uncounted.action'), onPress: () => onExtract(demand.demandMethod) }}
+      action={
+        onExtract && { label: t('demand.uncounted.action'), onPress: () => onExtract(demand.demandMethod) }
+      }
     />
   );
 }

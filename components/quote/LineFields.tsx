@@ -11,7 +11,7 @@ import { isValidQuantity, type MaterialLine } from '@/domain/quote/quoteLines';
 import { restoreMaterialPrice, setMaterialPrice, upsertCustomLine } from '@/domain/quote/quoteUpdates';
 import type { CustomLine } from '@/types/quote';
 import { createNumberEntries, getValidValue } from '@/utils/numberEntry';
-import { BoundedTextField } from './BoundedTextField';
+import { BoundedTextField } from '@/components/ui/BoundedTextField';
 import { PriceField } from './PriceField';
 import type { QuoteFieldProps } from './QuoteFields';
 

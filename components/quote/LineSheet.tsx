@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { DetailList } from '@/components/ui/DetailList';
 import { Sheet } from '@/components/ui/Sheet';
 import { useLocalizer } from '@/contexts/LocalizerContext';
@@ -9,7 +10,7 @@ import { createCustomLine, removeCustomLine, setMaterialExcluded } from '@/domai
 import type { LineDescription } from '@/presenters/quote';
 import { CustomLineFields, MaterialLineFields } from './LineFields';
 import type { UpdateQuote } from './QuoteFields';
-import { useFieldValidity } from './useFieldValidity';
+import { useFieldValidity } from '@/hooks/useFieldValidity';
 
 type Props = {
   id: string;
@@ -33,6 +34,7 @@ export function LineSheet({
 }: Props): ReactElement {
   const { t } = useLocalizer();
   const { hasInvalidField, setFieldValidity } = useFieldValidity();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const line = description?.line;
   const isMaterial = line?.lineType === 'material';
   const fieldProps = { currencySymbol, updateQuote, setFieldValidity, onNext: onNext && continueIfValid };
@@ -57,7 +59,7 @@ export function LineSheet({
       <Button
         label={t(isMaterial ? 'quoteLine.exclude' : 'common.remove')}
         variant="light"
-        onPress={removeLine}
+        onPress={line?.lineType === 'custom' ? () => setIsConfirmingRemoval(true) : removeLine}
       />
       <Button
         label={t(onNext ? 'common.next' : 'common.done')}
@@ -90,6 +92,14 @@ export function LineSheet({
         {...fieldProps}
       />
       <DetailList details={[amountDetail]} />
+      {isConfirmingRemoval && description && (
+        <ConfirmDialog
+          title={t('quoteLine.remove.title', { item: description.title })}
+          message={t('quoteLine.remove.message')}
+          confirm={{ label: t('common.remove'), onPress: removeLine }}
+          cancel={{ label: t('common.cancel'), onPress: () => setIsConfirmingRemoval(false) }}
+        />
+      )}
     </Sheet>
   );
 }

@@ -44,6 +44,7 @@ export function PriceField({
         value={text}
         onChangeText={changeText}
         keyboardType="decimal-pad"
+        selectTextOnFocus
       />
       <CorrectionButtons actions={readings.map((label) => ({ label, onPress: () => changeText(label) }))} />
     </View>

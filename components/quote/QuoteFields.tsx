@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { MAX_CURRENCY_SYMBOL_LENGTH, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/constants/limits';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import type { Quote } from '@/types/quote';
-import { BoundedTextField } from './BoundedTextField';
+import { BoundedTextField } from '@/components/ui/BoundedTextField';
 import { PriceField } from './PriceField';
 
 export type UpdateQuote = (update: (quote: Quote) => Quote) => void;

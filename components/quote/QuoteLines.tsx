@@ -10,7 +10,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { MAX_CUSTOM_LINE_COUNT } from '@/constants/limits';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { isLineIncluded } from '@/domain/quote/quoteLines';
-import { setMaterialExcluded } from '@/domain/quote/quoteUpdates';
+import { removeEmptyCustomLines, setMaterialExcluded } from '@/domain/quote/quoteUpdates';
 import type { QuoteDescription } from '@/presenters/quote';
 import { LineSheet } from './LineSheet';
 import type { UpdateQuote } from './QuoteFields';
@@ -26,6 +26,11 @@ export function QuoteLines({ lines, moneyFormat, updateQuote }: Props): ReactEle
   const isFull = lines.filter(({ line }) => line.lineType === 'custom').length >= MAX_CUSTOM_LINE_COUNT;
   const openIndex = includedLines.findIndex(({ line }) => line.id === openId);
   const nextId = openIndex === -1 ? undefined : includedLines.at(openIndex + 1)?.line.id;
+
+  function closeSheet(): void {
+    setOpenId(null);
+    updateQuote(removeEmptyCustomLines);
+  }
 
   return (
     <>
@@ -65,7 +70,7 @@ export function QuoteLines({ lines, moneyFormat, updateQuote }: Props): ReactEle
           currencySymbol={moneyFormat.symbol}
           updateQuote={updateQuote}
           onNext={nextId === undefined ? undefined : () => setOpenId(nextId)}
-          onClose={() => setOpenId(null)}
+          onClose={closeSheet}
         />
       )}
     </>

@@ -12,10 +12,11 @@ import { alertColors } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { EMPTY_QUOTE } from '@/domain/quote/quoteUpdates';
 import { describeQuote, type QuoteDescription, type QuoteSubject } from '@/presenters/quote';
+import type { Quote } from '@/types/quote';
 import { DeleteQuoteButton } from './DeleteQuoteButton';
 import { ClientField, CurrencyField, MonthlyCostField, NotesField } from './QuoteFields';
 import { QuoteLines } from './QuoteLines';
-import { useFieldValidity } from './useFieldValidity';
+import { useFieldValidity } from '@/hooks/useFieldValidity';
 
 /** A longer total is set smaller, so that it fits beside Done on a 320 dp phone. */
 const MAX_LARGE_TOTAL_LENGTH = 11;
@@ -39,24 +40,31 @@ function QuoteTotal({ total }: Pick<QuoteDescription, 'total'>): ReactElement {
 function QuoteForm({ project, plan }: Omit<QuoteSubject, 'quote'>): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const initialQuote = project.quote ?? EMPTY_QUOTE;
+  const defaultSymbol = CURRENCIES[project.input.countryCode].symbol;
+  // A new quote stores its symbol, so that a later change of country does not relabel its prices.
+  const [initialQuote] = useState(project.quote ?? { ...EMPTY_QUOTE, currencySymbol: defaultSymbol });
   const [quote, updateQuote] = useState(initialQuote);
+  // After a failed deletion, any further change restores the quote.
+  const [deletedQuote, setDeletedQuote] = useState<Quote | null>(null);
+  const isDeleted = quote === deletedQuote;
   const { hasInvalidField, setFieldValidity } = useFieldValidity();
   const { lines, moneyFormat, total, payback } = describeQuote({ project, plan, quote }, localizer);
+  const isStored = project.quote !== null || quote !== initialQuote;
   const fieldProps = { initialQuote, updateQuote, setFieldValidity };
 
   const header = (
     <Header
       title={t('quote.title')}
       leading={<BackButton />}
-      trailing={quote !== EMPTY_QUOTE && <DeleteQuoteButton project={project} />}
+      trailing={isStored && <DeleteQuoteButton onConfirm={() => setDeletedQuote(quote)} />}
     />
   );
   const footer = (
     <AutosaveFooter
       project={project}
-      fields={{ quote }}
-      hasInvalidInput={hasInvalidField}
+      fields={{ quote: isDeleted ? null : quote }}
+      shouldClose={isDeleted}
+      hasInvalidInput={hasInvalidField && !isDeleted}
       totalBar={{ label: total?.label ?? t('quote.total'), total: <QuoteTotal total={total} /> }}
     />
   );
@@ -75,7 +83,7 @@ function QuoteForm({ project, plan }: Omit<QuoteSubject, 'quote'>): ReactElement
           />
         </Card>
       )}
-      <CurrencyField {...fieldProps} defaultSymbol={CURRENCIES[project.input.countryCode].symbol} />
+      <CurrencyField {...fieldProps} defaultSymbol={defaultSymbol} />
       <NotesField {...fieldProps} />
     </Screen>
   );

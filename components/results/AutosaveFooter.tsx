@@ -12,13 +12,20 @@ type Props = {
   fields: AutosavedFields;
   /** True while some typed text is missing from `fields`. */
   hasInvalidInput: boolean;
+  shouldClose?: boolean;
   totalBar?: { label: string; total: ReactNode };
 };
 
 /** Saves each change of `fields`, and asks before the screen closes with anything unsaved. */
-export function AutosaveFooter({ project, fields, hasInvalidInput, totalBar }: Props): ReactElement {
+export function AutosaveFooter({
+  project,
+  fields,
+  hasInvalidInput,
+  shouldClose,
+  totalBar,
+}: Props): ReactElement {
   const { t } = useLocalizer();
-  const { saveAndClose, hasFailed } = useAutosave(project, fields);
+  const { saveAndClose, hasFailed } = useAutosave(project, fields, shouldClose);
   const doneButton = <Button label={t('common.done')} onPress={saveAndClose} />;
 
   return (

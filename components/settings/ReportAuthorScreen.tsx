@@ -1,28 +1,24 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
+import { BoundedTextField } from '@/components/ui/BoundedTextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { BackButton, Header } from '@/components/ui/Header';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
-import { TextField } from '@/components/ui/TextField';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { buildLogoSvg } from '@/graphics/buildLogoSvg';
+import { useFieldValidity } from '@/hooks/useFieldValidity';
 import type { ReportAuthor } from '@/types/settings';
-import { cleanName, isNameTooLong } from '@/utils/names';
 import { SettingsErrorBanner } from './SettingsErrorBanner';
 
 /** The iOS phone pad has no space, hyphen or slash with which to separate two numbers. */
 const PHONE_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
-
-function isTooLong(text: string): boolean {
-  return isNameTooLong(text, MAX_NAME_LENGTH);
-}
 
 function AuthorPreview({ businessName, phone }: ReportAuthor): ReactElement | null {
   const { t } = useLocalizer();
@@ -53,44 +49,33 @@ function AuthorPreview({ businessName, phone }: ReportAuthor): ReactElement | nu
 function ReportAuthorForm(): ReactElement {
   const { t } = useLocalizer();
   const { settings, updateSettings } = useSettings();
-  const [texts, setTexts] = useState(settings.reportAuthor);
+  const { hasInvalidField, setFieldValidity } = useFieldValidity();
 
-  function changeText(field: keyof ReportAuthor, text: string): void {
-    setTexts({ ...texts, [field]: text });
-    if (isTooLong(text)) return;
-    updateSettings({ reportAuthor: { ...settings.reportAuthor, [field]: cleanName(text) } });
-  }
-
-  function describeError(text: string): string | undefined {
-    return isTooLong(text) ? t('validation.tooLong', { max: MAX_NAME_LENGTH }) : undefined;
+  function changeText(field: keyof ReportAuthor, text: string, isValid: boolean): void {
+    setFieldValidity(field, isValid);
+    updateSettings({ reportAuthor: { ...settings.reportAuthor, [field]: text } });
   }
 
   return (
     <Screen
       header={<Header title={t('reportAuthor.title')} leading={<BackButton />} />}
-      footer={
-        <Button
-          label={t('common.done')}
-          isDisabled={Object.values(texts).some(isTooLong)}
-          onPress={router.back}
-        />
-      }
+      footer={<Button label={t('common.done')} isDisabled={hasInvalidField} onPress={router.back} />}
     >
       <SettingsErrorBanner />
       <AppText tone="secondary">{t('reportAuthor.help')}</AppText>
-      <TextField
+      <BoundedTextField
         label={t('reportAuthor.businessName')}
-        value={texts.businessName}
-        error={describeError(texts.businessName)}
-        onChangeText={(text) => changeText('businessName', text)}
+        initialText={settings.reportAuthor.businessName}
+        maxLength={MAX_NAME_LENGTH}
+        onChange={(text, isValid) => changeText('businessName', text, isValid)}
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <TextField
+      <BoundedTextField
         label={t('reportAuthor.phone')}
-        value={texts.phone}
-        error={describeError(texts.phone)}
-        onChangeText={(text) => changeText('phone', text)}
+        initialText={settings.reportAuthor.phone}
+        maxLength={MAX_NAME_LENGTH}
+        onChange={(text, isValid) => changeText('phone', text, isValid)}
         keyboardType={PHONE_KEYBOARD_TYPE}
         autoComplete="tel"
       />

@@ -39,7 +39,6 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   const nextInputRef = useNextInputRef(inputRef);
   const hasNext = nextInputRef !== undefined || onNext !== undefined;
-  const returnKeyType = hasNext ? 'next' : 'done';
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
 
   function changeFocus(nextIsFocused: boolean): void {
@@ -54,9 +53,9 @@ export function TextField({
           ref={inputRef}
           accessibilityLabel={label}
           accessibilityHint={[unit, error ?? help].filter(Boolean).join('. ')}
-          returnKeyType={returnKeyType}
-          // The iOS number pads have no return key; React Native adds a bar with this button above them.
-          inputAccessoryViewButtonLabel={t(`common.${returnKeyType}`)}
+          returnKeyType={hasNext ? 'next' : 'done'}
+          // The iOS number pads have no return key; React Native adds a bar with this button, and never updates its label.
+          inputAccessoryViewButtonLabel={t('common.next')}
           submitBehavior={hasNext ? 'submit' : 'blurAndSubmit'}
           onSubmitEditing={() => (nextInputRef ? nextInputRef.current?.focus() : onNext?.())}
           onFocus={() => changeFocus(true)}

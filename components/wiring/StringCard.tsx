@@ -15,7 +15,7 @@ import type { StringDesign } from '@/domain/wiring/wiringDesign';
 import { buildStringSvg } from '@/graphics/buildStringSvg';
 import { useCardContentWidth } from '@/hooks/useContentWidth';
 import { useProjectRevision } from '@/hooks/useProjectRevision';
-import { describeParallelStrings, describeStrings } from '@/presenters/wiring';
+import { describeLowStringVoltage, describeParallelStrings, describeStrings } from '@/presenters/wiring';
 import type { Project } from '@/types/project';
 
 const MAX_DRAWING_WIDTH = 400;
@@ -77,7 +77,8 @@ function NoLayoutBanner({ project, design }: { project: Project; design: StringD
 type Props = { project: Project; design: StringDesign | null; hasInvalidInput: boolean };
 
 export function StringCard({ project, design, hasInvalidInput }: Props): ReactElement {
-  const { t } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   if (hasInvalidInput || !design) {
     return (
       <PlaceholderRow
@@ -86,10 +87,14 @@ export function StringCard({ project, design, hasInvalidInput }: Props): ReactEl
       />
     );
   }
-  return design.layout ? (
-    <LayoutCard design={design} layout={design.layout} />
-  ) : (
-    <NoLayoutBanner project={project} design={design} />
+  if (!design.layout) return <NoLayoutBanner project={project} design={design} />;
+
+  const warning = project.wiring && describeLowStringVoltage(design.layout, project.wiring, localizer);
+  return (
+    <>
+      <LayoutCard design={design} layout={design.layout} />
+      {warning && <AlertBanner severity="warning" message={warning} />}
+    </>
   );
 }
 

@@ -39,10 +39,10 @@ export function createWiringValues(project: Project, format: InputFormat): Wirin
   };
 }
 
-/** A prefilled or empty entry becomes null, so that it follows the project. An invalid one keeps its saved value. */
+/** A prefilled or empty entry becomes null, so that it follows the project. An invalid one takes its value in `initialWiring`. */
 export function parseWiring(
   values: WiringValues,
-  savedWiring: Wiring | null,
+  initialWiring: Wiring | null,
   format: InputFormat,
 ): ParsedWiring {
   const numbers = mapFields(WIRING_FIELDS, (field) => getValidValue(values[field], field, format));
@@ -51,10 +51,10 @@ export function parseWiring(
   );
   const { minVoltageV, maxVoltageV } = numbers;
   if (minVoltageV !== null && maxVoltageV !== null && maxVoltageV <= minVoltageV)
-    invalidFields.push('maxVoltageV');
+    invalidFields.push('minVoltageV', 'maxVoltageV');
 
   const storedNumbers = mapFields(WIRING_FIELDS, (field) => {
-    if (invalidFields.includes(field)) return savedWiring?.[field] ?? null;
+    if (invalidFields.includes(field)) return initialWiring?.[field] ?? null;
     return values[field].isAutomatic ? null : numbers[field];
   });
   return {

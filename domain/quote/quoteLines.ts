@@ -28,7 +28,7 @@ export type QuoteTotal = {
   pricedCount: number;
   unpricedCount: number;
   stalePriceCount: number;
-  /** Null until every line has a price and `monthlyCostMinor` is above 0. */
+  /** Null until every line has a current price and `monthlyCostMinor` is above 0. */
   paybackMonths: number | null;
 };
 
@@ -90,12 +90,13 @@ export function computeQuoteTotal(lines: QuoteLine[], { monthlyCostMinor }: Quot
   const amountsMinor = includedLines.flatMap((line) => line.amountMinor ?? []);
   const totalMinor = amountsMinor.reduce((sum, amountMinor) => sum + amountMinor, 0n);
   const unpricedCount = includedLines.length - amountsMinor.length;
-  const hasPayback = unpricedCount === 0 && totalMinor > 0n && monthlyCostMinor;
+  const stalePriceCount = includedLines.filter(hasStalePrice).length;
+  const hasPayback = unpricedCount === 0 && stalePriceCount === 0 && totalMinor > 0n && monthlyCostMinor;
   return {
     totalMinor,
     pricedCount: amountsMinor.length,
     unpricedCount,
-    stalePriceCount: includedLines.filter(hasStalePrice).length,
+    stalePriceCount,
     paybackMonths: hasPayback ? Number(totalMinor) / monthlyCostMinor : null,
   };
 }

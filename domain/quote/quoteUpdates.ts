@@ -47,3 +47,10 @@ export function upsertCustomLine(quote: Quote, id: string, changes: Partial<Cust
 export function removeCustomLine(quote: Quote, id: string): Quote {
   return { ...quote, customLines: quote.customLines.filter((line) => line.id !== id) };
 }
+
+export function removeEmptyCustomLines(quote: Quote): Quote {
+  const customLines = quote.customLines.filter(
+    (line) => line.description !== '' || line.unitPriceMinor !== null,
+  );
+  return customLines.length === quote.customLines.length ? quote : { ...quote, customLines };
+}

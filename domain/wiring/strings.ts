@@ -64,3 +64,8 @@ export function findNextPanelCount(input: StringInput): number | null {
 export function countStringFuses({ parallelCount }: StringLayout): number {
   return parallelCount >= MIN_FUSED_STRING_COUNT ? parallelCount : 0;
 }
+
+/** The DC voltage from which a drive makes an AC motor's full voltage: that of a three-phase rectifier, 3√2 ÷ π × V. */
+export function computeRequiredBusVoltageV(motorVoltageV: number): number {
+  return ((3 * Math.SQRT2) / Math.PI) * motorVoltageV;
+}

@@ -63,11 +63,12 @@ export function designCable(system: SizedSystem, wiring: Wiring): CableDesign | 
   };
 }
 
-/** Null without the panel's and the controller's voltages, or without an installation plan. */
+/** Null without the panel's voltage and a valid controller range, or without an installation plan. */
 export function designStrings(system: SizedSystem, wiring: Wiring): StringDesign | null {
   const { panelVocV, minVoltageV, maxVoltageV } = wiring;
   const plan = getInstallationPlan(system.result);
   if (!plan || panelVocV === null || minVoltageV === null || maxVoltageV === null) return null;
+  if (maxVoltageV <= minVoltageV) return null;
 
   const minDesignTemperatureC =
     wiring.minDesignTemperatureC ?? computeWiringDefaults(system).minDesignTemperatureC;

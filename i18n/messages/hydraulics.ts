@@ -16,10 +16,7 @@ const en = {
   fields: {
     staticHeadM: { label: 'Static head', help: 'Height from the water level to the tank inlet.' },
     pipeLengthM: { label: 'Pipe length', help: 'Include the pipe inside the well.' },
-    pipeDiameterMm: {
-      label: 'Inner diameter',
-      help: 'Inside the pipe, not its printed size. Leave it empty for the recommended pipe.',
-    },
+    pipeDiameterMm: { label: 'Inner diameter', help: 'Leave it empty, and Noria picks the size.' },
     minorLossPct: {
       label: 'Fittings (minor losses)',
       help: 'Extra friction from bends and valves, usually 10%.',
@@ -134,10 +131,7 @@ const es: typeof en = {
   fields: {
     staticHeadM: { label: 'Carga estática', help: 'Del nivel del agua a la entrada del tanque.' },
     pipeLengthM: { label: 'Largo de tubería', help: 'Incluya el tramo dentro del pozo.' },
-    pipeDiameterMm: {
-      label: 'Diámetro interior',
-      help: 'No es la medida impresa en el tubo. Déjelo vacío para usar el recomendado.',
-    },
+    pipeDiameterMm: { label: 'Diámetro interior', help: 'Déjelo vacío y Noria elige la medida.' },
     minorLossPct: {
       label: 'Accesorios (pérdidas menores)',
       help: 'Fricción extra por codos y válvulas, normalmente 10%.',
@@ -180,11 +174,11 @@ const es: typeof en = {
   },
   well: {
     borehole: {
-      open: 'Calcular con los datos del pozo',
+      open: 'Usar los datos del pozo',
       title: { tank: 'Su pozo y su tanque', emitters: 'Su pozo y su parcela' },
     },
     surface: {
-      open: 'Calcular con los datos del lugar',
+      open: 'Usar los datos del sitio',
       title: { tank: 'Su fuente y su tanque', emitters: 'Su fuente y su parcela' },
     },
     drillerTest: 'Del aforo del pozo, si lo tiene',
@@ -260,10 +254,7 @@ const pt: typeof en = {
   fields: {
     staticHeadM: { label: 'Altura geométrica', help: 'Do nível da água à entrada do reservatório.' },
     pipeLengthM: { label: 'Extensão do tubo', help: 'Toda a tubulação, com o trecho dentro do poço.' },
-    pipeDiameterMm: {
-      label: 'Diâmetro interno',
-      help: 'Não é a bitola impressa no tubo. Deixe em branco para usar o recomendado.',
-    },
+    pipeDiameterMm: { label: 'Diâmetro interno', help: 'Deixe em branco e o Noria escolhe a bitola.' },
     minorLossPct: {
       label: 'Conexões (perdas localizadas)',
       help: 'Perda de carga extra em curvas e registros, em geral 10%.',
@@ -306,11 +297,11 @@ const pt: typeof en = {
   },
   well: {
     borehole: {
-      open: 'Calcular com os dados do poço',
+      open: 'Usar os dados do poço',
       title: { tank: 'Seu poço e reservatório', emitters: 'Seu poço e sua lavoura' },
     },
     surface: {
-      open: 'Calcular com os dados do local',
+      open: 'Usar os dados do local',
       title: { tank: 'Sua fonte e reservatório', emitters: 'Sua fonte e sua lavoura' },
     },
     drillerTest: 'Do teste de vazão, se você tiver',

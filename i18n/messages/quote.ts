@@ -31,7 +31,7 @@ const en = {
     },
   },
   quoteLine: {
-    help: 'Press a line to price it or leave it out.',
+    help: 'This list goes in the PDF. Press a line to price it or leave it out.',
     item: 'Item',
     unitPrice: 'Unit price',
     pricePerLength: { metric: 'Price per metre', us: 'Price per foot' },
@@ -52,6 +52,7 @@ const en = {
     unnamed: 'Other',
     description: 'Description',
     descriptionPlaceholder: 'For example, Installation',
+    remove: { title: 'Remove “%{item}”?', message: 'Its quantity and price will be lost.' },
   },
   priceErrors: {
     invalid: 'Type the whole price in figures, such as %{example}.',
@@ -110,7 +111,7 @@ const es: typeof en = {
     },
   },
   quoteLine: {
-    help: 'Toque un ítem para ponerle precio o excluirlo.',
+    help: 'Esta lista va en el PDF. Toque un ítem para ponerle precio o excluirlo.',
     item: 'Ítem',
     unitPrice: 'Precio unitario',
     pricePerLength: { metric: 'Precio por metro', us: 'Precio por pie' },
@@ -131,6 +132,7 @@ const es: typeof en = {
     unnamed: 'Otros',
     description: 'Descripción',
     descriptionPlaceholder: 'Por ejemplo, Instalación',
+    remove: { title: '¿Quitar “%{item}”?', message: 'Se perderán su cantidad y su precio.' },
   },
   priceErrors: {
     invalid: 'Escriba el precio completo en cifras, como %{example}.',
@@ -189,7 +191,7 @@ const pt: typeof en = {
     },
   },
   quoteLine: {
-    help: 'Toque em um item para dar o preço ou deixá-lo de fora.',
+    help: 'Esta lista vai no PDF. Toque em um item para dar o preço ou deixá-lo de fora.',
     item: 'Item',
     unitPrice: 'Preço unitário',
     pricePerLength: { metric: 'Preço por metro', us: 'Preço por pé' },
@@ -210,6 +212,7 @@ const pt: typeof en = {
     unnamed: 'Outros',
     description: 'Descrição',
     descriptionPlaceholder: 'Por exemplo, Instalação',
+    remove: { title: 'Remover “%{item}”?', message: 'A quantidade e o preço serão perdidos.' },
   },
   priceErrors: {
     invalid: 'Digite o preço completo em números, como %{example}.',

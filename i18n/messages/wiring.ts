@@ -2,7 +2,8 @@ const en = {
   wiring: {
     title: 'Wiring',
     description: 'Cable size and panel strings',
-    disclaimer: 'Local electrical rules and the maker’s manual come first.',
+    disclaimer:
+      'Local electrical rules and the maker’s manual come first. Have an electrician fit the earthing and a DC isolator.',
     circuits: { dc: 'DC', singlePhase: 'Single-phase', threePhase: 'Three-phase' },
     stale: {
       title: 'Check the wiring figures',
@@ -25,6 +26,8 @@ const en = {
       'The pump needs about %{power}, more than this motor. Check the motor’s power, or the cable may be too thin.',
     tooShort: 'The pump hangs at %{depth}, deeper than this cable reaches.',
     motor: 'Motor',
+    check: 'Check the cable',
+    shorterThanLift: 'This cable is shorter than the lift of %{depth}. Check that it reaches the pump.',
   },
   strings: {
     title: 'Panel strings',
@@ -47,6 +50,8 @@ const en = {
     invertedRange: 'This must be above the lowest voltage.',
     controller: 'Controller',
     drawing: 'Drawing: %{layout}, connected to the controller and the pump.',
+    lowVoltage:
+      'An AC motor of %{motor} needs about %{required} from the panels to reach full speed, unless the controller boosts the voltage.',
   },
   fields: {
     motorVoltageV: { label: 'Voltage', help: 'The voltage on the motor’s label.' },
@@ -66,7 +71,8 @@ const es: typeof en = {
   wiring: {
     title: 'Cableado',
     description: 'Calibre del cable y cadenas de paneles',
-    disclaimer: 'Las normas eléctricas locales y el manual del fabricante tienen prioridad.',
+    disclaimer:
+      'Las normas eléctricas locales y el manual del fabricante tienen prioridad. Un electricista debe instalar la puesta a tierra y un seccionador de CC.',
     circuits: { dc: 'CC', singlePhase: 'Monofásico', threePhase: 'Trifásico' },
     stale: {
       title: 'Revise los datos del cableado',
@@ -89,6 +95,8 @@ const es: typeof en = {
       'La bomba necesita unos %{power}, más que este motor. Revise la potencia del motor, o el cable puede quedar muy delgado.',
     tooShort: 'La bomba queda a %{depth} de profundidad, más de lo que alcanza este cable.',
     motor: 'Motor',
+    check: 'Revise el cable',
+    shorterThanLift: 'Este cable es más corto que el desnivel de %{depth}. Revise que llegue hasta la bomba.',
   },
   strings: {
     title: 'Cadenas de paneles',
@@ -112,6 +120,8 @@ const es: typeof en = {
     invertedRange: 'Debe ser mayor que el voltaje mínimo.',
     controller: 'Controlador',
     drawing: 'Dibujo: %{layout}, con conexión al controlador y a la bomba.',
+    lowVoltage:
+      'Un motor de CA de %{motor} necesita unos %{required} de los paneles para llegar a plena velocidad, salvo que el controlador eleve el voltaje.',
   },
   fields: {
     motorVoltageV: { label: 'Voltaje', help: 'El voltaje de la placa del motor.' },
@@ -134,7 +144,8 @@ const pt: typeof en = {
   wiring: {
     title: 'Ligação elétrica',
     description: 'Bitola do cabo e strings de painéis',
-    disclaimer: 'As normas elétricas locais e o manual do fabricante têm prioridade.',
+    disclaimer:
+      'As normas elétricas locais e o manual do fabricante têm prioridade. Um eletricista deve instalar o aterramento e uma chave seccionadora CC.',
     circuits: { dc: 'CC', singlePhase: 'Monofásico', threePhase: 'Trifásico' },
     stale: {
       title: 'Confira os dados da ligação',
@@ -157,6 +168,8 @@ const pt: typeof en = {
       'A bomba precisa de cerca de %{power}, mais que este motor. Confira a potência do motor, ou o cabo pode ficar fino demais.',
     tooShort: 'A bomba fica a %{depth} de profundidade, mais do que este cabo alcança.',
     motor: 'Motor',
+    check: 'Confira o cabo',
+    shorterThanLift: 'Este cabo é mais curto que o desnível de %{depth}. Confira se ele chega até a bomba.',
   },
   strings: {
     title: 'Strings de painéis',
@@ -180,6 +193,8 @@ const pt: typeof en = {
     invertedRange: 'Deve ser maior que a tensão mínima.',
     controller: 'Controlador',
     drawing: 'Desenho: %{layout}, com ligação ao controlador e à bomba.',
+    lowVoltage:
+      'Um motor CA de %{motor} precisa de cerca de %{required} dos painéis para atingir a rotação máxima, a menos que o controlador eleve a tensão.',
   },
   fields: {
     motorVoltageV: { label: 'Tensão', help: 'A tensão na placa do motor.' },

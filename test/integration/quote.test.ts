@@ -10,7 +10,14 @@ import {
 } from '@/test/fixtures/builders';
 import { MATERIAL_IDS } from '@/types/quote';
 
-import { getControl, getField, getLatestReportText, listLabels, listScreenTexts } from './support/queries';
+import {
+  getControl,
+  getField,
+  getLatestReportText,
+  getScreenTitle,
+  listLabels,
+  listScreenTexts,
+} from './support/queries';
 import { renderResults, restartApp } from './support/renderApp';
 import { getSingleProject, type StoredData } from './support/storedData';
 import { fillFields, flushUpdates, pressControl, pressControls, typeText } from './support/user';
@@ -79,7 +86,7 @@ describe('a unit price', () => {
     { text: '5k', message: 'Type the whole price in figures, such as 1250.50.' },
     { text: '0.125', message: 'Use two decimals at most.' },
     { text: '99999999999', message: 'Enter a value from 0 to 10,000,000,000.' },
-    { text: '2.900', message: 'This could be read two ways. Type 2900 or 2.9.' },
+    { text: '2.900', message: 'This could be read two ways. Type 2900 or 2.90.' },
   ])('of "$text" gets a message and disables Next', async ({ text, message }) => {
     await renderQuote();
     await pressControl(PANEL_LINE);
@@ -153,10 +160,12 @@ describe('a custom line', () => {
     expect(getControl('Labour, 2.5 × R$ 80.00, R$ 200.00')).toBeOnTheScreen();
   });
 
-  it('is not added when its sheet closes unchanged', async () => {
+  it('is dropped when its sheet closes without a description or price', async () => {
     await renderQuote();
+    await pressControl('Add a line');
+    await typeText('Quantity', '2');
 
-    await pressControls('Add a line', 'Done');
+    await pressControl('Done');
 
     expect(listLabels(/No price/)).toHaveLength(10);
   });
@@ -170,10 +179,10 @@ describe('a custom line', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Use two decimals at most.');
   });
 
-  it('is removed alone', async () => {
+  it('is removed after a confirmation', async () => {
     await renderQuote({ ...PROJECT, quote: { ...EMPTY_QUOTE, customLines: buildCustomLines(2) } });
 
-    await pressControls(/^Line 1,/, 'Remove');
+    await pressControls(/^Line 1,/, 'Remove', 'Remove');
 
     expect(listLabels(/^Line/)).toEqual([expect.stringMatching(/^Line 2,/)]);
   });
@@ -247,7 +256,7 @@ it('prints a change in the next PDF', async () => {
 });
 
 it.each([
-  { control: 'Done', expectedQuote: EMPTY_QUOTE },
+  { control: 'Done', expectedQuote: { ...EMPTY_QUOTE, currencySymbol: 'R$' } },
   { control: 'Back', expectedQuote: null },
 ])('stores an untouched quote on Done only: $control', async ({ control, expectedQuote }) => {
   const services = await renderQuote();
@@ -263,6 +272,27 @@ it('deletes the quote after a confirmation', async () => {
   await pressControls('Delete the quote', 'Delete');
 
   expect((await getSingleProject(services)).quote).toBeNull();
+});
+
+it('closes without a question when the quote is deleted while a field is invalid', async () => {
+  await renderQuote(PRICED_PROJECT);
+  await typeText('Notes', 'x'.repeat(501));
+
+  await pressControls('Delete the quote', 'Delete');
+
+  expect(getScreenTitle()).toBe('Well A');
+});
+
+it('reopens with a change whose save is still pending', async () => {
+  const { projectStore } = await renderQuote();
+  // The store runs its calls in order, so a read waits for a pending save.
+  jest.spyOn(projectStore, 'saveProject').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(projectStore, 'getProject').mockReturnValue(new Promise(() => {}));
+  await typeText('Notes', 'Valid for 30 days.');
+
+  await pressControls('Back', QUOTE_LINK);
+
+  expect(getField('Notes')).toHaveDisplayValue('Valid for 30 days.');
 });
 
 it('copies the quote and the wiring with Duplicate', async () => {

@@ -60,7 +60,7 @@ describe('the cable', () => {
     await fillFields({ Voltage: '96', Power: '830', Length: '85' });
 
     expect(screen.getByText('10 mm² copper (or 6 AWG)')).toBeOnTheScreen();
-    expect(screen.getByText('8.6 A · loses 2.9% of the voltage')).toBeOnTheScreen();
+    expect(screen.getByText('DC · 8.6 A · loses 2.9% of the voltage')).toBeOnTheScreen();
   });
 
   it('has no size for 3 kW at 24 V over 300 m, with the reason', async () => {
@@ -77,7 +77,7 @@ describe('the cable', () => {
 
     await pressControl('Three-phase');
 
-    expect(screen.getByText(/^7\.2 A/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Three-phase · 7\.2 A/)).toBeOnTheScreen();
   });
 
   it('warns of a motor power below pumpKw', async () => {
@@ -97,6 +97,24 @@ describe('the cable', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^The pump hangs at 33 m/);
   });
+});
+
+it('marks a cable that is too short on Results and in the materials', async () => {
+  await renderResults({ ...PROJECT, wiring: buildWiring(PROJECT, { cableLengthM: 10 }) });
+  expect(getControl(WIRING_LINK)).toHaveTextContent(/Check the cable/);
+
+  await pressControl(/^Materials and quote/);
+
+  expect(getControl(/^Submersible cable/)).toHaveTextContent(/Check the cable/);
+});
+
+it('warns when the strings cannot give a 380 V motor its 513 V bus', async () => {
+  await renderWiring({
+    ...PROJECT,
+    wiring: buildWiring(PROJECT, { circuit: 'threePhase', motorVoltageV: 380 }),
+  });
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/needs about 513 V from the panels/);
 });
 
 describe('the strings at Dubbo', () => {
@@ -175,10 +193,10 @@ describe('an invalid field', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('This must be above the lowest voltage.');
   });
 
-  it('keeps its saved value after Discard', async () => {
+  it.each(['Voltage', 'Controller min.'])('keeps the saved value of %s after Discard', async (label) => {
     const services = await renderWiring(WIRED_PROJECT);
 
-    await typeText('Voltage', '960');
+    await typeText(label, '960');
     await pressControls('Done', 'Discard');
 
     expect((await getSingleProject(services)).wiring).toEqual(WIRED_PROJECT.wiring);

@@ -1,4 +1,4 @@
-import { cleanLines, cleanName, isNameTooLong } from '@/utils/names';
+import { cleanLines, cleanName, isTextTooLong } from '@/utils/names';
 
 describe('cleanName', () => {
   it.each([
@@ -34,17 +34,17 @@ describe('cleanName', () => {
   });
 });
 
-describe('isNameTooLong', () => {
+describe('isTextTooLong', () => {
   it.each([
     { text: 'abc', expected: false },
     { text: 'abcd', expected: true },
     { text: ' abc\u200B ', expected: false },
   ])('returns $expected for "$text" with a maxLength of 3', ({ text, expected }) => {
-    expect(isNameTooLong(text, 3)).toBe(expected);
+    expect(isTextTooLong(text, 3)).toBe(expected);
   });
 
   it('returns true for truncated input that is mostly spaces', () => {
-    expect(isNameTooLong('a'.padEnd(2000), 3)).toBe(true);
+    expect(isTextTooLong('a'.padEnd(2000), 3)).toBe(true);
   });
 });
 

@@ -19,8 +19,7 @@ describe.each(['.', ','] as const)('with the decimal separator "%s"', (decimalSe
   });
 
   it.each([
-    '-5',
-    '$-5',
+    '₡.500',
     '(5)',
     '5k',
     '2 mil',
@@ -41,8 +40,8 @@ describe.each(['.', ','] as const)('with the decimal separator "%s"', (decimalSe
     expect(parsePrice(text, decimalSeparator)).toEqual({ error: 'tooManyDecimals' });
   });
 
-  it('returns outOfRange above 10,000,000,000', () => {
-    expect(parsePrice('10000000000.01', decimalSeparator)).toEqual({ error: 'outOfRange' });
+  it.each(['10000000000.01', '-5', '$-5'])('returns outOfRange for "%s"', (text) => {
+    expect(parsePrice(text, decimalSeparator)).toEqual({ error: 'outOfRange' });
   });
 
   it('returns ambiguous for the decimal separator before three digits', () => {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 import { useLocalizer } from '@/contexts/LocalizerContext';
-import { cleanLines, cleanName, isNameTooLong } from '@/utils/names';
+import { cleanLines, cleanName, isTextTooLong } from '@/utils/names';
 
 type Props = Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText' | 'error'> & {
   /** Read on mount only. */
@@ -23,7 +23,7 @@ export function BoundedTextField({
   const cleanText = textFieldProps.multiline ? cleanLines : cleanName;
 
   function changeText(nextText: string): void {
-    const isValid = !isNameTooLong(nextText, maxLength);
+    const isValid = !isTextTooLong(nextText, maxLength);
     const nextValidText = isValid ? cleanText(nextText) : validText;
     setText(nextText);
     setValidText(nextValidText);
@@ -34,7 +34,7 @@ export function BoundedTextField({
     <TextField
       {...textFieldProps}
       value={text}
-      error={isNameTooLong(text, maxLength) ? t('validation.tooLong', { max: maxLength }) : undefined}
+      error={isTextTooLong(text, maxLength) ? t('validation.tooLong', { max: maxLength }) : undefined}
       onChangeText={changeText}
     />
   );
