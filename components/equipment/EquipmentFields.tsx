@@ -13,7 +13,8 @@ import { clampToRange } from '@/domain/math/ranges';
 import type { Localizer } from '@/i18n/localizer';
 import { describeRange } from '@/presenters/numberError';
 import { roundUpVolumeM3 } from '@/presenters/plan';
-import type { SizedSystem } from '@/types/project';
+import type { ProjectInput } from '@/types/project';
+import type { SizingResult } from '@/types/sizingResult';
 import { createNumberEntry, getValidValue } from '@/utils/numberEntry';
 import { EquipmentCard } from './EquipmentCard';
 import type { EquipmentValues, PowerError } from './equipmentForm';
@@ -29,13 +30,16 @@ function describePowerError(error: PowerError, localizer: Localizer): string {
     : `${message} ${describeRange(error.rangeKw, UNITS.motorPower.metric, localizer)}`;
 }
 
-export function PumpFields({
-  system: { input, result },
-  powerError,
-}: {
-  system: SizedSystem;
+type PumpProps = Pick<SizingResult, 'flowM3h' | 'tdhM' | 'pumpKw'> & {
+  input: ProjectInput;
   powerError?: PowerError;
-}): ReactElement {
+};
+
+export const PumpFields = memo(function PumpFields({
+  input,
+  powerError,
+  ...result
+}: PumpProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatQuantity } = localizer;
   const { field: pumpClass } = useController<EquipmentValues, 'pumpClass'>({ name: 'pumpClass' });
@@ -76,7 +80,7 @@ export function PumpFields({
       />
     </EquipmentCard>
   );
-}
+});
 
 export const PanelFields = memo(function PanelFields({
   panelCount,

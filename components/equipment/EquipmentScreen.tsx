@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { memo, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { FormProvider, useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ProjectLoader } from '@/components/results/ProjectLoader';
 import { SupplyCard } from '@/components/results/SupplyCard';
@@ -18,20 +18,22 @@ import { useProjectRevision } from '@/hooks/useProjectRevision';
 import { describeMainProblem, describeSupplyStatus, type StatusLabel } from '@/presenters/supplyStatus';
 import { describeWarnings } from '@/presenters/warnings';
 import type { Project } from '@/types/project';
-import { createEquipmentValues, parseEquipment } from './equipmentForm';
+import {
+  createEquipmentValues,
+  parseEquipment,
+  type EquipmentValues,
+  type ParsedEquipment,
+} from './equipmentForm';
 import { PanelFields, PumpFields, TankFields } from './EquipmentFields';
 import { useEquipmentPreview } from './useEquipmentPreview';
 
-function EquipmentForm({ project }: { project: Project }): ReactElement {
+type ViewProps = { project: Project; parsed: ParsedEquipment; form: UseFormReturn<EquipmentValues> };
+
+const EquipmentView = memo(function EquipmentView({ project, parsed, form }: ViewProps): ReactElement {
   const localizer = useLocalizer();
   const { t, inputFormat } = localizer;
-  const [initialValues] = useState(() => createEquipmentValues(project, inputFormat));
-  const [initialChanges] = useState(() => parseEquipment(initialValues, project, inputFormat).changes);
-  const form = useForm({ defaultValues: initialValues });
-  const { changes, invalidField, powerError } = useWatch({
-    control: form.control,
-    compute: (values) => parseEquipment(values, project, inputFormat),
-  });
+  const { changes, invalidField, powerError } = parsed;
+  const [initialChanges] = useState(changes);
   const system = useEquipmentPreview(project, changes);
   const revision = useProjectRevision(project);
   const { result } = system;
@@ -45,8 +47,10 @@ function EquipmentForm({ project }: { project: Project }): ReactElement {
 
   function submitEquipment(): void {
     Keyboard.dismiss();
-    if (changes) revision.mutate(changes);
-    else if (invalidField) form.setFocus(invalidField);
+    // `parsed` is deferred, and can lack the last keystroke.
+    const latest = parseEquipment(form.getValues(), project, inputFormat);
+    if (latest.changes) revision.mutate(latest.changes);
+    else if (latest.invalidField) form.setFocus(latest.invalidField);
   }
 
   function describeStatus(): StatusLabel | null {
@@ -74,7 +78,13 @@ function EquipmentForm({ project }: { project: Project }): ReactElement {
         </View>
       )}
       <FormProvider {...form}>
-        <PumpFields system={system} powerError={powerError} />
+        <PumpFields
+          input={project.input}
+          flowM3h={result.flowM3h}
+          tdhM={result.tdhM}
+          pumpKw={result.pumpKw}
+          powerError={powerError}
+        />
         {describeWarnings(system, localizer)
           .filter(({ code }) => warningCodes.includes(code))
           .map(({ code, severity, title, message }) => (
@@ -89,6 +99,18 @@ function EquipmentForm({ project }: { project: Project }): ReactElement {
       />
     </Screen>
   );
+});
+
+/** A keystroke renders only its field. The sizing and the rest of the screen follow in a deferred render. */
+function EquipmentForm({ project }: { project: Project }): ReactElement {
+  const { inputFormat } = useLocalizer();
+  const [initialValues] = useState(() => createEquipmentValues(project, inputFormat));
+  const form = useForm({ defaultValues: initialValues });
+  const parsed = useWatch({
+    control: form.control,
+    compute: (values) => parseEquipment(values, project, inputFormat),
+  });
+  return <EquipmentView project={project} parsed={useDeferredValue(parsed)} form={form} />;
 }
 
 export function EquipmentScreen(): ReactElement {

@@ -21,7 +21,11 @@ export type EquipmentChanges = Pick<ProjectInput, 'equipment' | 'efficiency' | '
 export type PowerError =
   { code: 'flowRequired' } | { code: 'implausiblePower' | 'excessivePower'; rangeKw: Range };
 
-type ParsedEquipment = { changes?: EquipmentChanges; invalidField?: EquipmentField; powerError?: PowerError };
+export type ParsedEquipment = {
+  changes?: EquipmentChanges;
+  invalidField?: EquipmentField;
+  powerError?: PowerError;
+};
 
 export function createEquipmentValues({ input, result }: SizedSystem, format: InputFormat): EquipmentValues {
   const { equipment, panelWp } = input;

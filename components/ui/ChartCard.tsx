@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { spacing } from '@/constants/theme';
@@ -9,6 +9,17 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { CardHeader } from './CardHeader';
 import { layoutStyles } from './layoutStyles';
+
+const LegendItem = memo(function LegendItem({ swatchSvg, label }: Chart['legend'][number]): ReactElement {
+  return (
+    <View style={styles.legendItem}>
+      <SvgXml xml={swatchSvg} width={16} height={16} />
+      <AppText variant="caption" tone="secondary" style={layoutStyles.shrink}>
+        {label}
+      </AppText>
+    </View>
+  );
+});
 
 type Props = {
   title: string;
@@ -30,13 +41,8 @@ export function ChartCard({ title, height, buildChart, badge, children }: Props)
       </View>
       {legend.length > 0 && (
         <View style={styles.legend}>
-          {legend.map(({ swatchSvg, label }) => (
-            <View key={label} style={styles.legendItem}>
-              <SvgXml xml={swatchSvg} width={16} height={16} />
-              <AppText variant="caption" tone="secondary" style={layoutStyles.shrink}>
-                {label}
-              </AppText>
-            </View>
+          {legend.map((item) => (
+            <LegendItem key={item.label} {...item} />
           ))}
         </View>
       )}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useLocalizer } from '@/contexts/LocalizerContext';
@@ -41,10 +41,10 @@ export function Header({ title, leading, trailing, rule }: Props): ReactElement 
   );
 }
 
-export function BackButton(): ReactElement {
+export const BackButton = memo(function BackButton(): ReactElement {
   const { t } = useLocalizer();
   return <IconButton label={t('common.back')} icon={ArrowLeft} onPress={router.back} />;
-}
+});
 
 const styles = StyleSheet.create({
   bar: {
