@@ -2,7 +2,7 @@ import type { CountryCode } from '../types/region';
 import type { CableSize, CableSizeStandard } from '../types/wiring';
 import { METRIC_PIPE_COUNTRIES } from './pipes';
 
-/** Countries whose shops sell cable in mm². The others sell it by AWG. */
+/** Countries whose cable sizes are in mm². The others use AWG. */
 export const METRIC_CABLE_COUNTRIES: readonly CountryCode[] = [...METRIC_PIPE_COUNTRIES, 'BO', 'PE'];
 
 type SizeRow = [size: number, resistanceOhmPerKm: number, ampacityA: number];

@@ -5,7 +5,7 @@ import type { CountryCode } from '../types/region';
 /** Hazen-Williams C factors. */
 export const ROUGHNESS_COEFFICIENT: Record<PipeMaterial, number> = { pvc: 150, hdpe: 140, steel: 120 };
 
-/** Countries whose shops sell pipe by metric size. The others sell it by the inch. */
+/** Countries whose nominal pipe sizes are in mm. The others use inches. */
 export const METRIC_PIPE_COUNTRIES: readonly CountryCode[] = ['AR', 'AU', 'BR', 'CL', 'PY', 'UY'];
 
 type SizeRow = [nominalSize: number, innerDiameterMm: number, ratingBar: number | null];

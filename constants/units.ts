@@ -65,7 +65,7 @@ const UNITS_BY_KIND = {
     metric: { symbol: 'm', factor: 1, decimals: 0 },
     us: { symbol: 'ft', factor: FEET_PER_M, decimals: 0 },
   },
-  /** A length to buy. */
+  /** Rounded up to a whole display unit. */
   orderLength: {
     metric: { symbol: 'm', factor: 1, decimals: 0, roundsUp: true },
     us: { symbol: 'ft', factor: FEET_PER_M, decimals: 0, roundsUp: true },

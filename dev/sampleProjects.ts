@@ -60,6 +60,7 @@ const SAMPLES_BY_ID: Record<string, Example> = {
   'gravity-feed': {
     name: 'Onion plot', regionQuery: 'Arequipa', countryCode: 'PE', designMonthMode: 'critical',
     demands: [buildCropDemand({ cropType: 'onion', cropAreaHa: 0.25 })],
+    wellGeometry: { waterDepthM: 15, tankHeightM: 3, tankDistanceM: 37 },
     staticHeadM: 18, pipeLengthM: 60, ...buildStandardPipe('pvc', 'pvcSchedule40-1.25'),
   },
   quoted: {

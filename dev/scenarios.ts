@@ -26,7 +26,7 @@ function buildNumberedCopies(samples: Project[]): Project[] {
   );
 }
 
-/** Each scenario changes the services in place, to reach a state that is hard to produce by hand. */
+/** Each scenario mutates `services` to produce a state that the UI cannot reach directly. */
 export const SCENARIOS: Record<string, (services: Services) => void> = {
   samples: (services) => seedProjects(services, (samples) => samples),
 

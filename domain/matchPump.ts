@@ -50,14 +50,14 @@ function meetsPanelCountRule({ input, result, plan }: PlannedSystem, { samplePla
   );
 }
 
-/** True when a target month is in deficit or the shortage limit is exceeded. Every accepted candidate cures both. */
+/** True when a target month is in deficit or the shortage limit is exceeded. No accepted candidate has either. */
 function hasShortfall({ input, result, plan }: PlannedSystem, { samplePlane }: Baseline): boolean {
   const hasTargetDeficit = listDeficitMonths(plan).some((month) => plan.targetMonths.includes(month));
   const balance = createWaterBalance({ input, sizing: result, samplePlane }, plan);
   return hasTargetDeficit || balance.computeShortageMarginDays(plan.panelCount) < 0;
 }
 
-/** The largest system worth offering. A cure for a shortfall or an out-of-range result may have any size. */
+/** The upper bound of a match's size. Infinite when `result` has a shortfall or no plan. */
 function computeMaxSizeW(result: SizingResult, baseline: Baseline): number {
   const { input } = baseline;
   const plan = result.installationPlan;
@@ -67,7 +67,7 @@ function computeMaxSizeW(result: SizingResult, baseline: Baseline): number {
 
 /**
  * The smallest system that supplies the demand as reliably as the current one. A pump of lower flow starts in weaker sun
- * and runs longer. Returns null unless it is 20% smaller, or cures a shortfall or an out-of-range result.
+ * and runs longer. Returns null unless it is 20% smaller, or removes a shortfall or an out-of-range result.
  */
 export function matchPump(input: ProjectInput, region: Region): Alternative | null {
   const baseline = createBaseline(input, region);

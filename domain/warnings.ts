@@ -14,7 +14,7 @@ const MIN_LIFT_M = 1;
 const MIN_PSH = 0.75;
 
 type OperatingPoint = PipeHydraulics & Pick<SizingResult, 'flowM3h' | 'psh' | 'pumpKw' | 'pumpClass'>;
-type Warned = Pick<SizingResult, 'warnings'>;
+type ResultWarnings = Pick<SizingResult, 'warnings'>;
 
 export function listWarnings(input: HydraulicsInput, point: OperatingPoint): WarningCode[] {
   const lossM = point.frictionM + point.minorLossM;
@@ -39,16 +39,16 @@ export function listWarnings(input: HydraulicsInput, point: OperatingPoint): War
   return WARNING_CODES.filter((code) => isRaised[code]);
 }
 
-export function isOutsideRange({ warnings }: Warned): boolean {
+export function isOutsideRange({ warnings }: ResultWarnings): boolean {
   return warnings.includes('outsidePreliminaryRange');
 }
 
 /** Every warning except `lowVelocity`, which is maintenance advice. */
-export function listSeriousWarnings({ warnings }: Warned): WarningCode[] {
+export function listSeriousWarnings({ warnings }: ResultWarnings): WarningCode[] {
   return warnings.filter((code) => code !== 'lowVelocity');
 }
 
 /** The serious warnings of `result` that `baseline` does not have. */
-export function listAddedWarnings(result: Warned, baseline: Warned): WarningCode[] {
+export function listAddedWarnings(result: ResultWarnings, baseline: ResultWarnings): WarningCode[] {
   return listSeriousWarnings(result).filter((code) => !baseline.warnings.includes(code));
 }

@@ -10,7 +10,7 @@ export type EquipmentChoice = (typeof EQUIPMENT_CHOICES)[number];
 function resetEquipment({ input, region }: SitedInput): ProjectInput {
   const resetInput = { ...input, ...resetPumpAndPanels(input) };
   if (!input.isPipeRecommended) return resetInput;
-  // The pipe was recommended for the flow of the user's pump.
+  // `pipeSizeId` was recommended for `equipment.pumpFlowM3h`.
   return completeInput({ ...resetInput, pipeSizeId: null, pipeDiameterMm: null }, region) ?? resetInput;
 }
 

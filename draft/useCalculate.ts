@@ -18,7 +18,7 @@ import { useDraftForm } from './useDraftForm';
 
 type Calculation = {
   /** Sizes and saves the draft, then opens Results. Without `equipmentChoice`, it may ask for one instead. */
-  calculate: (equipmentChoice?: EquipmentChoice) => void;
+  submitDraft: (equipmentChoice?: EquipmentChoice) => void;
   isSaving: boolean;
   hasFailed: boolean;
   needsEquipmentChoice: boolean;
@@ -88,14 +88,14 @@ export function useCalculate(): Calculation {
     mutationFn: saveProject,
   });
 
-  function calculate(equipmentChoice?: EquipmentChoice): void {
+  function submitDraft(equipmentChoice?: EquipmentChoice): void {
     Keyboard.dismiss();
     setNeedsEquipmentChoice(false);
     void handleSubmit((validDraft) => mutate({ ...validDraft, equipmentChoice }), returnToSite)();
   }
 
   return {
-    calculate,
+    submitDraft,
     isSaving: isPending,
     hasFailed: isError,
     needsEquipmentChoice,

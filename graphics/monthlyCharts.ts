@@ -71,7 +71,7 @@ export function buildSunChart(
   };
 }
 
-/** A bar has room for three digits. */
+/** A value label is limited to three digits. */
 function countLabelDecimals(maxLabelValue: number): number {
   if (maxLabelValue >= 100) return 0;
   return maxLabelValue >= 1 ? 1 : 2;

@@ -76,7 +76,7 @@ export function describeCropWaterUse(
   ];
 }
 
-/** The total daily volume of the hottest month. Empty when the heat allowance adds nothing. */
+/** The livestock's daily volume in the hottest month. Empty when the heat allowance adds nothing. */
 export function describeHeatPeak(
   demands: Demand[],
   region: Region,

@@ -16,7 +16,7 @@ function formatCableTitle(project: Project, { t }: Localizer): string {
   return cable ? `${name}, ${formatCableSize(cable)}` : name;
 }
 
-/** `specification` is what a supplier needs to know beyond the title. */
+/** `specification` holds the ratings and dimensions that `title` omits. */
 export type MaterialTexts = { title: string; specification?: string };
 
 export function describeMaterial(

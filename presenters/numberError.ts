@@ -7,7 +7,7 @@ import { countDecimals, formatNumber } from '@/utils/formatNumber';
 import { getEntryUnit, validateNumberEntry } from '@/utils/numberEntry';
 import { convertToUnit, listInputUnits } from '@/utils/quantities';
 
-/** A one-tap fix for an entry's error. */
+/** `changes` removes the error of a `NumberEntry`. */
 export type Correction = { label: string; changes: Partial<NumberEntry> };
 
 /** States `range` as it would be typed in `unit`, rounded inward so that both stated limits are accepted. */

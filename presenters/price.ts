@@ -8,7 +8,7 @@ const EXAMPLE_PRICE_MINOR = 125_050;
 
 export type MoneyFormat = { symbol: string; decimals: 0 | 2 };
 
-/** A lone currency sign touches the digits, as in "$720.00". Any other symbol is spaced, as in "R$ 720,00". */
+/** A single currency sign takes no space, as in "$720.00". Any other symbol is spaced, as in "R$ 720,00". */
 export function formatMoney(
   amountMinor: bigint | number,
   { symbol, decimals }: MoneyFormat,

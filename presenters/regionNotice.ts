@@ -14,7 +14,7 @@ export function describeRegionNotice(
   const values = {
     country: t(`countries.${countryCode}`),
     town: region.name[language],
-    // The degree symbol is hard to find on a phone keyboard.
+    // The example omits the degree symbol, which a phone keyboard's first layout lacks.
     coordinates: formatCoordinates(region, localizer).replaceAll('°', ''),
   };
   return { title: t(`region.${notice}.title`, values), message: t(`region.${notice}.message`, values) };

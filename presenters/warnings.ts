@@ -32,7 +32,7 @@ export type WarningDescription = {
   severity: AlertSeverity;
   title: string;
   message: string;
-  /** Set on the first pipe warning only. */
+  /** Set on one warning at most. */
   recommendedSize: PipeSize | null;
 };
 

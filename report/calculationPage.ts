@@ -105,7 +105,7 @@ function buildSourceSection({ t }: Localizer): Markup {
   return buildSection(t('report.sources'), markup`<p class="note">${credits}</p>`);
 }
 
-/** The last page, from which an engineer can repeat the calculation. */
+/** The last page: the inputs, monthly values, formulas and sources. */
 export function buildCalculationPage(project: Project, localizer: Localizer): Markup {
   // Each demand takes a heading, and its lines in two columns.
   const rowCounts = project.input.demands.map(

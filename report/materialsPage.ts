@@ -10,7 +10,7 @@ import { buildHeadline, buildSection } from './layout';
 import { markup, type Markup } from './markup';
 import type { ReportSubject } from './summaryPage';
 
-/** A block, not a table row, because WebKit ignores `break-inside` on table rows. */
+/** A block instead of a table row, so that the last line and the totals can share an unbreakable container. */
 function buildLine(
   { title, specification = '', quantity, unitPrice, amount, warning }: LineTexts,
   hasPrices: boolean,
@@ -40,7 +40,7 @@ function buildTotals({ total, payback }: QuoteDescription, { t }: Localizer): Ma
   return markup`<div class="columns headlines totals">${paybackHeadline}${totalHeadline}</div>`;
 }
 
-/** The totals stay on the page of the last line. */
+/** Prevents a page break between the last line and the totals. */
 function buildLineList(description: QuoteDescription, localizer: Localizer): Markup {
   const { t } = localizer;
   const hasPrices = description.total !== null;

@@ -158,7 +158,7 @@ function buildInstallationSection(project: Project, plan: InstallationPlan, loca
   return buildSection(localizer.t('results.installation'), markup`${instructions}`);
 }
 
-/** Page 1, for the client. */
+/** The first page: the recommendation, its warnings and the supply chart. */
 export function buildSummaryPage(subject: ReportSubject, localizer: Localizer): Markup {
   const { t } = localizer;
   const { project } = subject;

@@ -12,7 +12,7 @@ export default function DraftLayout(): ReactElement {
 
   return (
     <FormProvider {...form}>
-      {/* A host under the provider lets sheets read the form. */}
+      {/* A Portal.Host inside FormProvider gives sheets the form context. */}
       <Portal.Host>
         <Stack screenOptions={{ headerShown: false }} />
       </Portal.Host>

@@ -6,7 +6,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useLocalizer } from '@/contexts/LocalizerContext';
 import { BrandHeader } from './BrandHeader';
 
-/** Replaces the whole app. Settings is then out of reach, so this opens the error log itself. */
+/** Renders instead of the navigator. Settings is then unreachable, so this screen opens the error log. */
 export function FatalErrorScreen(props: ComponentProps<typeof ErrorState>): ReactElement {
   const { t } = useLocalizer();
   const [isErrorLogOpen, setIsErrorLogOpen] = useState(false);

@@ -15,7 +15,7 @@ import { FatalErrorScreen } from './FatalErrorScreen';
 
 type Props = { children: ReactNode };
 
-/** Holds the splash screen until the fonts, the settings, the database and the draft are ready. */
+/** Keeps the splash screen visible until the fonts, the settings, the database and the draft are ready. */
 export function LaunchGate({ children }: Props): ReactNode {
   const { t } = useLocalizer();
   const { projectStore, errorLog } = useServices();

@@ -25,7 +25,7 @@ const MIN_COLUMN_COUNT = 3;
 
 type Props = { name: `demands.${number}.${DemandMethod}.activeMonths` };
 
-/** A basis at which exactly the column count fits in a row. Each toggle then grows to fill it. */
+/** The `flexBasis` at which exactly `columnCount` toggles fit in a row. */
 function useToggleBasis(): `${number}%` {
   const rowWidth = useCardContentWidth() + TOGGLE_GAP;
   const minColumnWidth = MIN_TOGGLE_WIDTH * useWindowDimensions().fontScale + TOGGLE_GAP;

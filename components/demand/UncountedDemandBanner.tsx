@@ -10,7 +10,7 @@ import type { Region } from '@/types/region';
 
 type Props = { index: number; region: Region; onExtract?: (method: DemandMethod) => void };
 
-/** While the selected tab and another both hold a valid demand, offers to count the other one too. */
+/** While the selected tab and another both hold a valid demand, offers `onExtract` for the other one. */
 export function UncountedDemandBanner({ index, region, onExtract }: Props): ReactElement | null {
   const localizer = useLocalizer();
   const { t, formatQuantity } = localizer;

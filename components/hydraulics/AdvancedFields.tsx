@@ -58,7 +58,7 @@ const AdvancedField = memo(function AdvancedField({
 
 type Props = { isOpen: boolean; onToggle: () => void };
 
-/** While closed, it lists the values that differ from their defaults, so that it hides nothing that changes the result. */
+/** While `isOpen` is false, the summary lists each value that differs from its default. */
 export function AdvancedFields({ isOpen, onToggle }: Props): ReactElement {
   const localizer = useLocalizer();
   const { control } = useDraftForm();

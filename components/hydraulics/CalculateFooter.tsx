@@ -30,7 +30,7 @@ function useFirstIssue({ diameterMm }: PipePreview): { field: HydraulicsField; i
 
 export function CalculateFooter({ region, onRevealField }: Props): ReactElement {
   const { t, formatQuantity } = useLocalizer();
-  const { calculate, isSaving, hasFailed, needsEquipmentChoice, cancelEquipmentChoice } = useCalculate();
+  const { submitDraft, isSaving, hasFailed, needsEquipmentChoice, cancelEquipmentChoice } = useCalculate();
   const preview = usePipePreview(region);
   const firstIssue = useFirstIssue(preview);
 
@@ -79,7 +79,7 @@ export function CalculateFooter({ region, onRevealField }: Props): ReactElement 
         icon={Calculator}
         isDisabled={firstIssue !== null}
         isBusy={isSaving}
-        onPress={calculate}
+        onPress={submitDraft}
       />
       {needsEquipmentChoice && (
         <QuestionSheet
@@ -90,7 +90,7 @@ export function CalculateFooter({ region, onRevealField }: Props): ReactElement 
             title: t(`equipment.question.${value}.title`),
             description: t(`equipment.question.${value}.description`),
           }))}
-          onConfirm={calculate}
+          onConfirm={submitDraft}
           onClose={cancelEquipmentChoice}
         />
       )}

@@ -14,7 +14,7 @@ import { getValidValue } from '@/utils/numberEntry';
 
 type Props = { sourceType: SourceType; outletType: OutletType };
 
-/** Shows on the drawing what the focused field measures. */
+/** The schematic, with the dimension of the focused field highlighted. */
 function LiveSchematic({
   sourceType,
   outletType,

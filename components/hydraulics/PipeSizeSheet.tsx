@@ -25,7 +25,7 @@ import { buildPipeBadge } from './pipeBadge';
 
 type Props = { preview: PipePreview; onClose: () => void };
 
-/** Opens at the recommended size. */
+/** Mounts scrolled to `recommendedSize`. */
 export function PipeSizeSheet({
   preview: { selection, duty, recommendedSize, size: currentSize },
   onClose,

@@ -20,7 +20,7 @@ import { getValidValue } from '@/utils/numberEntry';
 const PATH = 'hydraulics.well';
 const GEOMETRY_FIELDS = ['waterDepthM', 'tankHeightM', 'tankDistanceM'] as const;
 
-/** The values that the sheet will fill in. */
+/** The values of `DERIVED_FIELDS` after `applyWell`. */
 function DerivedValues(): ReactElement {
   const { t, inputFormat, formatQuantity } = useLocalizer();
   const values = useWatch({ control: useDraftForm().control, name: 'hydraulics' });
@@ -73,7 +73,7 @@ export function WellSheet({ onClose }: Props): ReactElement {
     }
   }
 
-  /** A static head that came from this sheet follows its entries, so that the two never disagree. */
+  /** With `wellGeometry` set, applies valid entries too, so that `staticHeadM` stays consistent with them. */
   function closeSheet(): void {
     updateHydraulics((values, format) => {
       const well = values.wellGeometry && parseValidWell(values, format);

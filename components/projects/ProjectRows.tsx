@@ -12,7 +12,7 @@ import type { ProjectSummary } from '@/types/project';
 import { CollapsibleRow } from './CollapsibleRow';
 import { ProjectRow } from './ProjectRow';
 
-/** Lets the last row scroll clear of the floating button. */
+/** Bottom padding, so that the floating button does not cover the last row. */
 const FLOATING_BUTTON_CLEARANCE = 96;
 
 type Props = {

@@ -21,7 +21,7 @@ const ICONS: Partial<Record<RegionNotice, IconComponent>> = {
 
 type Props = { notice: RegionNotice; regionIndex: RegionIndex; hasMatches: boolean; action: ReactNode };
 
-/** A banner above the matches, or without matches a message and `action` in their place. */
+/** A banner when `hasMatches`, otherwise an empty state with `action`. */
 export function RegionNoticeMessage({ notice, regionIndex, hasMatches, action }: Props): ReactElement {
   const { title, message } = describeRegionNotice(notice, regionIndex, useLocalizer());
   useAnnouncement(title);

@@ -44,7 +44,7 @@ export function RegionSearch({ divisions, regionIndex, selectedRegionId, onSelec
   const searchCountryButton = notice === 'noMatch' && divisionId !== null && (
     <Button label={t('region.searchCountry')} variant="accented" onPress={() => setDivisionId(null)} />
   );
-  // While the user types a name, the keyboard leaves little room, and the matches need it.
+  // Hidden for a name query, because the keyboard covers most of the viewport.
   const isHelpVisible = notice === null && (query === '' || matches[0].division === null);
 
   const header = (

@@ -18,7 +18,7 @@ const STATUS_COLORS = { ...alertColors, success: { background: colors.background
 
 type Props = { project: Project; plan: InstallationPlan };
 
-/** The hero of Results: the panels to buy, and the supply status. */
+/** The first card of Results: `panelCount`, `arrayWp` and the supply status. */
 export function PanelsCard({ project, plan }: Props): ReactElement {
   const localizer = useLocalizer();
   const { t, formatMagnitude, formatQuantity } = localizer;

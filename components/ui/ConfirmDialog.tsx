@@ -22,7 +22,7 @@ type Props = {
   alternative?: Action;
 };
 
-/** Asks before something is deleted or discarded. It is open while mounted. Its text scrolls; its buttons stay in view. */
+/** The confirmation of a destructive action, open while mounted. `title` and `message` scroll; the buttons are fixed. */
 export function ConfirmDialog({ title, message, confirm, cancel, alternative }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
   const hasLargeText = useHasLargeText();

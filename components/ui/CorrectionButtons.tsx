@@ -6,7 +6,7 @@ import { Button } from './Button';
 
 type Props = { actions: Action[] };
 
-/** One-tap fixes, under a field's error. */
+/** One button per correction, under a field's error. */
 export function CorrectionButtons({ actions }: Props): ReactElement | null {
   if (actions.length === 0) return null;
   return (

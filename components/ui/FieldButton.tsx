@@ -17,7 +17,7 @@ type Props = {
   isInline?: boolean;
 };
 
-/** Shows a choice and opens the means to change it. */
+/** Displays the selected value. `onPress` opens its picker. */
 export function FieldButton({
   label,
   valueText,

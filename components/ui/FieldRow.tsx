@@ -17,7 +17,7 @@ type Props = {
   minColumnWidth?: number;
 };
 
-/** Lays every text over the others, so that the height does not change with `activeIndex`. */
+/** Overlays all `texts`, so that the height does not change with `activeIndex`. */
 function SharedHelp({ texts, activeIndex }: { texts: string[]; activeIndex: number }): ReactElement {
   return (
     <View style={styles.helpStack}>

@@ -6,7 +6,7 @@ const MIN_WIDTH = 112;
 
 type Props = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
-/** The text side of a `spreadRow`. Its text wraps until it gets too narrow; then the other side moves under it. */
+/** The text cell of a `spreadRow`. Below `MIN_WIDTH`, the row wraps its other cell onto the next line. */
 export function FlexibleCell({ children, style }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   return <View style={[styles.cell, { flexBasis: MIN_WIDTH * fontScale }, style]}>{children}</View>;

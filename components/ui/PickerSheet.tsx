@@ -16,7 +16,7 @@ type Props = {
   onClose: () => void;
 };
 
-/** The iOS wheel. Turning it changes nothing until Done. */
+/** The iOS picker. The selection is committed only on Done. */
 export function PickerSheet({ title, options, initialValue, onConfirm, onClose }: Props): ReactElement {
   const { t } = useLocalizer();
   const [value, setValue] = useState(initialValue);

@@ -7,7 +7,7 @@ import { useCardContentWidth } from '@/hooks/useContentWidth';
 import { Card } from './Card';
 
 const ASPECT_RATIO = SCHEMATIC_SIZE.width / SCHEMATIC_SIZE.height;
-/** Leaves most of a short screen to the fields and buttons. */
+/** Caps the drawing's height, so that the controls stay in a short viewport. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.28;
 const MAX_WINDOW_HEIGHT_FRACTION_WITH_CHILDREN = 0.2;
 const MAX_HEIGHT = 260;

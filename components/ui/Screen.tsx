@@ -27,7 +27,7 @@ type Props = {
   contentKey?: string;
 };
 
-/** Owns the background, the safe-area insets and keyboard avoidance. */
+/** Applies the background, the safe-area insets and keyboard avoidance. */
 export function Screen({
   children,
   header,

@@ -11,7 +11,7 @@ import { layoutStyles } from './layoutStyles';
 
 export const STATUS_ICONS = { success: CircleCheck, warning: TriangleAlert, error: CircleAlert };
 
-/** A status in one small line. */
+/** A `StatusLabel` as an icon and a caption. */
 export function StatusLine({ tone, label }: StatusLabel): ReactElement {
   const Icon = STATUS_ICONS[tone];
   const { background, text } = badgeColors[tone];

@@ -6,7 +6,7 @@ export const layoutStyles = StyleSheet.create({
   /** Lets text in a row wrap instead of overflowing. */
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  /** Two ends of a line; the second moves under the first when they do not fit. */
+  /** A space-between row that wraps when its children do not fit. */
   spreadRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

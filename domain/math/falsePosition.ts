@@ -18,7 +18,7 @@ export function findZeroCrossing(
   let previousValue: number | null = null;
   let hasPlateau = upper.margin === 0;
   while (upper.value - lower.value > 1) {
-    // A plateau gives no slope to interpolate, so the search bisects once it has met one.
+    // A plateau gives no slope to interpolate, so the search bisects after the first plateau.
     const fraction = hasPlateau ? 0.5 : lower.margin / (lower.margin - upper.margin);
     const estimate = Math.round(lower.value + fraction * (upper.value - lower.value));
     const value = clampToRange(estimate, { min: lower.value + 1, max: upper.value - 1 });

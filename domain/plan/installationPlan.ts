@@ -24,9 +24,9 @@ import {
 const CANDIDATE_TILTS_DEG = [10, 15, 20, 25, 30, 35, 40, 45, 50];
 /** The tilt is selected for this multiple of `arrayWp` on one curve, so that the panel count cannot change it. */
 const TILT_ARRAY_FACTOR = 1.25;
-/** Beyond this multiple of the minimum count, more panels add too little supply to be worth a margin. */
+/** The upper bound of `panelCount` ÷ `minimumPanelCount`, above which the pump is mostly saturated. */
 const MAX_PANEL_COUNT_FACTOR = 2;
-/** Up to this multiple, they are worth removing a deficit. */
+/** Replaces `MAX_PANEL_COUNT_FACTOR` where the extra panels remove a deficit. */
 export const MAX_DEFICIT_PANEL_COUNT_FACTOR = 3;
 /** An array of this multiple of `arrayWp` saturates the pump for nearly all of the day. */
 const SATURATED_ARRAY_FACTOR = 4;

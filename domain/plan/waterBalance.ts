@@ -78,7 +78,7 @@ export function createWaterBalance(
     const shortageDays = simulateMonthlyShortageDays(panelCount);
     if (shortageDays === null) return Infinity;
 
-    // A system that passes over all its months passes for one of them, or else one month would need more panels than twelve.
+    // Without the margin of demandMonths, a fixed design month could need more panels than all twelve months.
     const demandMonths = MONTHS.filter((month) => monthlyDemandM3Day[month - 1] > 0);
     return Math.max(
       computeMarginDays(shortageDays, targetMonths),

@@ -25,7 +25,7 @@ export function computeClearnessQuantile({ meanClearness, probability }: Clearne
 }
 
 /** Observed ÷ Bendt's day-to-day spread, which is twice too wide in the tropics. Fitted to daily records of 45 sites. */
-export function computeSpreadFactor(latitudeDeg: number): number {
+function computeSpreadFactor(latitudeDeg: number): number {
   return Math.min(0.95, 0.42 + 0.015 * Math.abs(latitudeDeg));
 }
 

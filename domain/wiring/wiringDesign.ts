@@ -8,10 +8,10 @@ import { getInstallationPlan } from '../plan/supplyStatus';
 import { selectCable, type Cable, type CableRun } from './cable';
 import { findNextPanelCount, selectStringLayout, type StringInput, type StringLayout } from './strings';
 
-/** From the wellhead to the controller. */
+/** The cable run from the wellhead to the controller. */
 const SURFACE_CABLE_LENGTH_M = 20;
 const MOTOR_POWER_STEP_W = 10;
-/** The coldest morning, below the mean of the coldest month. */
+/** The lowest `monthlyTemperatureC` minus the default `minDesignTemperatureC`. */
 const COLD_MARGIN_C = 25;
 /** The last row of NEC table 690.7(A). */
 const UNKNOWN_CLIMATE_TEMPERATURE_C = -40;
@@ -34,7 +34,7 @@ export function computeWiringDefaults({ input, region, result }: SizedSystem): W
   };
 }
 
-/** Changes when the pump, its depth, the panel rating or the site does, and with them the values on the labels. */
+/** A key of the pump power, the pump depth, `panelWp` and the region, on which the values of `Wiring` depend. */
 export function buildWiringFingerprint(system: SizedSystem): string {
   const { motorPowerKw, cableLengthM } = computeWiringDefaults(system);
   return [motorPowerKw, cableLengthM, system.input.panelWp, system.region.id].join('/');

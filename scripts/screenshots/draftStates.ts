@@ -100,6 +100,10 @@ export const DRAFT_STATES: Record<string, ScreenState> = {
     ),
     hasFullCapture: true,
   },
+  'demand-uncounted': {
+    prepare: chainSteps(openLivestock, addAnimal('sheepGoat', '80'), fillPeople),
+    hasFullCapture: true,
+  },
   'demand-three-uses': { prepare: fillThreeUses, hasFullCapture: true },
   'demand-remove-dialog': {
     prepare: chainSteps(fillThreeUses, (app) =>

@@ -62,6 +62,11 @@ export const PROJECT_STATES: Record<string, ScreenState> = {
   'results-matched-pump': { url: `/projects/matched${SAMPLES}`, hasFullCapture: true },
   'results-emitters': { url: `/projects/emitters${SAMPLES}`, hasFullCapture: true },
   'results-gravity-feed': { url: `/projects/gravity-feed${SAMPLES}` },
+  'results-field-height-sheet': {
+    url: `/projects/gravity-feed${SAMPLES}`,
+    prepare: (app) => app.pressControl(app.t('outlet.drip.feedDirectly')),
+  },
+  'results-quoted': { url: `/projects/quoted${SAMPLES}`, hasFullCapture: true },
   'results-own-equipment': { url: `/projects/own-equipment${SAMPLES}`, hasFullCapture: true },
   'results-delete-dialog': {
     url: LIVESTOCK_RESULTS,
