@@ -55,7 +55,7 @@ const SAMPLES_BY_ID: Record<string, Example> = {
     name: 'Cherry orchard', regionQuery: 'Rancagua', countryCode: 'CL', designMonthMode: 'critical',
     demands: [buildCropDemand({ cropType: 'apple', cropAreaHa: 2, activeMonths: [1, 2, 3, 10, 11, 12] })],
     sourceType: 'surface', outletType: 'emitters', outletHeadM: 2 / BAR_PER_M,
-    staticHeadM: 3, pipeLengthM: 80, ...buildStandardPipe('pvc', 'pvcPn10-75'),
+    staticHeadM: 3, pipeLengthM: 80, ...buildStandardPipe('pvc', 'pvcPn10-90'),
   },
   'gravity-feed': {
     name: 'Onion plot', regionQuery: 'Arequipa', countryCode: 'PE', designMonthMode: 'critical',

@@ -8,12 +8,12 @@ import { formatTankVolume } from './plan';
 import { formatDutyPoint } from './pump';
 import { formatCableSize } from './wiring';
 
-function formatCableTitle(project: Project, { t }: Localizer): string {
-  const name = t(
+function formatCableTitle(project: Project, localizer: Localizer): string {
+  const name = localizer.t(
     project.result.pumpClass === 'surfaceCentrifugal' ? 'cable.title' : 'materials.submersibleCable',
   );
   const cable = project.wiring && designCable(project, project.wiring)?.cable;
-  return cable ? `${name}, ${formatCableSize(cable)}` : name;
+  return cable ? `${name}, ${formatCableSize(cable, localizer)}` : name;
 }
 
 /** `specification` holds the ratings and dimensions that `title` omits. */

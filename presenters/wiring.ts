@@ -27,8 +27,8 @@ const MIN_MOTOR_POWER_FRACTION = 0.95;
 /** The selected cable or layout, or the reason that there is none. */
 export type DesignDescription = { title: string; description: string };
 
-export function formatCableSize({ name }: CableSize): string {
-  return name.replace(' ', NO_BREAK_SPACE);
+export function formatCableSize({ name }: CableSize, { inputFormat }: Localizer): string {
+  return name.replace('.', inputFormat.decimalSeparator).replace(' ', NO_BREAK_SPACE);
 }
 
 export function describeCable(
@@ -46,11 +46,11 @@ export function describeCable(
     };
   }
 
-  const size = formatCableSize(cable);
+  const size = formatCableSize(cable, localizer);
   const percent = appendUnit(formatDecimal(cable.voltageDropPct, 1), UNITS.percent.metric);
   return {
     title: alternativeCable
-      ? t('cable.sizeWithAlternative', { size, alternative: formatCableSize(alternativeCable) })
+      ? t('cable.sizeWithAlternative', { size, alternative: formatCableSize(alternativeCable, localizer) })
       : t('cable.size', { size }),
     description: joinPhrases([t(`wiring.circuits.${run.circuit}`), current, t('cable.drop', { percent })]),
   };
@@ -140,7 +140,7 @@ export function summarizeWiring(project: Project, localizer: Localizer): string 
   const cable = project.wiring && designCable(project, project.wiring)?.cable;
   const stringDesign = project.wiring && designStrings(project, project.wiring);
   return joinPhrases([
-    cable ? localizer.t('cable.size', { size: formatCableSize(cable) }) : null,
+    cable ? localizer.t('cable.size', { size: formatCableSize(cable, localizer) }) : null,
     stringDesign?.layout ? describeStrings(stringDesign, localizer).title : null,
   ]);
 }

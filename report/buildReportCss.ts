@@ -8,17 +8,17 @@ export function buildReportCss(paperSize: PaperSize): string {
 @supports not (-webkit-touch-callout: none) { @page { margin: ${PAGE_MARGIN_PT}pt; } }
 @media screen { body { max-width: 700px; margin: 40px auto; } .materials, .calculation { margin-top: 64px; } }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { font: 12px/1.3 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; color: ${colors.cardText}; overflow-wrap: break-word; -webkit-text-size-adjust: 100%; }
+body { font: 11px/1.3 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; color: ${colors.cardText}; overflow-wrap: break-word; -webkit-text-size-adjust: 100%; }
 svg { display: block; width: 100%; }
 section, header, footer, tr, .alert, .columns, .demand, .line, .unbroken { break-inside: avoid; }
 .breakable { break-inside: auto; }
 h2 { break-after: avoid; }
 h3 { display: flex; justify-content: space-between; gap: 12px; padding-top: 3px; font-size: 1em; }
 section { margin-top: 13px; }
-h1 { font-size: 21px; line-height: 1.2; }
+h1 { font-size: 18px; line-height: 1.2; }
 h2 { font-size: 1.1em; padding-bottom: 3px; margin-bottom: 3px; border-bottom: 2px solid ${colors.accent}; }
 table { width: 100%; border-collapse: collapse; font: inherit; }
-th, td { padding: 4px 0; border-bottom: 1px solid ${colors.cardDivider}; vertical-align: top; }
+th, td { padding: 3.5px 0; border-bottom: 1px solid ${colors.cardDivider}; vertical-align: top; }
 th { text-align: left; font-weight: 400; color: ${colors.cardTextSecondary}; }
 td { text-align: right; }
 header { display: flex; align-items: center; gap: 12px; margin-bottom: 12px; }
@@ -41,7 +41,7 @@ footer { margin-top: 13px; font-size: 10px; color: ${colors.cardTextSecondary}; 
 .success { background: ${badgeColors.success.background}; color: ${badgeColors.success.text}; }
 .info { background: ${colors.cardField}; color: ${alertColors.info.background}; }
 .request { margin-top: 8px; }
-.schematic { max-width: 290px; margin: 4px auto 0; }
+.schematic { max-width: 276px; margin: 4px auto 0; }
 .details td { padding-left: 10px; font-weight: 700; }
 .design-point th, .design-point td { padding: 5px 0; }
 .swatch { display: inline-block; width: 8px; height: 8px; margin-right: 6px; border-radius: 2px; }
@@ -51,7 +51,7 @@ footer { margin-top: 13px; font-size: 10px; color: ${colors.cardTextSecondary}; 
 .legend svg { width: 14px; }
 .legend p { margin-left: auto; }
 .instruction { padding: 3px 0; border-bottom: 1px solid ${colors.cardDivider}; }
-.materials { break-before: page; font-size: 11px; }
+.materials, .calculation { break-before: page; }
 .line { display: flex; gap: 12px; padding: 4px 0; border-bottom: 1px solid ${colors.cardDivider}; }
 .line-headings .line { border-bottom: 2px solid ${colors.accent}; font-weight: 700; }
 .item { flex: 1; min-width: 0; }
@@ -61,7 +61,6 @@ footer { margin-top: 13px; font-size: 10px; color: ${colors.cardTextSecondary}; 
 .totals { margin-top: 12px; }
 .notes { white-space: pre-wrap; }
 .strings { max-width: 220px; margin: 8px 0 4px; }
-.calculation { break-before: page; font-size: 11px; }
 .calculation h1 { font-size: 15px; }
 .monthly td { padding: 0 3px; font-size: 9.5px; white-space: nowrap; vertical-align: middle; }
 .monthly .design-month { background: ${colors.selected}; font-weight: 700; }

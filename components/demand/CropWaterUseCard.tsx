@@ -35,7 +35,7 @@ export function CropWaterUseCard({ index, region }: Props): ReactElement {
       <Divider />
       <DetailList details={describeCropWaterUse({ crop, region, month }, localizer)} />
       <AppText variant="caption" tone="secondary">
-        {t('demand.crop.assumptions')}
+        {t('demand.crop.assumptions')} {t('demand.crop.et0Note')}
       </AppText>
     </Card>
   );

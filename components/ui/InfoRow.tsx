@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { CardHeader } from './CardHeader';
+import { useHasLargeText } from './FontScaleLimit';
 import { IconDisc } from './IconDisc';
 import type { IconComponent } from './icons';
 import { layoutStyles } from './layoutStyles';
@@ -34,9 +35,10 @@ export function InfoRow({
   onPress,
   actionIcon: ActionIcon = onPress && ChevronRight,
 }: Props): ReactElement {
+  const hasLargeText = useHasLargeText();
   const content = (
     <View style={[layoutStyles.row, styles.row]}>
-      <IconDisc icon={icon} />
+      {!hasLargeText && <IconDisc icon={icon} />}
       <View style={layoutStyles.fill}>
         <CardHeader title={title} subtitle={description} trailing={trailing} />
         {warning ? <StatusLine tone="warning" label={warning} /> : null}
