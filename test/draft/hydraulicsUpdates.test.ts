@@ -73,7 +73,7 @@ describe('changeOutletType', () => {
   it.each([
     ['1.2', '1.2'],
     ['0', '2'],
-  ])('sets for emitters with a typed pressure of %s bar %s bar', (text, expected) => {
+  ])('maps a typed pressure of %s bar to %s bar for emitters', (text, expected) => {
     expect(selectEmitters({ hydraulics: { outletHeadM: buildEntry(text) } }).outletHeadM.text).toBe(expected);
   });
 
@@ -88,6 +88,18 @@ describe('changeOutletType', () => {
 describe('syncDemands', () => {
   it('raises the default pressure to 3.5 bar when the crop changes to sprinklers', () => {
     expect(syncDemands(selectEmitters(), SPRINKLER, METRIC_POINT).outletHeadM.text).toBe('3.5');
+  });
+
+  it('replaces a typed drip pressure with 3.5 bar when the crop changes to sprinklers', () => {
+    const values = { ...selectEmitters(), outletHeadM: buildEntry('1.2') };
+
+    expect(syncDemands(values, SPRINKLER, METRIC_POINT).outletHeadM.text).toBe('3.5');
+  });
+
+  it('keeps a typed drip pressure while the method is drip', () => {
+    const values = { ...selectEmitters(), outletHeadM: buildEntry('1.2') };
+
+    expect(syncDemands(values, DRIP, METRIC_POINT).outletHeadM.text).toBe('1.2');
   });
 
   it('resets outletType and its pressure when another demand is added', () => {

@@ -1,7 +1,7 @@
+import { createSqlJsDatabase } from '@/scripts/createSqlJsDatabase';
 import { createProjectStore } from '@/services/device/createProjectStore';
 import type { ProjectStore } from '@/services/ProjectStore';
 import { createFakeProjectStore } from '@/test/fakes/createFakeProjectStore';
-import { createSqlJsDatabase } from '@/scripts/createSqlJsDatabase';
 import {
   buildCropInput,
   buildLivestockDemand,
@@ -69,6 +69,17 @@ describe.each([
 
       expect(await store.getProject(project.id)).toEqual(project);
     });
+
+    it.each([true, undefined] as const)(
+      'returns an isPipeRecommended of %p as it was saved',
+      async (isPipeRecommended) => {
+        const project = buildProject({ pipeSizeId: 'pvcMetric-32', isPipeRecommended });
+
+        await store.saveProject(project);
+
+        expect((await store.getProject(project.id))!.input.isPipeRecommended).toBe(isPipeRecommended);
+      },
+    );
 
     it('returns the wiring and the quote as they were saved', async () => {
       const project = buildProject();

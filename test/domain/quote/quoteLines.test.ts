@@ -66,6 +66,22 @@ describe('paybackMonths', () => {
     expect(sumCustomLines([[1, 80_000], [1, null]], 40_000).paybackMonths).toBeNull();
   });
 
+  describe('with every material priced for 400 W panels', () => {
+    const zeroPrices = Object.fromEntries(MATERIAL_IDS.map((id) => [id, 0]));
+    const quote = { ...buildQuote(PROJECT, { ...zeroPrices, pump: 800 }), monthlyCostMinor: 40_000 };
+    const editedProject = buildProject({ ...PROJECT.input, panelWp: 550 });
+
+    it('is null while a price is stale', () => {
+      expect(computeQuoteTotal(listLines(quote, 'metric', editedProject), quote).paybackMonths).toBeNull();
+    });
+
+    it('ignores the stale price of an excluded material', () => {
+      const lines = listLines({ ...quote, excludedIds: ['panel', 'mounting'] }, 'metric', editedProject);
+
+      expect(computeQuoteTotal(lines, quote).paybackMonths).toBe(2);
+    });
+  });
+
   it('is null for a monthlyCostMinor of 0', () => {
     expect(sumCustomLines([[1, 80_000]], 0).paybackMonths).toBeNull();
   });
