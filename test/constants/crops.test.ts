@@ -13,7 +13,7 @@ describe('CROP_KC', () => {
     expect(CROP_KC[cropType]).toBe(expectedKc);
   });
 
-  it('leaves only other without a value', () => {
+  it('is null only for other', () => {
     expect(CROP_TYPES.filter((cropType) => CROP_KC[cropType] === null)).toEqual(['other']);
   });
 

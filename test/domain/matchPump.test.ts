@@ -51,7 +51,7 @@ describe('matchPump', () => {
     expect(matchPump(input, buildRegion())?.input.equipment.pumpFlowM3h).toBeGreaterThanOrEqual(0.01);
   });
 
-  it('returns a larger system when it cures a deficit', () => {
+  it('returns a larger system when it removes a deficit', () => {
     const match = matchPump(
       buildProjectInput({ equipment: buildEquipment({ pumpFlowM3h: 0.9, panelCount: 1 }) }),
       buildRegion(),
@@ -79,6 +79,7 @@ describe('matchPump', () => {
     const input = buildCropInput({ pipeDiameterMm: 100, panelWp: 100 });
     const current = sizeSystem(input, LUBBOCK);
 
+    // A null match also satisfies the invariant.
     const result = matchPump(input, LUBBOCK)?.result ?? current;
 
     expect(listDeficitMonths(result.installationPlan!).length).toBeLessThanOrEqual(

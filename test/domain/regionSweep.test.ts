@@ -14,7 +14,7 @@ describe('a seeded sample of the regions', () => {
 });
 
 describe('listSweepFailures', () => {
-  it('reports a target month whose sun is too weak to start the pump', () => {
+  it('reports a target month whose PSH is too low to start the pump', () => {
     const region = buildRegion({ psh: [5, 5, 5, 5, 5, 0.3, 5, 5, 5, 5, 5, 5] });
 
     expect(listSweepFailures(HERD_SCENARIO, region)).toEqual([expect.stringContaining('target month 6')]);

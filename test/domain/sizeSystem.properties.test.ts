@@ -19,7 +19,7 @@ describe('sizeSystem over the valid input ranges', () => {
     );
   });
 
-  it('never returns a smaller array for more water', () => {
+  it('never returns a smaller array for a larger directVolumeM3', () => {
     fc.assert(
       fc.property(
         projectArbitrary,
@@ -36,7 +36,7 @@ describe('sizeSystem over the valid input ranges', () => {
     );
   });
 
-  it('never returns a smaller array for more head', () => {
+  it('never returns a smaller array for a larger staticHeadM', () => {
     fc.assert(
       fc.property(
         projectArbitrary,

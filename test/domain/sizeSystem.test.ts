@@ -49,13 +49,13 @@ describe('sizeSystem', () => {
     });
   });
 
-  it('returns a smaller array for a direct volume in a sunnier fixed month', () => {
+  it('returns a smaller array for a direct volume in a fixed month with a higher PSH', () => {
     const result = sizeSystem(buildProjectInput({ designMonthMode: 'fixed', designMonth: 1 }), REGION);
 
     expect(result).toMatchObject({ usedMonth: 1, psh: 6, arrayWp: 380 });
   });
 
-  it('returns a larger array for a crop in its sunnier critical month', () => {
+  it('returns a larger array for a crop in its critical month, despite the higher PSH', () => {
     const lowestResult = sizeSystem(buildCropInput({ designMonthMode: 'lowest' }), PERGAMINO);
     const criticalResult = sizeSystem(buildCropInput({ designMonthMode: 'critical' }), PERGAMINO);
 
@@ -119,7 +119,7 @@ describe('1,500 m of 40 mm PE100 SDR 17 in Ayacucho', () => {
     expect(recommendedSize.id).toBe('pe100Sdr11-75');
   });
 
-  it('loses both warnings and 40% of the array with the recommended size', () => {
+  it('needs 2,930 Wp, with only lowVelocity, in the recommended size', () => {
     const correctedInput = {
       ...input,
       pipeSizeId: recommendedSize.id,

@@ -14,7 +14,7 @@ describe('needsCriticalMonthAnswer', () => {
     ['lowest', { regionId: 'region-b', criticalMonth: 1 }, true],
     ['lowest', { regionId: 'region-a', criticalMonth: 2 }, true],
     ['critical', { regionId: 'region-b', criticalMonth: 1 }, true],
-  ] as const)('returns in %s mode with the answer %j %p', (designMonthMode, answer, expected) => {
+  ] as const)('maps %s mode and the answer %j to %p', (designMonthMode, answer, expected) => {
     expect(needsCriticalMonthAnswer(buildProjectInput({ demands, designMonthMode }), REGION, answer)).toBe(
       expected,
     );

@@ -30,7 +30,7 @@ describe('findOutOfRangeField', () => {
     [{ tankHeightM: 276 }, 'staticHeadM'],
     [{ drawdownM: -1 }, 'drawdownM'],
     [{ tankDistanceM: 4968 }, 'pipeLengthM'],
-  ])('returns for %j %p', (overrides, expected) => {
+  ])('maps %j to %p', (overrides, expected) => {
     expect(findOutOfRangeField({ ...WELL, ...overrides })).toBe(expected);
   });
 });

@@ -1,7 +1,7 @@
 import type { AppPage } from '@/scripts/browser/AppPage';
 import { setUpBrowser } from './support/setUpBrowser';
 
-/** The screen shows no sign of a finished autosave. */
+/** Autosave has no completion indicator to wait for. */
 const SAVE_DELAY_MS = 1000;
 
 const openApp = setUpBrowser();
@@ -99,7 +99,7 @@ it('opens the report under its file name', async () => {
   expect(await reportPage.title()).toMatch(/^SolarPump_Well-A_\d{4}-\d{2}-\d{2}$/);
 });
 
-it('keeps the chosen language after a reload', async () => {
+it('keeps the selected language after a reload', async () => {
   await app.pressControl('Settings', 'tab');
   await app.pressControl('Português');
   await app.waitForText('Idioma');

@@ -23,7 +23,7 @@ it('mounts fewer than 50 of 1,000 rows behind an open project', async () => {
   expect(await app.page.locator(ROW_SELECTOR).count()).toBeLessThan(50);
 });
 
-it('closes the gap that a deleted row leaves', async () => {
+it('moves the next row to the position of a deleted row', async () => {
   const app = await openApp('/?scenario=samples');
   const { y } = await app.measureControl('North maize field');
 

@@ -26,7 +26,7 @@ describe('buildHeadBarSvg', () => {
     expect(listElements(buildBar([30, 0, 1]), 'rect')).toHaveLength(2);
   });
 
-  it('keeps a tiny head visible', () => {
+  it('applies a minimum width to a head of 1 mm', () => {
     const [, smallWidth] = listNumericAttributes(buildBar([300, 0.001]), 'rect', 'width');
 
     expect(smallWidth).toBeGreaterThan(1);

@@ -1,9 +1,9 @@
 import { colors } from '@/constants/theme';
 import { buildSunChart, buildSupplyChart, type Chart } from '@/graphics/monthlyCharts';
 import { en } from '@/i18n/messages';
+import { buildMonthlyValues, buildPlan } from '@/test/fixtures/buildPlan';
 import { KIPNUK, PETROLINA } from '@/test/fixtures/bundledRegions';
 import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
-import { buildMonthlyValues, buildPlan } from '@/test/fixtures/buildPlan';
 import type { InstallationPlan } from '@/types/sizingResult';
 import { INVALID_VALUE_PATTERN, listElements, listNumericAttributes, listTexts } from './svgElements';
 
@@ -102,7 +102,7 @@ describe('buildSupplyChart', () => {
     expect(markers.map(({ attributes }) => Math.ceil(Number(attributes.x) / COLUMN_WIDTH))).toEqual([6, 7]);
   });
 
-  it('colours a design month that falls short as a deficit', () => {
+  it('uses the deficit colour for a design month with a deficit', () => {
     const chart = buildChart({ monthlySupplyM3Day: buildMonthlyValues(12, { [DESIGN_MONTH]: 7 }) });
 
     expect(listMonthsWithAttribute(chart, 'fill', colors.chartDeficit)).toEqual([DESIGN_MONTH]);

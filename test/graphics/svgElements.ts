@@ -1,6 +1,6 @@
 type SvgElement = { attributes: Record<string, string>; text: string };
 
-/** What a failed calculation or a missing value leaves in a template string. */
+/** Matches a non-finite, missing or object value that was interpolated into a string. */
 export const INVALID_VALUE_PATTERN = /NaN|Infinity|undefined|\bnull\b|\[object/;
 
 /** The elements named `tagName`, in document order. `text` is not unescaped. */

@@ -37,7 +37,7 @@ describe('formatQuantity', () => {
     [0.0003, 'dailyVolume', '0.0003 m³/day'],
     [0.0042, 'power', '0.0042 kW'],
     [0.005, 'area', '0.005 ha'],
-  ] as const)('adds decimals so that %d of %s is not rounded away', (value, kind, expected) => {
+  ] as const)('adds decimals so that %d of %s keeps its significant digits', (value, kind, expected) => {
     expect(normalizeSpaces(formatQuantity(value, kind))).toBe(expected);
   });
 

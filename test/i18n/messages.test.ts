@@ -79,7 +79,7 @@ describe.each(Object.entries({ es, pt }))('the %s translation', (_language, tree
     expect(mapPlaceholdersByKey(tree)).toEqual(mapPlaceholdersByKey(en));
   });
 
-  it('leaves no sentence in English', () => {
+  it('has no untranslated sentence', () => {
     const englishTexts = new Set(listMessages(en).map(({ text }) => text));
 
     expect(listMessages(tree).filter(({ text }) => /[.?]$/.test(text) && englishTexts.has(text))).toEqual([]);

@@ -9,6 +9,9 @@ import { ROUTE_URLS, SAMPLE_DATA } from './support/routes';
 import { buildDraft, createServices } from './support/storedData';
 import { flushUpdates, pressControl, pressControls, typeText } from './support/user';
 
+// This suite opens every route, so it also checks that react-native-svg accepts the icons and drawings.
+jest.unmock('react-native-svg');
+
 /** The styles of the native views around `element`, innermost first. */
 function listAncestorStyles({ parent }: Element): ViewStyle[] {
   if (!parent) return [];
@@ -83,6 +86,14 @@ describe('the screen reader', () => {
     await renderResults();
 
     expect(screen.getByRole('img', { name: /^Water through the year: .*June/ })).toBeOnTheScreen();
+  });
+
+  it('cannot reach the step behind an open sheet', async () => {
+    await renderDraft('hydraulics');
+
+    await pressControl('Work it out from the well');
+
+    expect(screen.queryByRole('button', { name: 'Calculate' })).not.toBeOnTheScreen();
   });
 });
 

@@ -14,7 +14,7 @@ describe('the critical month of maize in Pergamino', () => {
     await renderDraft('demand', { region, demands: [buildCropDemand({ cropType: 'maize', ...overrides })] });
   }
 
-  it('is preselected in the question on Next', async () => {
+  it('is preselected in the sheet that Next opens', async () => {
     await renderMaizeDraft();
 
     await pressControl('Next');
@@ -82,7 +82,7 @@ it('sizes 75 cow-calf pairs at Ryegate from May to September for September, with
   expect(screen.queryByText(/^Not enough water/)).not.toBeOnTheScreen();
 });
 
-it('names the conflict when no demand is active in a fixed design month', async () => {
+it('blocks Next with an error when no demand is active in a fixed design month', async () => {
   const demands = [buildDirectDemand(10, { activeMonths: [1, 2] })];
   await renderDraft('demand', { designMonthMode: 'fixed', designMonth: 7, demands });
 

@@ -1,19 +1,31 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { buildProject } from '@/test/fixtures/builders';
+import { buildLivestockInput, buildProject } from '@/test/fixtures/builders';
 
-import { getControl, listOverlays, listVisibleElements, type Element } from './support/queries';
-import { renderApp, renderResults } from './support/renderApp';
+import {
+  getControl,
+  getScreenTitle,
+  listLabels,
+  listOverlays,
+  listVisibleElements,
+  type Element,
+} from './support/queries';
+import { renderApp, renderDraft, renderResults } from './support/renderApp';
 import { createServices } from './support/storedData';
 import { flushUpdates, swipeRow } from './support/user';
 
 const TAP_INTERVAL_MS = 300;
+const SHORT_TAP_INTERVAL_MS = 150;
 
-/** `getSecondTarget` returns what the first tap has put under the finger. */
-async function doubleTapControl(name: string | RegExp, getSecondTarget: () => Element): Promise<void> {
+/** `getSecondTarget` returns the element that the first tap renders at the touch position. */
+async function doubleTapControl(
+  name: string | RegExp,
+  getSecondTarget: () => Element,
+  intervalMs = TAP_INTERVAL_MS,
+): Promise<void> {
   fireEvent.press(getControl(name));
-  await act(() => jest.advanceTimersByTimeAsync(TAP_INTERVAL_MS));
+  await act(() => jest.advanceTimersByTimeAsync(intervalMs));
   fireEvent.press(getSecondTarget());
   await flushUpdates();
 }
@@ -32,6 +44,26 @@ describe('the second tap of a double tap', () => {
     await doubleTapControl('Delete', () => getControl('Delete'));
 
     expect((await projectStore.listProjects()).summaries).toHaveLength(1);
+  });
+
+  it('does not remove a second livestock row', async () => {
+    await renderDraft('demand', buildLivestockInput());
+
+    await doubleTapControl(
+      'Remove: Dairy cattle',
+      () => getControl('Remove: Sheep and goats'),
+      SHORT_TAP_INTERVAL_MS,
+    );
+
+    expect(listLabels(/^Remove/)).toEqual(['Remove: Sheep and goats']);
+  });
+
+  it('does not press Calculate after Next', async () => {
+    await renderDraft('demand');
+
+    await doubleTapControl('Next', () => getControl('Calculate'), SHORT_TAP_INTERVAL_MS);
+
+    expect(getScreenTitle()).toBe('Hydraulics');
   });
 
   it.each([

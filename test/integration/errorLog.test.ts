@@ -29,7 +29,7 @@ it('logs the error that the error boundary catches', async () => {
 });
 
 describe('the error log sheet', () => {
-  it('says that the log is empty', async () => {
+  it('shows the empty state without entries', async () => {
     await renderApp({ url: '/settings' });
 
     await pressControl(ERROR_LOG);

@@ -28,7 +28,7 @@ describe('a project store failure', () => {
     expect(getControl(PROJECT_ROW)).toBeOnTheScreen();
   });
 
-  it('from a newer database asks for an app update', async () => {
+  it('from a newer database shows the update message', async () => {
     const services = createServices();
     jest.spyOn(services.projectStore, 'open').mockRejectedValue(new NewerSchemaError(2, 1));
 

@@ -41,7 +41,7 @@ describe('Android Back', () => {
     expect(getField('Daily volume')).toHaveDisplayValue('12.5');
   });
 
-  it('leaves an unchanged Site without a question', async () => {
+  it('leaves an unchanged Site without a dialog', async () => {
     await renderApp();
     await pressControl('New project');
 
@@ -50,7 +50,7 @@ describe('Android Back', () => {
     expect(screen.getByText('No projects yet')).toBeOnTheScreen();
   });
 
-  it('asks "Discard changes?" on a changed Site', async () => {
+  it('opens the discard dialog on a changed Site', async () => {
     await renderApp();
     await pressControl('New project');
     await typeText('Project name', 'North well');
@@ -110,7 +110,7 @@ describe('Android Back', () => {
     },
   );
 
-  it('asks "Discard changes?" on a changed Equipment', async () => {
+  it('opens the discard dialog on a changed Equipment', async () => {
     await renderResults();
     await pressControl(/^Try other equipment/);
     await typeText('Number of panels', '3');

@@ -28,13 +28,13 @@ it.each([
   { destination: 'Projects', controls: ['Back'] },
   { destination: 'another project', controls: ['Back', /^Well A,/] },
   { destination: 'its own screen, opened again', controls: ['Back', /^Village tank,/] },
-])('does not carry a notice to $destination', async ({ controls }) => {
+])('shows no earlier notice on $destination', async ({ controls }) => {
   await pressControls(PIPE_FIX, ...controls);
 
   expect(screen.queryByText(PIPE_NOTICE)).not.toBeOnTheScreen();
 });
 
-it('shows a notice on the route that it is addressed to', async () => {
+it('shows a notice on its target route', async () => {
   await pressControls('Duplicate');
 
   expect(getScreenTitle()).toBe('Village tank (copy)');

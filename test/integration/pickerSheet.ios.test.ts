@@ -7,7 +7,7 @@ function getSelectedItemLabel(label: string): string | undefined {
 }
 
 describe('the picker sheet', () => {
-  it('opens with the wheel on the current choice', async () => {
+  it('opens with the wheel on the selected value', async () => {
     await renderDraft('site', { countryCode: 'BR' });
 
     await pressControl('Country');
@@ -15,7 +15,7 @@ describe('the picker sheet', () => {
     expect(getSelectedItemLabel('Country')).toBe('Brazil');
   });
 
-  it('opens on a placeholder before the 21 countries when there is no choice', async () => {
+  it('opens on a placeholder before the 21 countries when the value is null', async () => {
     await renderApp();
 
     await pressControls('New project', 'Country');
@@ -24,7 +24,7 @@ describe('the picker sheet', () => {
     expect(listPickerItems('Country')).toHaveLength(22);
   });
 
-  it('applies the choice and closes on Done', async () => {
+  it('applies the selection and closes on Done', async () => {
     await renderDraft('site', { countryCode: 'BR' });
 
     await pressControl('Country');
@@ -35,7 +35,7 @@ describe('the picker sheet', () => {
     expect(getControl('Country')).toHaveTextContent('Chile');
   });
 
-  it('keeps the previous choice when it is closed without Done', async () => {
+  it('keeps the previous value when it is closed without Done', async () => {
     await renderDraft('site', { countryCode: 'BR' });
 
     await pressControl('Country');

@@ -14,7 +14,7 @@ async function loadAuthor({ settingsStore }: FakeServices): Promise<ReportAuthor
   return (await settingsStore.loadSettings())?.reportAuthor;
 }
 
-it('stores two phone numbers whole', async () => {
+it('stores two phone numbers without truncation', async () => {
   const phone = '+55 87 95550-0100 / +55 87 95550-0101';
   const services = await renderApp({ url: URL });
 
@@ -37,7 +37,7 @@ it.each(['Business name', 'Phone'])(
   },
 );
 
-it('stores a valid field, and not the other while it is too long', async () => {
+it('stores only the valid field while the other exceeds its length limit', async () => {
   const services = await renderApp({ url: URL });
 
   await typeText('Phone', '5'.repeat(61));
@@ -46,7 +46,7 @@ it('stores a valid field, and not the other while it is too long', async () => {
   expect(await loadAuthor(services)).toEqual({ businessName: 'Sol Bombas', phone: '' });
 });
 
-it('stores a business name of invisible characters as not set', async () => {
+it('stores a business name of invisible characters as an empty string', async () => {
   const services = await renderApp({ url: URL });
 
   await typeText('Business name', '\u200B\u0007');

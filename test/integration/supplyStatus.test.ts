@@ -65,7 +65,7 @@ describe('24 m³/day from a 2.2 m³/h well at Canudos', () => {
     );
   }
 
-  it('names the well as the limit', async () => {
+  it('reports the well as the limiting part', async () => {
     await renderCanudos();
 
     expect(screen.getByText(/The well is the limit/)).toBeOnTheScreen();

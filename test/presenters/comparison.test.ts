@@ -20,7 +20,7 @@ describe('describeMonthComparison', () => {
     expect(rows.filter((row) => row.isCurrent)).toEqual([]);
   });
 
-  it('gives a smaller system with a deficit its problem instead of its saving', () => {
+  it('returns a problem and a null change for a smaller system with a deficit', () => {
     const [january] = describeMonthComparison(buildProject({ panelWp: 50 }), localizer).rows;
 
     expect(january).toMatchObject({

@@ -1,7 +1,7 @@
-import { buildProject, buildRegion } from '@/test/fixtures/builders';
-import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
 import { describeClimate } from '@/presenters/designPoint';
 import type { Detail } from '@/presenters/detail';
+import { buildProject, buildRegion } from '@/test/fixtures/builders';
+import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
 
 const localizer = buildLocalizer();
 
@@ -14,7 +14,7 @@ describe('describeClimate', () => {
     expect(listValues(describeClimate(buildProject().result, localizer))).toEqual(['4.00 h', '5.00 mm/day']);
   });
 
-  it('says "No data" when the region has no ET0', () => {
+  it('returns "No data" when the region has no ET0', () => {
     const { result } = buildProject({ region: buildRegion({ et0: [] }) });
 
     expect(listValues(describeClimate(result, localizer))).toContain('No data');

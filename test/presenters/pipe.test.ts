@@ -1,7 +1,7 @@
-import { buildProjectInput } from '@/test/fixtures/builders';
 import { PIPE_SERIES } from '@/constants/pipes';
-import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
 import { formatPipeSpecification, formatPipeSeries, formatRatedPipeSize } from '@/presenters/pipe';
+import { buildProjectInput } from '@/test/fixtures/builders';
+import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
 
 const PIPE_SIZES = PIPE_SERIES.flatMap(({ sizes }) => sizes);
 

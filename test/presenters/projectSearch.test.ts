@@ -1,9 +1,9 @@
+import { buildProjectIndex, searchProjects } from '@/presenters/projectSearch';
 import { buildRegion } from '@/test/fixtures/builders';
 import { buildLocalizer } from '@/test/i18n/buildLocalizer';
 import type { ProjectSummary } from '@/types/project';
 import type { CountryCode } from '@/types/region';
 import type { Language } from '@/types/settings';
-import { buildProjectIndex, searchProjects } from '@/presenters/projectSearch';
 
 function buildSummary(name: string, town: string, countryCode: CountryCode): ProjectSummary {
   return {

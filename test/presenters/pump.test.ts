@@ -1,7 +1,7 @@
 import { en } from '@/i18n/messages';
+import { describePumpNotes, formatDutyPoint } from '@/presenters/pump';
 import { buildCropInput, buildDirectDemand, buildEquipment, buildProject } from '@/test/fixtures/builders';
 import { buildLocalizer, normalizeSpaces } from '@/test/i18n/buildLocalizer';
-import { describePumpNotes, formatDutyPoint } from '@/presenters/pump';
 import type { ProjectInput } from '@/types/project';
 
 const localizer = buildLocalizer();

@@ -20,7 +20,7 @@ describe('buildReportFileName', () => {
     ['../../notes.txt', 'notes-txt'],
     ['Well💧A', 'Well-A'],
     [MARKUP_NAME, 'b-Poco-Sao-Joao-3-4-b'],
-  ])('turns %j into %s', (name, expected) => {
+  ])('converts %j to %s', (name, expected) => {
     expect(buildReportFileName(name, DATE, [])).toBe(`SolarPump_${expected}_2026-03-04.pdf`);
   });
 
@@ -28,7 +28,7 @@ describe('buildReportFileName', () => {
     expect(buildReportFileName(name, DATE, [])).toBe('SolarPump_Project_2026-03-04.pdf');
   });
 
-  it('uses the local date when the UTC date is another', () => {
+  it('uses the local date when the UTC date differs', () => {
     // Jest cannot change the time zone of a running process, so the local day is stubbed: 22:30 at UTC−3.
     const date = new Date('2026-03-15T01:30:00Z');
     jest.spyOn(Date.prototype, 'getDate').mockReturnValue(14);
@@ -44,7 +44,7 @@ describe('buildReportFileName', () => {
     [['', '-2'], '-3'],
     [['', '-3'], '-2'],
     [['-2'], ''],
-  ])('takes the first free suffix when %j exist', (existingSuffixes, expectedSuffix) => {
+  ])('appends the lowest unused suffix when %j exist', (existingSuffixes, expectedSuffix) => {
     const existingFileNames = existingSuffixes.map((suffix) => `${BASE_NAME}${suffix}.pdf`);
 
     expect(buildReportFileName('Well A', DATE, existingFileNames)).toBe(`${BASE_NAME}${expectedSuffix}.pdf`);

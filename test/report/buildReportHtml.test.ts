@@ -40,7 +40,7 @@ describe('buildReportHtml', () => {
     expect(renderReport({ paperSize })).toMatch(new RegExp(`@page\\s*{[^}]*size:\\s*${paperSize}`));
   });
 
-  describe.each(INPUTS)('for a $demandMethod project', (input) => {
+  describe.each(INPUTS)('for a $demands.0.demandMethod project', (input) => {
     const project = buildProject({ ...input, name: 'A1', region: buildSnapshot(FORT_WORTH, 'Texas') });
 
     it('has no script', () => {

@@ -8,8 +8,8 @@ import {
   buildProject,
   buildRegion,
 } from '@/test/fixtures/builders';
-import { buildLocalizer } from '@/test/i18n/buildLocalizer';
 import { buildMonthlyValues, buildPlan } from '@/test/fixtures/buildPlan';
+import { buildLocalizer } from '@/test/i18n/buildLocalizer';
 import { LANGUAGES } from '@/types/settings';
 import { PETROLINA_PROJECT, renderPages } from './fixtures';
 

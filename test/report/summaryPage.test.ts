@@ -67,7 +67,7 @@ describe('the summary page', () => {
     expect(renderPages(project).summary).toMatch(/Design month:? January.* 6\.00 h/);
   });
 
-  it('says "No data" when the region has no ET0', () => {
+  it('prints "No data" when the region has no ET0', () => {
     const project = buildProject({ region: buildRegion({ et0: undefined }) });
 
     expect(renderPages(project).summary).toContain(`${en.figures.et0} No data`);
@@ -117,7 +117,7 @@ describe('the warnings on the summary page', () => {
 describe('the summary page of an outOfRange result', () => {
   const { summary } = renderPages(buildProject({ demands: [buildDirectDemand(40)], staticHeadM: 250 }));
 
-  it('leads with the range warning', () => {
+  it('prints the range warning first', () => {
     const [textBeforePipeWarning] = summary.split(en.warnings.pipeOverpressure.title);
 
     expect(textBeforePipeWarning).toMatch(/outside preliminary range/i);

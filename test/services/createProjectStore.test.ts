@@ -1,8 +1,8 @@
 import { ZodError } from 'zod';
 
+import { createSqlJsDatabase, type SqlJsDatabase } from '@/scripts/createSqlJsDatabase';
 import { createProjectStore } from '@/services/device/createProjectStore';
 import type { ProjectStore } from '@/services/ProjectStore';
-import { createSqlJsDatabase, type SqlJsDatabase } from '@/scripts/createSqlJsDatabase';
 import { buildLivestockInput, buildProject } from '@/test/fixtures/builders';
 
 let database: SqlJsDatabase;
@@ -32,7 +32,7 @@ describe('saveProject', () => {
     expect(await reopenedStore.getProject(project.id)).toEqual(project);
   });
 
-  it('leaves the earlier project whole when an update fails midway', async () => {
+  it('rolls back an update whose last statement fails', async () => {
     const project = buildProject(buildLivestockInput());
     await store.saveProject(project);
     await failResultWrites();
@@ -44,7 +44,7 @@ describe('saveProject', () => {
     expect(await store.getProject(project.id)).toEqual(project);
   });
 
-  it('stores nothing when an insert fails midway', async () => {
+  it('rolls back an insert whose last statement fails', async () => {
     await failResultWrites();
 
     await expect(store.saveProject(buildProject())).rejects.toThrow('write failed');

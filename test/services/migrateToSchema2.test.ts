@@ -1,8 +1,10 @@
 import { MONTHS } from '@/constants/months';
+import { compareDesignMonths } from '@/domain/compare';
 import type { SqlJsDatabase } from '@/scripts/createSqlJsDatabase';
 import { createProjectStore } from '@/services/device/createProjectStore';
 import type { ProjectStore } from '@/services/ProjectStore';
 import { createSchemaV1Database, SCHEMA_V1_PROJECT_IDS } from '@/test/fixtures/schemaV1';
+import { extractText, renderReport } from '@/test/report/fixtures';
 
 let database: SqlJsDatabase;
 let store: ProjectStore;
@@ -52,6 +54,20 @@ describe.each(SCHEMA_V1_PROJECT_IDS)('the %s project', (id) => {
     if (expected.installationPlan) expected.installationPlan.shortageDaysPerYear = null;
 
     expect((await getMigratedProject(id)).result).toEqual(expected);
+  });
+
+  it('has its design month among the alternatives of Compare', async () => {
+    const { input, region, result } = await getMigratedProject(id);
+
+    const months = compareDesignMonths(input, region).map((alternative) => alternative.result.usedMonth);
+
+    expect(months).toContain(result.usedMonth);
+  });
+
+  it('has no missing value in its report', async () => {
+    const project = await getMigratedProject(id);
+
+    expect(extractText(renderReport({ project }))).not.toMatch(/NaN|undefined|null|missing/);
   });
 });
 

@@ -1,6 +1,6 @@
+import { createSqlJsDatabase, type SqlJsDatabase } from '@/scripts/createSqlJsDatabase';
 import { createProjectStore } from '@/services/device/createProjectStore';
 import { NewerSchemaError, type ProjectStore } from '@/services/ProjectStore';
-import { createSqlJsDatabase, type SqlJsDatabase } from '@/scripts/createSqlJsDatabase';
 import { SCHEMA_V1_DUMP } from '@/test/fixtures/schemaV1';
 
 let database: SqlJsDatabase;

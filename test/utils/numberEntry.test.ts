@@ -1,6 +1,6 @@
+import { buildEntry } from '@/test/draft/buildDraft';
 import { createNumberEntry, getValidValue, parseNumberEntry } from '@/utils/numberEntry';
 import { METRIC_POINT, US_POINT } from './inputFormats';
-import { buildEntry } from '@/test/draft/buildDraft';
 
 describe('createNumberEntry', () => {
   it('holds the text in the display unit beside the metric value', () => {

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
-import type { Range } from '@/types/numberField';
 import { NUMBER_FIELDS } from '@/constants/numberFields';
 import { UNITS, type QuantityKind } from '@/constants/units';
 import { ALL_LOCALE_SETTINGS, buildLocalizer } from '@/test/i18n/buildLocalizer';
-import { formatInputValue, listInputUnits, parseQuantity } from '@/utils/quantities';
+import type { Range } from '@/types/numberField';
 import type { InputFormat } from '@/types/settings';
+import { formatInputValue, listInputUnits, parseQuantity } from '@/utils/quantities';
 import { METRIC_COMMA, METRIC_POINT, US_POINT } from './inputFormats';
 
 fc.configureGlobal({ seed: 20_260_314, numRuns: 200 });
@@ -66,6 +66,10 @@ describe('parseQuantity', () => {
 
   it('reads the decimal separator in a count as grouping', () => {
     expect(parseText('1.500', 'count', METRIC_POINT)).toEqual({ value: 1500 });
+  });
+
+  it.each(['-4', '−4', '- 4'])('converts %j °F to −20 °C', (text) => {
+    expect(parseText(text, 'temperature', US_POINT)).toEqual({ value: -20 });
   });
 
   it('returns the parse error', () => {

@@ -39,7 +39,7 @@ describe('capitalizeFirstLetter', () => {
   it.each([
     ['água do poço', 'Água do poço'],
     ['', ''],
-  ])('turns %j into %j', (text, expected) => {
+  ])('converts %j to %j', (text, expected) => {
     expect(capitalizeFirstLetter(text)).toBe(expected);
   });
 });

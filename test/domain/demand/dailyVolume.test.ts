@@ -22,7 +22,7 @@ describe('computeDemandVolumeM3', () => {
     ['drip', 55.6],
     ['sprinkler', 66.7],
     ['furrow', 83.3],
-  ] as const)('returns for 1 ha at Kc 1 under %s %d m³', (irrigationMethod, expected) => {
+  ] as const)('maps 1 ha at Kc 1 under %s to %d m³', (irrigationMethod, expected) => {
     expect(computeDemandVolumeM3(buildCropDemand({ irrigationMethod }), REGION, 1)).toBeCloseTo(expected, 1);
   });
 

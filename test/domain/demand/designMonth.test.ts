@@ -67,7 +67,7 @@ describe('selectDesignMonth', () => {
     ['lowest', null, 6],
     ['critical', null, 1],
     ['fixed', 9, 9],
-  ] as const)('returns for %s mode and designMonth %p month %i', (designMonthMode, designMonth, expected) => {
+  ] as const)('maps %s mode and designMonth %p to month %i', (designMonthMode, designMonth, expected) => {
     expect(selectDesignMonth({ designMonthMode, designMonth, demands: [buildCropDemand()] }, PERGAMINO)).toBe(
       expected,
     );

@@ -33,7 +33,12 @@ describe('computeMonthlyDemandM3Day', () => {
   });
 
   it('adds nothing for a region without monthlyTemperatureC', () => {
-    expect(computeMonthlyDemandM3Day([buildLivestockDemand({ beef: 100 })], buildRegion())[0]).toBe(5);
+    expect(
+      computeMonthlyDemandM3Day(
+        [buildLivestockDemand({ beef: 100 })],
+        buildRegion({ monthlyTemperatureC: undefined }),
+      )[0],
+    ).toBe(5);
   });
 });
 

@@ -7,7 +7,7 @@ describe('findEmitterMethod', () => {
     [['drip'], 'drip'],
     [['drip', 'sprinkler'], 'sprinkler'],
     [['drip', 'furrow'], null],
-  ])('returns for crops under %p %p', (methods, expected) => {
+  ])('maps crops under %p to %p', (methods, expected) => {
     expect(findEmitterMethod(methods.map((irrigationMethod) => buildCropDemand({ irrigationMethod })))).toBe(
       expected,
     );

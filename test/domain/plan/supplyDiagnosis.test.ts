@@ -17,7 +17,7 @@ describe('findLimitingPart', () => {
 });
 
 describe('findSufficientTankVolumeM3', () => {
-  function buildWithTank(tankVolumeM3: number) {
+  function buildProjectWithTank(tankVolumeM3: number) {
     return buildProject({
       region: buildRegion(FORT_WORTH),
       panelWp: 100,
@@ -26,12 +26,12 @@ describe('findSufficientTankVolumeM3', () => {
   }
 
   it('returns the smallest volume with at most 7 shortage days', () => {
-    const project = buildWithTank(10);
+    const project = buildProjectWithTank(10);
 
     const volumeM3 = findSufficientTankVolumeM3(project, project.result.installationPlan!)!;
 
     const meetsLimit = [volumeM3 - 1, volumeM3].map(
-      (candidateM3) => buildWithTank(candidateM3).result.installationPlan!.shortageDaysPerYear! <= 7,
+      (candidateM3) => buildProjectWithTank(candidateM3).result.installationPlan!.shortageDaysPerYear! <= 7,
     );
     expect(meetsLimit).toEqual([false, true]);
   });

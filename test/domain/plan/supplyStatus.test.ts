@@ -6,7 +6,7 @@ describe('getSupplyStatus', () => {
     [null, 'sufficient'],
     [7.4, 'sufficient'],
     [7.5, 'frequentShortage'],
-  ])('returns for %p shortage days %s', (shortageDaysPerYear, expected) => {
+  ])('maps a shortageDaysPerYear of %p to %s', (shortageDaysPerYear, expected) => {
     expect(getSupplyStatus(buildPlan({ shortageDaysPerYear }), [])).toBe(expected);
   });
 
@@ -14,7 +14,7 @@ describe('getSupplyStatus', () => {
     [4.9, 'tankTooSmall'],
     [5, 'sufficient'],
     [null, 'sufficient'],
-  ])('returns for 10 m³/day and a tank of %p m³ %s', (tankVolumeM3, expected) => {
+  ])('maps a tankVolumeM3 of %p at 10 m³/day to %s', (tankVolumeM3, expected) => {
     expect(getSupplyStatus(buildPlan({ tankVolumeM3 }), [])).toBe(expected);
   });
 

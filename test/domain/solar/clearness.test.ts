@@ -1,5 +1,5 @@
-import { computeClearnessQuantile, listDailyIrradiationsKwhM2 } from '@/domain/solar/clearness';
 import { computeSum } from '@/domain/math/statistics';
+import { computeClearnessQuantile, listDailyIrradiationsKwhM2 } from '@/domain/solar/clearness';
 
 describe('computeClearnessQuantile', () => {
   // Each probability is Duffie and Beckman's equation 2.9.4 at expectedClearness, rounded to four decimals.

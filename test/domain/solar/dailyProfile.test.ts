@@ -1,3 +1,4 @@
+import { computeSum } from '@/domain/math/statistics';
 import {
   computeDailyProfile,
   computeDaySteps,
@@ -5,7 +6,6 @@ import {
   computeHourlyGlobalRatio,
 } from '@/domain/solar/dailyProfile';
 import { computeMeanSolarDay, convertToRadians } from '@/domain/solar/solarGeometry';
-import { computeSum } from '@/domain/math/statistics';
 
 // Duffie and Beckman's equations 2.13.2 and 2.13.4, evaluated separately and rounded to four decimals.
 describe.each([

@@ -2,6 +2,8 @@ import * as fc from 'fast-check';
 import { computeColdVocV, findNextPanelCount, selectStringLayout } from '@/domain/wiring/strings';
 import { buildFieldArbitrary } from '@/test/fixtures/arbitraries';
 
+fc.configureGlobal({ seed: 20_260_314 });
+
 const DUBBO = {
   panelCount: 4,
   panelVocV: 45.9,

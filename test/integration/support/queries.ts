@@ -26,7 +26,7 @@ export function listOverlays(): Element[] {
   return screen.queryAllByTestId('modal-surface');
 }
 
-/** Queries over what a touch can reach: the topmost sheet or dialog, or else the screen. */
+/** Queries over the layer that receives touches: the topmost sheet or dialog, or else the screen. */
 function getActiveLayer(): ReturnType<typeof within> {
   return within(listOverlays().at(-1) ?? screen.root);
 }
@@ -66,7 +66,7 @@ export function listLabels(pattern: RegExp): string[] {
     .map(({ props }) => normalizeSpaces(props.accessibilityLabel ?? props['aria-label']));
 }
 
-/** Everything that the current screen shows or speaks: text, drawings, labels, and hints, which hold each field's unit. */
+/** The visible and accessibility text of the current screen: text, drawings, labels, and hints, which hold each field's unit. */
 export function listScreenTexts(): string[] {
   const drawings = screen.queryAllByRole('img').map((image) => image.find(({ props }) => 'xml' in props));
   return [

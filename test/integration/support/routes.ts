@@ -2,7 +2,7 @@ import { buildCropInput, buildLivestockInput, buildProject } from '@/test/fixtur
 
 import { buildDraft, type StoredData } from './storedData';
 
-/** Gives every screen of `ROUTE_URLS` something to show. */
+/** The stored data that the screens of `ROUTE_URLS` require. */
 export const SAMPLE_DATA: StoredData = {
   projects: [buildProject({ ...buildCropInput(), id: 'project-1' })],
   draft: buildDraft(buildLivestockInput()),

@@ -1,3 +1,4 @@
+import { createNewDraft } from '@/draft/createDraft';
 import { createRegionRepository } from '@/services/device/createRegionRepository';
 import type { Services } from '@/services/Services';
 import { createFakeDraftStorage } from '@/test/fakes/createFakeDraftStorage';
@@ -10,7 +11,6 @@ import type { Draft } from '@/types/draft';
 import type { Project, ProjectInput } from '@/types/project';
 import type { RegionSnapshot } from '@/types/region';
 import type { AppSettings } from '@/types/settings';
-import { createNewDraft } from '@/draft/createDraft';
 
 const DEFAULT_SETTINGS: AppSettings = {
   language: 'en',

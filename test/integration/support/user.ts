@@ -44,7 +44,7 @@ export async function fillFields(textsByLabel: Record<string, string>): Promise<
   for (const [label, text] of Object.entries(textsByLabel)) await typeText(label, text);
 }
 
-/** Turns the open iOS wheel, or chooses in the Android dialog. */
+/** Fires `valueChange` on the open iOS wheel or the Android dialog. */
 export async function changePickerValue(label: string, optionLabel: string): Promise<void> {
   const item = listPickerItems(label).find((option) => option.label.replace(/\s/g, ' ') === optionLabel);
   if (!item) throw new Error(`The Picker "${label}" has no item "${optionLabel}"`);

@@ -32,13 +32,13 @@ describe('assignRegions', () => {
     expect(listRegionIndexes({ elevationM: 0 }, { ...VILLAGE, elevationM: 400 })).toEqual([0, 0]);
   });
 
-  it('makes a region of the first of two villages 401 m above every region', () => {
+  it('creates a region from the first of two villages 401 m above every region', () => {
     const village = { ...VILLAGE, elevationM: 401 };
 
     expect(listRegionIndexes({ elevationM: 0 }, village, village)).toEqual([0, 1, 1]);
   });
 
-  it('assigns a nearer region that a later village became', () => {
+  it('assigns a nearer region that was created from a later village', () => {
     const regionIndexes = listRegionIndexes(
       { lat: -9.1, elevationM: 0 },
       { ...VILLAGE, lat: -9.8, elevationM: 300 },

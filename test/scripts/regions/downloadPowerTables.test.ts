@@ -1,6 +1,5 @@
-import { rmSync } from 'node:fs';
-
 import { parse } from 'csv-parse/sync';
+import { rmSync } from 'node:fs';
 
 import { computeClimate, readClimateTables } from '@/scripts/regions/climate';
 import { downloadPowerTables } from '@/scripts/regions/downloadPowerTables';
