@@ -1,11 +1,11 @@
 import { fireEvent } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { buildLivestockInput } from '@/test/fixtures/builders';
 
 import { getField } from './support/queries';
-import { renderDraft, renderResults } from './support/renderApp';
-import { pressControl, pressControls } from './support/user';
+import { renderApp, renderDraft, renderResults } from './support/renderApp';
+import { pressControl } from './support/user';
 
 /** Presses the keyboard's return key in a field, and returns the label of the field that takes focus. */
 function submitField(label: string): string | undefined {
@@ -55,8 +55,27 @@ describe('the return key', () => {
   it('moves between the cards of Equipment', async () => {
     await renderResults();
 
-    await pressControls(/^Try other equipment/);
+    await pressControl(/^Try other equipment/);
 
     expect(submitField('Tilt')).toBe('Tank volume');
+  });
+});
+
+// The iOS number pads have no minus sign, and its phone pad has no separator.
+describe('keyboardType', () => {
+  it('has a minus sign for a temperature', async () => {
+    await renderResults();
+
+    await pressControl(/^Wiring/);
+
+    const expectedType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+    expect(getField('Coldest morning')).toHaveProp('keyboardType', expectedType);
+  });
+
+  it('has separators for a phone number', async () => {
+    await renderApp({ url: '/report-author' });
+
+    const expectedType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
+    expect(getField('Phone')).toHaveProp('keyboardType', expectedType);
   });
 });

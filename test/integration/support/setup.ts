@@ -5,11 +5,17 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
-// jest-expo stubs only the iOS functions of this native module.
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
-  performAndroidHapticsAsync: async () => {},
+  impactAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
 }));
+
+// Host components replace the SVG elements, which are slow to render. The accessibility suite renders the real ones.
+jest.mock('react-native-svg', () => {
+  const names = ['Circle', 'Ellipse', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect', 'Svg', 'SvgXml'];
+  return { __esModule: true, default: 'Svg', ...Object.fromEntries(names.map((name) => [name, name])) };
+});
 
 // Jest has no layout engine. FlashList's own jestSetup.js also replaces FlashList with an export that 2.0.2 lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
