@@ -2,7 +2,7 @@ import { matchPump } from '@/domain/matchPump';
 import { listDeficitMonths } from '@/domain/plan/supplyStatus';
 import { sizeSystem } from '@/domain/sizeSystem';
 import {
-  buildCropInput,
+  buildCropDemand,
   buildDirectDemand,
   buildEquipment,
   buildProjectInput,
@@ -76,14 +76,14 @@ describe('matchPump', () => {
   });
 
   it('adds no deficit month outside the target month of a crop', () => {
-    const input = buildCropInput({ pipeDiameterMm: 100, panelWp: 100 });
-    const current = sizeSystem(input, LUBBOCK);
+    // The target month is December. The smallest system for it alone falls short in November.
+    const input = buildProjectInput({
+      demands: [buildCropDemand({ activeMonths: [11, 12] })],
+      pipeDiameterMm: 80,
+    });
 
-    // A null match also satisfies the invariant.
-    const result = matchPump(input, LUBBOCK)?.result ?? current;
+    const match = matchPump(input, LUBBOCK)!;
 
-    expect(listDeficitMonths(result.installationPlan!).length).toBeLessThanOrEqual(
-      listDeficitMonths(current.installationPlan!).length,
-    );
+    expect(listDeficitMonths(match.result.installationPlan!)).toEqual([]);
   });
 });

@@ -1,0 +1,5 @@
+import config from '@/app.config';
+
+it('enables the iOS scene life cycle', () => {
+  expect(config.plugins).toContainEqual(['expo-build-properties', { ios: { enableSceneSupport: true } }]);
+});
