@@ -160,8 +160,11 @@ export function describeWiringProblem(project: Project, localizer: Localizer): s
 
   const stringDesign = designStrings(project, wiring);
   if (stringDesign && !stringDesign.layout) return describeStrings(stringDesign, localizer).title;
-  return (
-    describeCableProblem(project, localizer) ??
-    (isWiringStale(project, wiring) ? localizer.t('wiring.stale.title') : null)
-  );
+
+  const cableProblem = describeCableProblem(project, localizer);
+  if (cableProblem) return cableProblem;
+  if (stringDesign?.layout && describeLowStringVoltage(stringDesign.layout, wiring, localizer)) {
+    return localizer.t('strings.check');
+  }
+  return isWiringStale(project, wiring) ? localizer.t('wiring.stale.title') : null;
 }

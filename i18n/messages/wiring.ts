@@ -52,6 +52,7 @@ const en = {
     drawing: 'Drawing: %{layout}, connected to the controller and the pump.',
     lowVoltage:
       'An AC motor of %{motor} needs about %{required} from the panels to reach full speed, unless the controller boosts the voltage.',
+    check: 'Check the string voltage',
   },
   fields: {
     motorVoltageV: { label: 'Voltage', help: 'The voltage on the motor’s label.' },
@@ -122,6 +123,7 @@ const es: typeof en = {
     drawing: 'Dibujo: %{layout}, con conexión al controlador y a la bomba.',
     lowVoltage:
       'Un motor de CA de %{motor} necesita unos %{required} de los paneles para llegar a plena velocidad, salvo que el controlador eleve el voltaje.',
+    check: 'Revise el voltaje de las cadenas',
   },
   fields: {
     motorVoltageV: { label: 'Voltaje', help: 'El voltaje de la placa del motor.' },
@@ -195,6 +197,7 @@ const pt: typeof en = {
     drawing: 'Desenho: %{layout}, com ligação ao controlador e à bomba.',
     lowVoltage:
       'Um motor CA de %{motor} precisa de cerca de %{required} dos painéis para atingir a rotação máxima, a menos que o controlador eleve a tensão.',
+    check: 'Confira a tensão das strings',
   },
   fields: {
     motorVoltageV: { label: 'Tensão', help: 'A tensão na placa do motor.' },

@@ -30,6 +30,13 @@ export const QUOTE_STATES: Record<string, ScreenState> = {
     },
   },
   'quote-custom-line': { url: EMPTY_QUOTE, prepare: (app) => app.pressControl(app.t('quoteLine.add')) },
+  'quote-remove-line-dialog': {
+    url: PRICED_QUOTE,
+    async prepare(app) {
+      await app.pressControl('Installation');
+      await app.pressControl(app.t('common.remove'));
+    },
+  },
   'quote-stale': {
     url: PRICED_RESULTS,
     hasFullCapture: true,

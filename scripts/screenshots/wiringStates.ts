@@ -27,6 +27,14 @@ export const WIRING_STATES: Record<string, ScreenState> = {
     maxVoltageV: '150',
   }),
   'wiring-mismatch': buildTypedState(SAVED_WIRING, { motorPowerKw: '400', maxVoltageV: '100' }),
+  'wiring-low-voltage': {
+    url: SAVED_WIRING,
+    hasFullCapture: true,
+    async prepare(app) {
+      await app.pressControl(app.t('wiring.circuits.threePhase'));
+      await app.fillFields({ motorVoltageV: '380', cableLengthM: '30' });
+    },
+  },
   'wiring-invalid': buildTypedState(SAVED_WIRING, { motorVoltageV: '9', maxVoltageV: '50' }),
   'wiring-save-failed': buildTypedState(`${SAVED_WIRING}&fail=saveProject`, { maxVoltageV: '400' }),
   'wiring-out-of-range': { url: '/projects/out-of-range/wiring?scenario=samples' },
