@@ -34,8 +34,8 @@ export type Localizer = {
   formatMagnitude: (value: number, kind: QuantityKind) => string;
   /** The display unit alone; empty for a quantity without one. */
   formatUnit: (kind: QuantityKind) => string;
-  /** The number alone, in any `unit`. */
-  formatInUnit: (value: number, unit: Unit) => string;
+  /** The number alone in `unit`, without grouping, so that a field accepts the same text. */
+  formatPlaceholder: (value: number, unit: Unit) => string;
   formatUnitSymbol: (unit: Unit) => string;
   appendUnit: (magnitude: string, unit: Unit) => string;
   formatQuantity: (value: number, kind: QuantityKind) => string;
@@ -54,12 +54,18 @@ export function createLocalizer({ language, unitSystem, ...separators }: Localiz
   const t = createTranslate(language, (count) => formatMagnitude(count, 'count'));
   const locale = DATE_LOCALES[language];
 
-  function formatInUnit(value: number, unit: Unit): string {
+  function formatInUnit(value: number, unit: Unit, groupSeparator = separators.groupSeparator): string {
     const { decimals, minSignificantDigits, trimsZeros, roundsUp } = unit;
     const displayValue = convertToUnit(value, unit);
     const significantDecimals = minSignificantDigits ? countDecimals(displayValue, minSignificantDigits) : 0;
     const displayDecimals = Math.max(decimals, Math.min(significantDecimals, MAX_DECIMALS));
-    return formatNumber(displayValue, { ...separators, decimals: displayDecimals, trimsZeros, roundsUp });
+    return formatNumber(displayValue, {
+      ...separators,
+      groupSeparator,
+      decimals: displayDecimals,
+      trimsZeros,
+      roundsUp,
+    });
   }
 
   function formatMagnitude(value: number, kind: QuantityKind): string {
@@ -107,7 +113,7 @@ export function createLocalizer({ language, unitSystem, ...separators }: Localiz
     formatDecimal: (value, decimals) => formatNumber(value, { ...separators, decimals }),
     formatMagnitude,
     formatUnit: (kind) => formatUnitSymbol(UNITS[kind][unitSystem]),
-    formatInUnit,
+    formatPlaceholder: (value, unit) => formatInUnit(value, unit, ''),
     formatUnitSymbol,
     appendUnit,
     formatQuantity: (value, kind) => appendUnit(formatMagnitude(value, kind), UNITS[kind][unitSystem]),

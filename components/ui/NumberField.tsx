@@ -45,7 +45,7 @@ export function NumberField({
   ...textFieldProps
 }: Props): ReactElement {
   const localizer = useLocalizer();
-  const { t, inputFormat, formatInUnit, formatUnitSymbol } = localizer;
+  const { t, inputFormat, formatPlaceholder, formatUnitSymbol } = localizer;
   const name = parentPath ? `${parentPath}.${field}` : field;
   const { ref, value, error: formError, changeValue } = useFormField({ name });
   const entry: NumberEntry = value;
@@ -79,7 +79,7 @@ export function NumberField({
         unit={unit ? formatUnitSymbol(unit) : undefined}
         unitControl={unitControl}
         placeholder={
-          unit && placeholderValue !== undefined ? formatInUnit(placeholderValue, unit) : undefined
+          unit && placeholderValue !== undefined ? formatPlaceholder(placeholderValue, unit) : undefined
         }
         value={entry.text}
         onChangeText={(text) => editEntry({ text })}

@@ -1,3 +1,4 @@
+import { UNITS } from '@/constants/units';
 import { buildLocalizer, normalizeSpaces } from './buildLocalizer';
 
 describe('formatDecimal', () => {
@@ -101,4 +102,8 @@ describe('formatList', () => {
   ])('joins %j', (items, expected) => {
     expect(buildLocalizer().formatList(items)).toBe(expected);
   });
+});
+
+it('formatPlaceholder omits the group separator', () => {
+  expect(buildLocalizer().formatPlaceholder(1.574, UNITS.motorPower.metric)).toBe('1574');
 });
